@@ -1,0 +1,5 @@
+export * from './fault';
+export * from './languages';
+export * from './protocol';
+export * from './styled-text';
+export * from './words';

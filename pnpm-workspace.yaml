@@ -1,0 +1,23 @@
+packages:
+    - mobile
+    - api
+    - extension
+    - packages/*
+
+onlyBuiltDependencies:
+    - '@shopify/react-native-skia'
+    - better-sqlite3
+
+ignoredBuiltDependencies:
+    - esbuild
+    - llama.rn
+    - node-llama-cpp
+    - onnxruntime-node
+    - protobufjs
+    - sharp
+
+ignoredOptionalDependencies:
+    - '@node-llama-cpp/*-cuda*'
+    - '@node-llama-cpp/*-vulkan'
+    - '@node-llama-cpp/linux-armv7l'
+    - '@node-llama-cpp/linux-riscv64'
