@@ -1,0 +1,3 @@
+import type { DocumentHost } from '@facing/documents/model';
+
+export type PagedOpeners = Pick<DocumentHost, 'openPdf' | 'openDjvu'>;

@@ -1,0 +1,44 @@
+import { Fault } from '@facing/contract';
+import type { PageContent, Size } from '@facing/engine/page';
+import type { Imaging, Pixels } from '@facing/engine/ports';
+
+import { type DocumentSummary, type FixedDocument, MAX_PAGES } from '../model';
+
+/** A PDF or DjVu file whose pages come as plain pixels, for a host that has no Imaging. */
+export interface PagedFile {
+    summary: DocumentSummary;
+    pageSize(index: number): Promise<Size>;
+    text(index: number): Promise<PageContent | null>;
+    pixels(index: number): Promise<Pixels>;
+    close(): Promise<void>;
+}
+
+export function asFixedDocument({ pixels, ...file }: PagedFile, imaging: Imaging): FixedDocument {
+    return { ...file, layout: 'fixed', picture: async index => imaging.fromPixels(await pixels(index)) };
+}
+
+export function checkPageCount(pageCount: number): void {
+    if (pageCount === 0) throw new Fault('FILE_CORRUPT', 'The file has no pages.');
+    if (pageCount > MAX_PAGES) throw new Fault('TOO_MANY_PAGES', `The file has ${pageCount} pages; the limit is ${MAX_PAGES}.`, { limit: MAX_PAGES });
+}
+
+/** A page is usually drawn twice in a row, for its text's colours and for the screen. */
+export function keepingLastPage(draw: (index: number) => Promise<Pixels>): (index: number) => Promise<Pixels> {
+    let last: { index: number; pixels: Pixels } | undefined;
+    return async index => {
+        if (last?.index === index) return last.pixels;
+        const pixels = await draw(index);
+        last = { index, pixels };
+        return pixels;
+    };
+}
+
+/** Runs tasks one after another, so that only one page is in memory at a time. */
+export function createTurns(): <Result>(task: () => Promise<Result>) => Promise<Result> {
+    let previous: Promise<unknown> = Promise.resolve();
+    return task => {
+        const result = previous.then(task);
+        previous = result.catch(() => undefined);
+        return result;
+    };
+}

@@ -1,0 +1,2 @@
+export * from './open-pdf';
+export type * from './platform';

@@ -1,0 +1,16 @@
+import { Fault } from '@facing/contract';
+import type { DocumentHost } from '@facing/documents/model';
+import { openPdf } from '@facing/documents/pdf';
+import type { Imaging } from '@facing/engine/ports';
+
+import { loadPdfRuntime } from './pdf-runtime';
+
+export { loadPdfRuntime };
+
+export function createNodeDocumentHost(imaging: Imaging): DocumentHost {
+    return {
+        imaging,
+        openPdf: async (source, password) => openPdf(source, password, { ...(await loadPdfRuntime()), imaging }),
+        openDjvu: () => Promise.reject(new Fault('FILE_UNSUPPORTED', 'DjVu files cannot be opened.')),
+    };
+}
