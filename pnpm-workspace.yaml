@@ -21,3 +21,7 @@ ignoredOptionalDependencies:
     - '@node-llama-cpp/*-vulkan'
     - '@node-llama-cpp/linux-armv7l'
     - '@node-llama-cpp/linux-riscv64'
+
+patchedDependencies:
+    llama.rn@0.12.9: patches/llama.rn@0.12.9.patch
+    onnxruntime-react-native@1.24.3: patches/onnxruntime-react-native@1.24.3.patch
