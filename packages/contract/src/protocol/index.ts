@@ -1,2 +1,3 @@
+export * from './client';
 export * from './token';
 export * from './translate';

@@ -26,7 +26,10 @@ export const glossaryTermSchema = z.object({
     customSpelling: name.nullish(),
     aliases: z.array(name).max(REQUEST_LIMITS.aliases).optional(),
     /** Custom spellings of single aliases. One without an entry takes its part of `customSpelling`, or a transliteration. */
-    aliasSpellings: z.array(z.object({ alias: name, spelling: name })).max(REQUEST_LIMITS.aliases).optional(),
+    aliasSpellings: z
+        .array(z.object({ alias: name, spelling: name }))
+        .max(REQUEST_LIMITS.aliases)
+        .optional(),
 });
 export type GlossaryTerm = z.infer<typeof glossaryTermSchema>;
 

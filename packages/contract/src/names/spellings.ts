@@ -1,0 +1,67 @@
+import { type LanguageCode, LANGUAGES, type Script } from '../languages';
+import type { GlossaryTerm } from '../protocol';
+
+const LETTERS_OF: Record<Script, RegExp> = {
+    latin: /^\p{Script=Latin}*$/u,
+    cyrillic: /^\p{Script=Cyrillic}*$/u,
+    japanese: /^[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー]*$/u,
+    chinese: /^\p{Script=Han}*$/u,
+    korean: /^\p{Script=Hangul}*$/u,
+};
+
+/** Whether a reader of `language` can read the name as it stands. */
+export function isInScriptOf(name: string, language: LanguageCode): boolean {
+    return LETTERS_OF[LANGUAGES[language].script].test(name.replace(/\P{L}|ʼ/gu, ''));
+}
+
+const WORD = /[^\s・·]+/g;
+/** The share of letter pairs that two spellings of one word have in common, at least. */
+const ALIKE = 0.25;
+
+function letterPairs(word: string): Set<string> {
+    const padded = ` ${word.toLowerCase()} `;
+    return new Set(Array.from({ length: padded.length - 1 }, (_, at) => padded.slice(at, at + 2)));
+}
+
+function likeness(a: string, b: string): number {
+    const [left, right] = [letterPairs(a), letterPairs(b)];
+    return (2 * [...left].filter(pair => right.has(pair)).length) / (left.size + right.size);
+}
+
+/** Which word of the custom spelling stands for each word of the usual one: the most alike, then those left over, in order. */
+function pairWords(usual: string, custom: string): Map<string, string> {
+    const [from, to] = [new Set(usual.match(WORD)), new Set(custom.match(WORD))];
+    if (from.size === 1) return new Map([[usual, custom]]);
+    const pairs = new Map<string, string>();
+    const ranked = [...from].flatMap(word => [...to].map(other => ({ word, other, score: likeness(word, other) }))).sort((a, b) => b.score - a.score);
+    for (const { word, other, score } of ranked) {
+        if (score < ALIKE || !from.has(word) || !to.has(other)) continue;
+        pairs.set(word, other);
+        from.delete(word);
+        to.delete(other);
+    }
+    const leftOver = [...to];
+    if (from.size === to.size) [...from].forEach((word, at) => pairs.set(word, leftOver[at]));
+    return pairs;
+}
+
+/**
+ * How each form of a term is spelled in the translation. An alias keeps a spelling of its own: the one chosen for it, or else its usual one
+ * with the words that the custom spelling changed. `usualSpelling` is a transliteration where scripts differ, and otherwise the form itself.
+ */
+export function spellingsOf(term: GlossaryTerm, usualSpelling: (form: string) => string): Map<string, string> {
+    const custom = term.spelling === 'custom' ? term.customSpelling?.trim() : undefined;
+    const spellings = new Map([[term.original, custom || term.original]]);
+    const chosen = new Map(term.aliasSpellings?.map(({ alias, spelling }) => [alias, spelling.trim()]));
+    let changed: Map<string, string> | undefined;
+    const derive = (alias: string): string => {
+        if (!custom) return alias;
+        const words = (changed ??= pairWords(usualSpelling(term.original), custom));
+        const usual = usualSpelling(alias);
+        const spelled = usual.replace(WORD, word => words.get(word) ?? word);
+        // Ann → Ann Lee must not make Ann Lee Lee of the alias Ann Lee.
+        return usual.includes(custom) ? usual : spelled;
+    };
+    for (const alias of term.aliases ?? []) if (!spellings.has(alias)) spellings.set(alias, (custom && chosen.get(alias)) || derive(alias));
+    return spellings;
+}
