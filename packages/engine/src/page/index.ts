@@ -1,1 +1,2 @@
 export type * from './blocks';
+export * from './geometry';

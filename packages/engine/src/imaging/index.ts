@@ -1,0 +1,3 @@
+export * from './measure';
+export * from './regions';
+export * from './skia-imaging';

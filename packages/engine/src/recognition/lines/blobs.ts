@@ -1,0 +1,79 @@
+import { boxAround, centreOf, type Point, toDegrees, turnPoint } from '../../page';
+import type { Region } from '../../ports';
+import type { TextMap } from '../models/detector';
+
+/** Pixels `start` up to `end` of a row. */
+export interface Run {
+    y: number;
+    start: number;
+    end: number;
+}
+
+/** The connected patches of a mask, each as its runs from the top down. */
+export function findBlobs({ mask, width, height }: Pick<TextMap, 'mask' | 'width' | 'height'>): Run[][] {
+    const runs: Run[] = [];
+    const parents: number[] = [];
+    const rootOf = (index: number): number => {
+        while (parents[index] !== index) index = parents[index] = parents[parents[index]];
+        return index;
+    };
+    for (let y = 0, above = 0; y < height; y++) {
+        // `indexOf` is native, so the empty parts of the page cost no JavaScript.
+        const row = mask.subarray(y * width, (y + 1) * width);
+        const firstOfRow = runs.length;
+        for (let start = row.indexOf(1); start >= 0;) {
+            const gap = row.indexOf(0, start);
+            const end = gap < 0 ? width : gap;
+            const index = runs.push({ y, start, end }) - 1;
+            parents.push(index);
+            while (above < firstOfRow && runs[above].end < start) above++;
+            for (let other = above; other < firstOfRow && runs[other].start <= end; other++) parents[rootOf(other)] = rootOf(index);
+            start = row.indexOf(1, end);
+        }
+        above = firstOfRow;
+    }
+    const blobs = new Map<number, Run[]>();
+    runs.forEach((run, index) => blobs.get(rootOf(index))?.push(run) ?? blobs.set(rootOf(index), [run]));
+    return [...blobs.values()];
+}
+
+function convexHull(points: Point[]): Point[] {
+    const sorted = [...points].sort((a, b) => a.y - b.y || a.x - b.x);
+    const half = (ordered: Point[]): Point[] => {
+        const chain: Point[] = [];
+        for (const point of ordered) {
+            while (chain.length >= 2) {
+                const [a, b] = [chain[chain.length - 2], chain[chain.length - 1]];
+                if ((b.x - a.x) * (point.y - a.y) > (b.y - a.y) * (point.x - a.x)) break;
+                chain.pop();
+            }
+            chain.push(point);
+        }
+        return chain.slice(0, -1);
+    };
+    return [...half(sorted), ...half(sorted.reverse())];
+}
+
+/** A tilt must save this share of the area to be believed. */
+const TILT_SAVING = 0.12;
+
+/** The smallest rectangle around a blob, turned by 45 degrees at most. */
+export function enclose(blob: Run[], scale: Point): Region {
+    const hull = convexHull(blob.flatMap(({ y, start, end }) => [start, end].map(x => ({ x, y: y + 0.5 })))).map(({ x, y }) => ({
+        x: x * scale.x,
+        y: y * scale.y,
+    }));
+    const fit = (angle: number): Region => {
+        const box = boxAround(hull.map(point => turnPoint(point, -angle)));
+        return { centre: turnPoint(centreOf(box), angle), width: box.w, height: box.h + scale.y, angle };
+    };
+    const area = (region: Region): number => region.width * region.height;
+    const level = fit(0);
+    const tilted = hull
+        .map((point, index) => {
+            const next = hull[(index + 1) % hull.length];
+            return fit(((toDegrees(Math.atan2(next.y - point.y, next.x - point.x)) + 405) % 90) - 45);
+        })
+        .reduce((best, region) => (area(region) < area(best) ? region : best), level);
+    return area(tilted) < area(level) * (1 - TILT_SAVING) ? tilted : level;
+}
