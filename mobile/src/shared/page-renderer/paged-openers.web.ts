@@ -1,4 +1,4 @@
-import { Fault } from '@facing/contract';
+import { openDjvu } from '@facing/documents/djvu';
 import { openPdf, type PdfAssetFolder } from '@facing/documents/pdf';
 import type { Imaging } from '@facing/engine/ports';
 
@@ -11,7 +11,7 @@ export function createPagedOpeners({ imaging }: { imaging: Imaging }): PagedOpen
             const { browserPdfRuntime } = await import('./browser-pdf-runtime');
             return openPdf(source, password, { ...browserPdfRuntime(fetchAsset), imaging });
         },
-        openDjvu: () => Promise.reject(new Fault('FILE_UNSUPPORTED', 'DjVu files cannot be opened.')),
+        openDjvu: source => openDjvu(source, imaging),
     };
 }
 

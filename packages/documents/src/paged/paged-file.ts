@@ -4,6 +4,9 @@ import type { Imaging, Pixels } from '@facing/engine/ports';
 
 import { type DocumentSummary, type FixedDocument, MAX_PAGES } from '../model';
 
+/** An A4 sheet at 300 dpi. Larger pages are drawn at a lower resolution. */
+export const MOST_PAGE_PIXELS = 9_000_000;
+
 /** A PDF or DjVu file whose pages come as plain pixels, for a host that has no Imaging. */
 export interface PagedFile {
     summary: DocumentSummary;

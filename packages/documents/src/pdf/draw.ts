@@ -3,19 +3,19 @@ import type { Size } from '@facing/engine/page';
 import type { Pixels } from '@facing/engine/ports';
 import type { PageViewport, PDFPageProxy } from 'pdfjs-dist';
 
+import { MOST_PAGE_PIXELS } from '../paged';
 import { freeCanvas } from './factories';
 import type { PdfRuntime } from './platform';
 
 /** 200 dpi is sharp at a phone's zoom and ample for recognition. */
 const USUAL_SCALE = 200 / 72;
 const FEWEST_PIXELS = 2_500_000;
-const MOST_PIXELS = 9_000_000;
 const LONGEST_SIDE = 16_000;
 
 export function viewportOf(page: PDFPageProxy): PageViewport {
     const { width, height } = page.getViewport({ scale: 1 });
     const scaleFor = (pixels: number): number => Math.sqrt(pixels / (width * height));
-    const scale = Math.min(Math.max(USUAL_SCALE, scaleFor(FEWEST_PIXELS)), scaleFor(MOST_PIXELS), LONGEST_SIDE / Math.max(width, height));
+    const scale = Math.min(Math.max(USUAL_SCALE, scaleFor(FEWEST_PIXELS)), scaleFor(MOST_PAGE_PIXELS), LONGEST_SIDE / Math.max(width, height));
     return page.getViewport({ scale });
 }
 

@@ -1,4 +1,4 @@
-import { Fault } from '@facing/contract';
+import { openDjvu } from '@facing/documents/djvu';
 import type { DocumentHost } from '@facing/documents/model';
 import { openPdf } from '@facing/documents/pdf';
 import type { Imaging } from '@facing/engine/ports';
@@ -11,6 +11,6 @@ export function createNodeDocumentHost(imaging: Imaging): DocumentHost {
     return {
         imaging,
         openPdf: async (source, password) => openPdf(source, password, { ...(await loadPdfRuntime()), imaging }),
-        openDjvu: () => Promise.reject(new Fault('FILE_UNSUPPORTED', 'DjVu files cannot be opened.')),
+        openDjvu: source => openDjvu(source, imaging),
     };
 }

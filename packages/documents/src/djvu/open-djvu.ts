@@ -1,0 +1,51 @@
+import { Fault, isFault } from '@facing/contract';
+import type { ByteSource, Imaging, Pixels } from '@facing/engine/ports';
+
+import type { FixedDocument } from '../model';
+import { asFixedDocument, chaptersOf, checkPageCount, createTurns, keepingLastPage, type PagedFile } from '../paged';
+import { readChunks, readDirectory, readInfoChunk } from './container';
+import { createPageDrawer } from './draw';
+import type { JpegDecoder } from './layers';
+import { readOutline } from './outline';
+import { type PageInfo, pageInfoOf, uprightSize } from './page-info';
+
+export async function openDjvu(source: ByteSource, imaging: Imaging): Promise<FixedDocument> {
+    return asFixedDocument(await openDjvuPages(source, bytes => decodePixels(bytes, imaging)), imaging);
+}
+
+export async function openDjvuPages(source: ByteSource, decodeJpeg: JpegDecoder): Promise<PagedFile> {
+    if (source.size === 0) throw new Fault('FILE_EMPTY', 'The file is empty.');
+    const { components, outline } = await readDirectory(source);
+    const pages = components.filter(component => component.isPage);
+    checkPageCount(pages.length);
+
+    const inTurn = createTurns();
+    const draw = createPageDrawer(source, components, decodeJpeg);
+    const infoOf = async (index: number): Promise<PageInfo> => pageInfoOf(await readInfoChunk(source, pages[index]));
+    const pixels = keepingLastPage(async index => draw(await infoOf(index), await readChunks(source, pages[index])));
+    const chapters = chaptersOf(outline ? noneIfDamaged(() => readOutline(outline, pages)) : [], pages.length);
+
+    return {
+        summary: { kind: 'djvu', layout: 'fixed', title: null, languageTag: null, pageCount: pages.length, chapters },
+        pageSize: async index => uprightSize(await infoOf(index)),
+        text: async () => null,
+        pixels: index => inTurn(() => pixels(index)),
+        close: async () => undefined,
+    };
+}
+
+/** A book can be read without its outline, and a page recognised without its hidden text. */
+function noneIfDamaged<Item>(read: () => Item[]): Item[] {
+    try {
+        return read();
+    } catch (error) {
+        if (isFault(error, 'FILE_CORRUPT')) return [];
+        throw error;
+    }
+}
+
+async function decodePixels(bytes: Uint8Array, imaging: Imaging): Promise<Pixels> {
+    const picture = await imaging.decode(bytes);
+    const { width, height } = picture;
+    return picture.sample({ centre: { x: width / 2, y: height / 2 }, width, height, angle: 0 }, { width, height }).finally(() => picture.release());
+}
