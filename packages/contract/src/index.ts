@@ -1,5 +1,6 @@
 export * from './fault';
 export * from './languages';
+export * from './markers';
 export * from './protocol';
 export * from './styled-text';
 export * from './words';

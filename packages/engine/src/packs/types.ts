@@ -1,5 +1,7 @@
 import type { LanguageCode, Script } from '@facing/contract';
 
+import type { TranslatorEntry } from './manifest';
+
 /** Paths are in the packs' FileStore. */
 export interface InstalledRecognizer {
     id: string;
@@ -12,6 +14,10 @@ export interface InstalledRecognizer {
 export interface InstalledVision {
     detectorPath: string;
     recognizers: InstalledRecognizer[];
+}
+
+export interface InstalledTranslator extends TranslatorEntry {
+    path: string;
 }
 
 export interface LanguagePack {
@@ -29,10 +35,28 @@ export interface DownloadProgress {
     totalBytes: number;
 }
 
+export interface DownloadOptions {
+    signal?: AbortSignal;
+    onProgress?: (progress: DownloadProgress) => void;
+}
+
 /** Language packs as the user sees them. */
 export interface PackShelf {
     list(): Promise<LanguagePack[]>;
-    download(code: LanguageCode, options?: { signal?: AbortSignal; onProgress?: (progress: DownloadProgress) => void }): Promise<void>;
+    /** Resumes a stopped download, and repairs a pack that is already there. */
+    download(code: LanguageCode, options?: DownloadOptions): Promise<void>;
     /** Keeps the files that another pack needs. */
     remove(code: LanguageCode): Promise<void>;
+}
+
+/** The shelf, and the models on it as the engine and the commands see them. */
+export interface PackStore extends PackShelf {
+    /** Null until the detector and a recognizer are installed. */
+    vision(): Promise<InstalledVision | null>;
+    translator(): Promise<InstalledTranslator | null>;
+    /** The halves of a pack, for a job that needs only one. */
+    downloadVision(code: LanguageCode, options?: DownloadOptions): Promise<void>;
+    downloadTranslator(options?: DownloadOptions): Promise<void>;
+    /** Hashes the installed files. A damaged one counts as missing from then on. */
+    verify(): Promise<void>;
 }

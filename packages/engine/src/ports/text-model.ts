@@ -4,6 +4,8 @@ export interface CompletionItem {
     maxTokens: number;
     /** GBNF that constrains the answer. */
     grammar?: string;
+    /** Asked as the answer grows. Once it says yes, a host may end the item as truncated, to save time. */
+    isHopeless?: (answerSoFar: string) => boolean;
 }
 
 /**

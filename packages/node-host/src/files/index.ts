@@ -1,0 +1,2 @@
+export * from './cache-folder';
+export * from './node-files';
