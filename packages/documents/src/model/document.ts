@@ -69,6 +69,8 @@ export interface FixedDocument extends OpenFile {
     encodedPicture?(index: number): Promise<Uint8Array>;
     /** A PDF's bytes and password, so that an export can keep its vector pages. */
     original?: { source: ByteSource; password?: string };
+    /** On a strip, so that text cut by a slice's edge is read whole. */
+    joinSlicesWith?: Imaging;
 }
 
 export type OpenDocument = FlowingDocument | FixedDocument;

@@ -1,0 +1,3 @@
+export * from './media-type';
+export * from './open-pictures';
+export * from './picture-document';

@@ -1,0 +1,3 @@
+export * from './parse';
+export * from './serialize';
+export * from './tree';
