@@ -1,1 +1,3 @@
+export * from './local-engine';
 export * from './local-engine.types';
+export * from './queue';

@@ -1,0 +1,1 @@
+export * from './stand-ins/test-engine';

@@ -1,0 +1,44 @@
+import { totalmem } from 'node:os';
+
+import { Fault } from '@facing/contract';
+import { createLocalEngine, type LocalEngine } from '@facing/engine';
+import { createPackStore, DEFAULT_MANIFEST, type Manifest, MANIFEST_FILE, type PackStore, parseManifest, type TranslatorEntry } from '@facing/engine/packs';
+import type { FileStore } from '@facing/engine/ports';
+
+import { cacheFolder, createNodeFiles } from '../files';
+import { createNodeText } from '../text-model';
+import { createNodeVision } from '../vision';
+
+export interface NodePacksOptions {
+    /** A folder of models with its own manifest. Without it, the default models are kept in the user's cache. */
+    models?: string;
+    use?: TranslatorEntry['use'];
+}
+
+export interface NodePacks {
+    files: FileStore;
+    manifest: Manifest;
+    packs: PackStore;
+}
+
+async function readManifest(files: FileStore): Promise<Manifest> {
+    if ((await files.size(MANIFEST_FILE)) === null)
+        throw new Fault('PACK_MISSING', `${files.locate('.')} is not a folder of models: it has no ${MANIFEST_FILE}.`);
+    return parseManifest(new TextDecoder().decode(await files.read(MANIFEST_FILE)));
+}
+
+/** Missing default models come from the model hub, or from MODEL_MIRROR where that is set. A folder of models is only read. */
+export async function openNodePacks({ models, use }: NodePacksOptions = {}): Promise<NodePacks> {
+    const files = createNodeFiles(models ?? cacheFolder('models'));
+    const manifest = models ? await readManifest(files) : DEFAULT_MANIFEST;
+    const baseUrl = process.env.MODEL_MIRROR || undefined;
+    const refuse = async (url: string): Promise<never> => {
+        throw new Fault('PACK_MISSING', `${models} lacks ${new URL(url).pathname.slice(1)}, or its size is not the manifest's.`);
+    };
+    return { files, manifest, packs: createPackStore({ files, manifest, use, memoryBytes: totalmem(), ...(models ? { fetch: refuse } : { fetch, baseUrl }) }) };
+}
+
+export async function openNodeEngine({ threads, ...options }: NodePacksOptions & { threads: number }): Promise<NodePacks & { engine: LocalEngine }> {
+    const { files, manifest, packs } = await openNodePacks(options);
+    return { files, manifest, packs, engine: createLocalEngine({ files, packs, vision: createNodeVision({ threads }), text: createNodeText({ threads }) }) };
+}
