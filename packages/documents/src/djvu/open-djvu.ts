@@ -1,13 +1,16 @@
 import { Fault, isFault } from '@facing/contract';
+import type { PageContent } from '@facing/engine/page';
 import type { ByteSource, Imaging, Pixels } from '@facing/engine/ports';
 
 import type { FixedDocument } from '../model';
-import { asFixedDocument, chaptersOf, checkPageCount, createTurns, keepingLastPage, type PagedFile } from '../paged';
+import { asFixedDocument, chaptersOf, checkPageCount, createTurns, keepingLastPage, type PagedFile, readTextLayer } from '../paged';
 import { readChunks, readDirectory, readInfoChunk } from './container';
 import { createPageDrawer } from './draw';
+import { readHiddenText } from './hidden-text';
 import type { JpegDecoder } from './layers';
 import { readOutline } from './outline';
 import { type PageInfo, pageInfoOf, uprightSize } from './page-info';
+import { runsOf } from './text-runs';
 
 export async function openDjvu(source: ByteSource, imaging: Imaging): Promise<FixedDocument> {
     return asFixedDocument(await openDjvuPages(source, bytes => decodePixels(bytes, imaging)), imaging);
@@ -22,13 +25,22 @@ export async function openDjvuPages(source: ByteSource, decodeJpeg: JpegDecoder)
     const inTurn = createTurns();
     const draw = createPageDrawer(source, components, decodeJpeg);
     const infoOf = async (index: number): Promise<PageInfo> => pageInfoOf(await readInfoChunk(source, pages[index]));
-    const pixels = keepingLastPage(async index => draw(await infoOf(index), await readChunks(source, pages[index])));
+    const drawn = keepingLastPage();
+    const pixels = (index: number): Promise<Pixels> => drawn(index, async () => draw(await infoOf(index), await readChunks(source, pages[index])));
     const chapters = chaptersOf(outline ? noneIfDamaged(() => readOutline(outline, pages)) : [], pages.length);
+
+    async function readText(index: number): Promise<PageContent | null> {
+        const chunks = await readChunks(source, pages[index]);
+        const lines = noneIfDamaged(() => readHiddenText(chunks));
+        if (lines.length === 0) return null;
+        const page = await pixels(index);
+        return readTextLayer(runsOf(lines, await infoOf(index), page), page, true);
+    }
 
     return {
         summary: { kind: 'djvu', layout: 'fixed', title: null, languageTag: null, pageCount: pages.length, chapters },
         pageSize: async index => uprightSize(await infoOf(index)),
-        text: async () => null,
+        text: index => inTurn(() => readText(index)),
         pixels: index => inTurn(() => pixels(index)),
         close: async () => undefined,
     };

@@ -6,7 +6,7 @@ import type { Component } from './container';
 const MAX_DEPTH = 64;
 
 export function readOutline(chunk: Uint8Array, pages: Component[]): Bookmark[] {
-    const pageNamed = new Map(pages.flatMap(({ names }, page) => names.map(name => [`#${name}`, page] as const)));
+    const pageNamed = new Map<string, number>(pages.flatMap(({ names }, page) => names.map(name => [`#${name}`, page] as const)));
     const reader = new ByteReader(inflateBzz(chunk));
     let left = reader.uint(2);
 

@@ -1,2 +1,3 @@
 export * from './chapters';
 export * from './paged-file';
+export * from './text';

@@ -26,11 +26,11 @@ export function checkPageCount(pageCount: number): void {
 }
 
 /** A page is usually drawn twice in a row, for its text's colours and for the screen. */
-export function keepingLastPage(draw: (index: number) => Promise<Pixels>): (index: number) => Promise<Pixels> {
+export function keepingLastPage(): (index: number, draw: () => Promise<Pixels>) => Promise<Pixels> {
     let last: { index: number; pixels: Pixels } | undefined;
-    return async index => {
+    return async (index, draw) => {
         if (last?.index === index) return last.pixels;
-        const pixels = await draw(index);
+        const pixels = await draw();
         last = { index, pixels };
         return pixels;
     };

@@ -1,0 +1,59 @@
+import { countOf, rightOf, type Run, UNSPACED } from './runs';
+
+const WORD_GAP = 0.17;
+const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/gu;
+const PLAIN_SCRIPT = '0123456789+-−()';
+const RAISED = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁽⁾';
+const LOWERED = '₀₁₂₃₄₅₆₇₈₉₊₋₋₍₎';
+/** TeX draws an accent as a character of its own, and the letter under it next. */
+const ACCENTS = '`´ˆ˜¯˘˙¨˚˝ˇ¸';
+const COMBINING = '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030a\u030b\u030c\u0327';
+
+export function isRightToLeft(text: string): boolean {
+    return 2 * countOf(text, RIGHT_TO_LEFT) > countOf(text, /\p{L}/gu);
+}
+
+/** The text of runs that stand from left to right on one baseline. */
+export function textOfLine(runs: Run[], baseline: number, size: number): string {
+    const pieces: string[] = [];
+    let end = -Infinity;
+    runs.forEach((run, at) => {
+        const gap = (run.box.x - end) / size;
+        end = Math.max(end, rightOf(run.box));
+        const before = pieces[pieces.length - 1] ?? '';
+        const accent = gap < -0.1 && before ? ACCENTS.indexOf(before[before.length - 1]) : -1;
+        if (accent >= 0) {
+            pieces[pieces.length - 1] = before.slice(0, -1) + run.text[0].replace('ı', 'i') + COMBINING[accent] + run.text.slice(1);
+            return;
+        }
+        const isTight = UNSPACED.test(before.slice(-1)) && UNSPACED.test(run.text[0] ?? '');
+        if (at > 0 && (isTight ? gap > 0.8 : gap > WORD_GAP || (run.spaced && run.order === runs[at - 1].order + 1))) pieces.push(' ');
+        pieces.push(run.size < 0.85 * size && !run.vertical ? asScript(run, (baseline - run.baseline) / size) : run.text);
+    });
+    if (isRightToLeft(pieces.join(''))) pieces.reverse();
+    return pieces.join('').replace(/\s+/g, ' ').trim().normalize('NFC');
+}
+
+/** Keeps a footnote mark or an exponent from reading as part of the word or number before it. */
+function asScript({ text, math }: Run, rise: number): string {
+    if (rise > -0.1 && rise < 0.2) return text;
+    const places = [...text].map(character => PLAIN_SCRIPT.indexOf(character));
+    if (places.every(place => place >= 0)) return places.map(place => (rise > 0 ? RAISED : LOWERED)[place]).join('');
+    return math && /^\p{L}/u.test(text) ? `${rise > 0 ? '^' : '_'}${text}` : text;
+}
+
+const BROKEN_WORD = /([\p{L}-]*\p{L})[-‐\u00ad¬]$/u;
+
+/** Joins a paragraph's lines. A hyphen at a line's end goes, unless the word has others or the page has it hyphenated elsewhere. */
+export function joinLines(lines: string[], pageText: string): string {
+    return lines.reduce((text, line) => {
+        const [, head] = BROKEN_WORD.exec(text.slice(-60)) ?? [];
+        const [tail] = /^[\p{L}-]+/u.exec(line) ?? [];
+        if (head && tail) {
+            const isSplit = /^\p{Ll}/u.test(tail) || /\p{Lu}{2}-\p{Lu}{2}/u.test(`${head}-${tail}`);
+            const isCompound = `${head}${tail.slice(0, -1)}`.includes('-') || pageText.includes(`${head}-${tail}`.toLowerCase());
+            return isSplit && !isCompound ? text.slice(0, -1) + line : text + line;
+        }
+        return UNSPACED.test(text.slice(-1) + line[0]) || /\S[-–—/]$/.test(text.slice(-2)) ? text + line : `${text} ${line}`;
+    });
+}
