@@ -1,19 +1,17 @@
 import { Fault, stopIfCancelled } from '@facing/contract';
-import type { Imaging } from '@facing/engine/ports';
-import type { Fonts } from '@facing/engine/typesetting';
 
 import type { ExportJob, OpenDocument } from '../model';
 import { exportContents, exportFormats } from './formats';
 import { writeEpub } from './new-epub';
 import { exportedPages } from './passages';
+import { exportPdf } from './pdf';
 import { writeMarkdown, writeTxt } from './plain';
+import { exportPng } from './png';
+import type { ExportTools } from './sheets';
 
 export * from './formats';
 
-export interface ExportTools {
-    imaging: Imaging;
-    fonts: Fonts;
-}
+export type { ExportTools };
 
 /** The finished file. Nothing is written anywhere, so a failure leaves nothing behind. */
 export async function exportDocument(opened: OpenDocument, job: ExportJob, tools: ExportTools): Promise<Uint8Array> {
@@ -28,10 +26,10 @@ export async function exportDocument(opened: OpenDocument, job: ExportJob, tools
     return bytes;
 }
 
-async function write(opened: OpenDocument, job: ExportJob, _tools: ExportTools): Promise<Uint8Array> {
+async function write(opened: OpenDocument, job: ExportJob, tools: ExportTools): Promise<Uint8Array> {
     if (job.format === 'txt') return writeTxt(await exportedPages(opened, job));
     if (job.format === 'md') return writeMarkdown(await exportedPages(opened, job));
-    if (opened.layout === 'fixed') throw new Fault('EXPORT_UNSUPPORTED', `Pages cannot be written as ${job.format} yet.`);
+    if (opened.layout === 'fixed') return (job.format === 'png' ? exportPng : exportPdf)(opened, job, tools);
     if (opened.rewrite && job.format === opened.summary.kind) return opened.rewrite(job);
     return writeEpub(opened, await exportedPages(opened, job), job);
 }

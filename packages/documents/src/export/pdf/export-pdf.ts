@@ -2,7 +2,7 @@ import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { type PlainText, turned, typesetToFill } from '@facing/engine/typesetting';
 
 import type { ExportJob, FixedDocument } from '../../model';
-import { composePages, createFontShelf, hiddenText, NOTE_INK, type Sheet, type SheetHost } from '../sheets';
+import { composePages, createFontShelf, type ExportTools, hiddenText, NOTE_INK, type Sheet } from '../sheets';
 import { type Artwork, embedPicture } from './artwork';
 import { createLettering, type Lettering } from './lettering';
 import { clip, colour, numbers } from './operators';
@@ -25,6 +25,7 @@ interface SheetParts {
     muted: boolean;
 }
 
+/** The watermark across the page. Its words also stand under the page, as text. */
 function stamp(text: string, { width, view }: Sheet, language: string): PlainText {
     const w = Math.min(width * 0.8, view.h * 1.4);
     const { fontSize, lines } = typesetToFill(text, turned({ x: (width - w) / 2, y: view.h / 2 - w / 24, w, h: w / 12 }, 0), language);
@@ -43,7 +44,7 @@ async function drawSheet({ sheet, artwork: { box }, scale, muted }: SheetParts, 
         operators.push('Q');
     }
     for (const note of sheet.notes) operators.push(colour(NOTE_INK), await lettering.text(note));
-    if (job.watermark) operators.push(`/Faint gs ${colour(WATERMARK.ink)}`, await lettering.text(stamp(job.watermark, sheet, job.targetLang)));
+    if (job.watermark) operators.push(`/Faint gs ${colour(WATERMARK.ink)}`, await lettering.shapes(stamp(job.watermark, sheet, job.targetLang), 'f'));
     return operators.join('\n');
 }
 
@@ -58,7 +59,7 @@ async function addSheet(pdf: PDFDocument, parts: SheetParts, job: ExportJob, let
 }
 
 /** Each original page with its translation set as on screen, as searchable text. */
-export async function exportPdf(file: FixedDocument, job: ExportJob, { imaging, fonts }: SheetHost): Promise<Uint8Array> {
+export async function exportPdf(file: FixedDocument, job: ExportJob, { imaging, fonts }: ExportTools): Promise<Uint8Array> {
     const pdf = await PDFDocument.create({ updateMetadata: false });
     pdf.setTitle(job.title);
     const language = job.content === 'recognized' ? job.sourceLang : job.targetLang;

@@ -9,6 +9,8 @@ import { colour, numbers, path } from './operators';
 /** Writes text as content operators, in a space whose y runs down. */
 export interface Lettering {
     text(text: PlainText): Promise<string>;
+    /** The letters as paths, which search does not find, each line ending in the operator that paints it. */
+    shapes(text: PlainText, paint: string): Promise<string>;
     /** Covers, halos and text. */
     blocks(blocks: TypesetBlock[]): Promise<string>;
     /** The fonts used so far, by their resource names. */
@@ -45,19 +47,18 @@ export function createLettering(pdf: PDFDocument, shelf: FontShelf): Lettering {
         return [...operators, 'ET'].join('\n');
     }
 
-    /** Drawn as paths, since stroked text would be found twice. */
-    async function halo(block: TypesetBlock): Promise<string> {
-        const operators = [`${colour(block.background)} ${numbers(block.halo * 2)} w 1 j`];
-        for (const line of block.lines) operators.push(...(await shelf.lettersOf(line, block.fontSize)).flat().map(path), 'B');
+    async function shapes({ lines, fontSize }: PlainText, paint: string): Promise<string> {
+        const operators: string[] = [];
+        for (const line of lines) operators.push(...(await shelf.lettersOf(line, fontSize)).flat().map(path), paint);
         return operators.join('\n');
     }
 
     async function blocks(set: TypesetBlock[]): Promise<string> {
         const operators = set.flatMap(block => block.covers.map(cover => `${colour(block.background)} ${path(cover)} f`));
-        for (const block of set) if (block.halo > 0) operators.push(await halo(block));
+        for (const block of set) if (block.halo > 0) operators.push(`${colour(block.background)} ${numbers(block.halo * 2)} w 1 j`, await shapes(block, 'B'));
         for (const block of set) operators.push(colour(block.ink), await text(block));
         return operators.join('\n');
     }
 
-    return { text, blocks, fonts: () => Object.fromEntries([...embedded].map(([face, { font }]) => [face, font.ref])) };
+    return { text, shapes, blocks, fonts: () => Object.fromEntries([...embedded].map(([face, { font }]) => [face, font.ref])) };
 }

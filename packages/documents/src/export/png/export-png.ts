@@ -4,7 +4,7 @@ import type { Pixels } from '@facing/engine/ports';
 import type { PlainText } from '@facing/engine/typesetting';
 
 import type { ExportJob, FixedDocument } from '../../model';
-import { composePages, createFontShelf, type FontShelf, NOTE_INK, type Pane, type SheetHost } from '../sheets';
+import { composePages, createFontShelf, type ExportTools, type FontShelf, NOTE_INK, type Pane } from '../sheets';
 import { fillShape, fillWithRim } from './raster';
 
 const WHITE = 255;
@@ -27,7 +27,7 @@ async function paintPane(page: Pixels, { blocks }: Pane, shelf: FontShelf): Prom
 }
 
 /** One picture with its translation set as on screen, or beside the original. */
-export async function exportPng(file: FixedDocument, job: ExportJob, { imaging, fonts }: SheetHost): Promise<Uint8Array> {
+export async function exportPng(file: FixedDocument, job: ExportJob, { imaging, fonts }: ExportTools): Promise<Uint8Array> {
     if (file.summary.pageCount > 1) throw new Fault('EXPORT_UNSUPPORTED', 'A PNG holds one page. Export this document as a PDF.');
     const shelf = createFontShelf(fonts);
     const { size, sheets } = (await composePages(file, job).next()).value!;

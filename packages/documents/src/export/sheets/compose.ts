@@ -10,7 +10,7 @@ const NOTE_SIZE = 1 / 60;
 const NOTE_MARGIN = 1 / 25;
 export const NOTE_INK = '#222222';
 
-export interface SheetHost {
+export interface ExportTools {
     imaging: Imaging;
     fonts: Fonts;
 }
@@ -58,12 +58,13 @@ function cutViews({ width, height }: Size, blocks: Box[], tallest: number): Box[
     return views;
 }
 
-/** Each note repeats its block's last line, by which a reader finds it. */
-function setNotes(cut: TypesetBlock[], view: Box, left: number, language: string): { notes: PlainText[]; height: number } {
+/** It repeats its block's last line, by which a reader finds it. */
+const noteOf = ({ lines, rest }: TypesetBlock): string => `${lines[lines.length - 1]?.text ?? '…'} ${rest}`;
+
+function setNotes(texts: string[], view: Box, left: number, language: string): { notes: PlainText[]; height: number } {
     const [size, margin] = [view.w * NOTE_SIZE, view.w * NOTE_MARGIN];
     let top = view.h + margin / 2;
-    const notes = cut.map(({ lines, rest }) => {
-        const text = `${lines[lines.length - 1]?.text ?? '…'} ${rest}`;
+    const notes = texts.map(text => {
         const note = typesetPlain(text, turned({ x: left + margin, y: top, w: view.w - 2 * margin, h: size }, 0), size, language);
         top = note.lines[note.lines.length - 1].box.y + 2 * size;
         return note;
@@ -81,8 +82,9 @@ function composeSheet(view: Box, page: PageContent<TranslatedBlock> | null, set:
         sourceBlocks: inView.filter(block => !covered.has(block.order)),
     };
     const panes = { recognized: [original], translated: [translated], bilingual: [original, translated] }[job.content];
-    const cut = set.filter(block => block.rest && startsIn(block.bounds, view));
-    return { view, panes, width: view.w * panes.length, ...setNotes(cut, view, translated.left, job.targetLang) };
+    const notes = set.filter(block => block.rest && startsIn(block.bounds, view)).map(noteOf);
+    if (job.watermark) notes.push(job.watermark);
+    return { view, panes, width: view.w * panes.length, ...setNotes(notes, view, translated.left, job.targetLang) };
 }
 
 /** Lays out the export one page at a time, reporting progress and stopping when the job is cancelled. */
