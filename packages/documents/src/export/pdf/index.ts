@@ -1,1 +1,1 @@
-export * from './export-pdf';
+export * from './write-pdf';

@@ -1,1 +1,1 @@
-export * from './export-png';
+export * from './write-png';
