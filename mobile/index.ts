@@ -1,0 +1,2 @@
+import './src/shared/device/globals';
+import 'expo-router/entry';
