@@ -1,0 +1,4 @@
+export { type Bars, useBars } from './model/bars';
+export { useReadingMode } from './model/reading-mode';
+export { ModeSwitch } from './ui/ModeSwitch';
+export { type BarInsets, ReaderFrame } from './ui/ReaderFrame';
