@@ -10,14 +10,14 @@ import { createTranslator } from './translation';
 
 export interface LocalEngineHost {
     files: FileStore;
-    packs: PackStore;
+    packs: Pick<PackStore, 'vision' | 'translator' | 'verify'>;
     vision: VisionRuntime;
     text: TextRuntime;
 }
 
 export function createLocalEngine({ files, packs, vision, text }: LocalEngineHost): LocalEngine {
     const recognizer = createRecognizer({ vision, files, installed: () => packs.vision() });
-    // Loading, decoding and releasing take turns, so the model is never freed under a batch.
+    // Loading, starting a batch and releasing take turns.
     const inTurn = createQueue();
     let loaded: TextModel | null = null;
 
@@ -41,7 +41,19 @@ export function createLocalEngine({ files, packs, vision, text }: LocalEngineHos
 
     /** Loads only when some text really needs it. */
     function onDemand(entry: InstalledTranslator): TextModel {
-        return { complete: (...request) => inTurn(async () => (await load(entry)).complete(...request)), release: releaseModel };
+        return {
+            sideBySide: true,
+            release: releaseModel,
+            async complete(...request) {
+                const { done } = await inTurn(async () => {
+                    const model = await load(entry);
+                    const done = model.complete(...request);
+                    if (!model.sideBySide) await done;
+                    return { done };
+                });
+                return done;
+            },
+        };
     }
 
     return {

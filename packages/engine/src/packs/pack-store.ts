@@ -31,7 +31,11 @@ export function packMissing(code: LanguageCode): Fault {
     return new Fault('PACK_MISSING', `Download the ${LANGUAGES[code].englishName} pack when online.`, { language: code });
 }
 
-function chooseTranslator({ manifest, memoryBytes = Infinity, use = 'device' }: PackStoreOptions): TranslatorEntry {
+export function chooseTranslator({
+    manifest,
+    memoryBytes = Infinity,
+    use = 'device',
+}: Pick<PackStoreOptions, 'manifest' | 'memoryBytes' | 'use'>): TranslatorEntry {
     const forDevice = manifest.translators.filter(entry => entry.use === 'device');
     const fitting = [...manifest.translators.filter(entry => entry.use === use), ...forDevice].find(({ minMemoryBytes = 0 }) => memoryBytes >= minMemoryBytes);
     return fitting ?? forDevice[forDevice.length - 1];
@@ -137,6 +141,7 @@ export function createPackStore(options: PackStoreOptions): PackStore {
             };
         },
 
+        translatorEntry: translator,
         translator: async () => ((await isInstalled(translatorFile)) ? { ...translator, path: translatorFile.path } : null),
     };
 }

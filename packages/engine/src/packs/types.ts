@@ -53,6 +53,8 @@ export interface PackShelf {
 export interface PackStore extends PackShelf {
     /** Null until the detector and a recognizer are installed. */
     vision(): Promise<InstalledVision | null>;
+    /** The translator for this device, installed or not. */
+    translatorEntry: TranslatorEntry;
     translator(): Promise<InstalledTranslator | null>;
     /** The halves of a pack, for a job that needs only one. */
     downloadVision(code: LanguageCode, options?: DownloadOptions): Promise<void>;

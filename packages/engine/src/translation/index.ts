@@ -1,2 +1,3 @@
+export * from './pieces';
 export * from './translator';
 export type * from './types';

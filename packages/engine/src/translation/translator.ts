@@ -3,7 +3,7 @@ import { Fault, LANGUAGES, stopIfCancelled } from '@facing/contract';
 import { loadDetector } from '../detection';
 import type { TranslatorEntry } from '../packs';
 import type { TextModel } from '../ports';
-import { createQueue } from '../queue';
+import { createQueue, type Queue } from '../queue';
 import { cutIntoPieces, joinPieces } from './pieces';
 import { createPrompter } from './prompt';
 import { needsTranslation } from './source-text';
@@ -31,7 +31,7 @@ export function createTranslator(
     model: TextModel,
     { template, contextTokens, pivots }: Pick<TranslatorEntry, 'template' | 'contextTokens' | 'pivots'>,
 ): Translator {
-    const inTurn = createQueue();
+    const inTurn: Queue = model.sideBySide ? job => job() : createQueue();
 
     /** Returns the jobs that are to be tried again. */
     async function runBatch(tries: [Job, Try][], temperature: number | undefined, signal?: AbortSignal): Promise<Job[]> {

@@ -1,7 +1,7 @@
 import { totalmem } from 'node:os';
 
 import { Fault } from '@facing/contract';
-import { createLocalEngine, type LocalEngine } from '@facing/engine';
+import { createLocalEngine, createQueue, type LocalEngine, type Queue } from '@facing/engine';
 import { createPackStore, DEFAULT_MANIFEST, type Manifest, MANIFEST_FILE, type PackStore, parseManifest, type TranslatorEntry } from '@facing/engine/packs';
 import type { FileStore } from '@facing/engine/ports';
 
@@ -12,6 +12,8 @@ import { createNodeVision } from '../vision';
 export interface NodePacksOptions {
     /** A folder of models with its own manifest. Without it, the default models are kept in the user's cache. */
     models?: string;
+    /** In place of the model hub. FACING_MODEL_MIRROR sets it too. */
+    mirror?: string;
     use?: TranslatorEntry['use'];
 }
 
@@ -27,18 +29,25 @@ async function readManifest(files: FileStore): Promise<Manifest> {
     return parseManifest(new TextDecoder().decode(await files.read(MANIFEST_FILE)));
 }
 
-/** Missing default models come from the model hub, or from MODEL_MIRROR where that is set. A folder of models is only read. */
-export async function openNodePacks({ models, use }: NodePacksOptions = {}): Promise<NodePacks> {
+/** Missing default models come from the model hub, or from a mirror. A folder of models is only read. */
+export async function openNodePacks({ models, mirror, use }: NodePacksOptions = {}): Promise<NodePacks> {
     const files = createNodeFiles(models ?? cacheFolder('models'));
     const manifest = models ? await readManifest(files) : DEFAULT_MANIFEST;
-    const baseUrl = process.env.MODEL_MIRROR || undefined;
+    const baseUrl = mirror ?? (process.env.FACING_MODEL_MIRROR || undefined);
     const refuse = async (url: string): Promise<never> => {
         throw new Fault('PACK_MISSING', `${models} lacks ${new URL(url).pathname.slice(1)}, or its size is not the manifest's.`);
     };
     return { files, manifest, packs: createPackStore({ files, manifest, use, memoryBytes: totalmem(), ...(models ? { fetch: refuse } : { fetch, baseUrl }) }) };
 }
 
-export async function openNodeEngine({ threads, ...options }: NodePacksOptions & { threads: number }): Promise<NodePacks & { engine: LocalEngine }> {
-    const { files, manifest, packs } = await openNodePacks(options);
-    return { files, manifest, packs, engine: createLocalEngine({ files, packs, vision: createNodeVision({ threads }), text: createNodeText({ threads }) }) };
+export interface NodeEngine extends NodePacks {
+    engine: LocalEngine;
+    /** Translation pauses for a job given here. Reading a page inside it keeps the threads at work within `threads`. */
+    inTurn: Queue;
+}
+
+export async function openNodeEngine({ threads, ...options }: NodePacksOptions & { threads: number }): Promise<NodeEngine> {
+    const shelf = await openNodePacks(options);
+    const inTurn = createQueue();
+    return { ...shelf, inTurn, engine: createLocalEngine({ ...shelf, vision: createNodeVision({ threads }), text: createNodeText({ threads, inTurn }) }) };
 }

@@ -1,170 +1,154 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
-import { stopIfCancelled } from '@facing/contract';
+import { Fault } from '@facing/contract';
+import type { Queue } from '@facing/engine';
 import type { Completion, CompletionBatch, CompletionItem, TextModel } from '@facing/engine/ports';
 import { type LlamaContext, LlamaGrammarEvaluationState, type Token } from 'node-llama-cpp';
 
-import { nativeContext, nativeGrammarState, type NativeSampler, nativeSampler } from './native-context';
+import { nativeGrammarState, type NativeSampler, nativeSampler } from './native-context';
+import { createSequences, type Feed, type Sequence, sharedLength } from './sequences';
 
 /** Tencent's settings for its translators. */
 const SAMPLING = { topK: 20, topP: 0.6 };
-/** A shorter prefix is evaluated again sooner than it is copied. */
-const COPIED_PREFIX_TOKENS = 8;
+
+/** A call of `complete`. */
+interface Call extends CompletionBatch {
+    prefixTokens: Token[];
+    signal?: AbortSignal;
+    /** Items not yet reported. */
+    left: number;
+    report(index: number, completion: Completion): void;
+    fail(error: unknown): void;
+}
 
 interface Request {
+    call: Call;
     index: number;
     item: CompletionItem;
-    prompt: Token[];
 }
 
-interface Slot {
-    sequence: number;
+interface Job extends Request {
+    sequence: Sequence;
     sampler: NativeSampler;
-    /** What the sequence has evaluated. */
-    held: Token[];
-    /** What it evaluates next. */
-    pending: Token[];
-    request: Request | null;
-    answer: Token[];
+    /** The prompt, then the answer so far. The sequence holds some start of it. */
+    tokens: Token[];
+    promptLength: number;
 }
 
-function sharedLength(a: Token[], b: Token[]): number {
-    let length = 0;
-    while (length < a.length && a[length] === b[length]) length++;
-    return length;
-}
-
-/** Decodes a batch's items side by side, one sequence each, all stepping together. */
-export function createDecoder(context: LlamaContext): Pick<TextModel, 'complete'> {
+/** Decodes items side by side, one sequence each. A free sequence takes the next waiting item at once, from whichever batch. */
+export function createDecoder(context: LlamaContext, inTurn: Queue): TextModel {
     const { model } = context;
-    const native = nativeContext(context);
-    const slots = Array.from({ length: context.totalSequences }, (_, sequence): Slot => ({
-        sequence,
-        sampler: nativeSampler(context),
-        held: [],
-        pending: [],
-        request: null,
-        answer: [],
-    }));
+    const sequences = createSequences(context);
+    const samplers = sequences.all.map(() => nativeSampler(context));
     const bos = model.tokens.shouldPrependBosToken && model.tokens.bos !== null ? [model.tokens.bos] : [];
     const tokenize = (text: string): Token[] => [...bos, ...model.tokenize(text, true)];
+    const calls = new Set<Call>();
+    let waiting: Request[] = [];
+    let jobs: Job[] = [];
+    let working: Promise<void> | null = null;
     let seed = 0;
-    context.onDispose.createListener(() => slots.forEach(slot => slot.sampler.dispose()));
 
-    function rewind(slot: Slot, length: number): void {
-        native.removeTokenCellsFromSequence(slot.sequence, length, -1);
-        slot.held.length = length;
-    }
-
-    /** Evaluates as many pending tokens as fit in a batch. Returns the slots that have none left, with the place of their logits. */
-    async function step(busy: Slot[]): Promise<[Slot, number][]> {
-        const ready: [Slot, number][] = [];
-        let room = context.batchSize;
-        native.initBatch(room);
-        for (const slot of busy) {
-            const tokens = slot.pending.splice(0, room);
-            if (tokens.length === 0) continue;
-            const wantsLogits = slot.request && slot.pending.length === 0;
-            const [logits] = native.addToBatch(
-                slot.sequence,
-                slot.held.length,
-                Uint32Array.from(tokens),
-                Uint32Array.from(wantsLogits ? [tokens.length - 1] : []),
-            );
-            if (wantsLogits) ready.push([slot, logits]);
-            slot.held.push(...tokens);
-            room -= tokens.length;
-        }
-        await native.decodeBatch();
-        return ready;
-    }
-
-    /** Evaluates the prefix once and copies it to the other slots. The addon only copies through a file, which holds no user's text. */
-    async function sharePrefix(prefix: Token[], users: Slot[]): Promise<void> {
-        const lacks = (slot: Slot): boolean => prefix.length - sharedLength(prefix, slot.held) >= COPIED_PREFIX_TOKENS;
-        const lacking = users.filter(lacks);
-        const first = slots.find(slot => !lacks(slot)) ?? lacking.shift();
-        if (!first || lacking.length === 0) return;
-        rewind(first, sharedLength(prefix, first.held));
-        first.pending = prefix.slice(first.held.length);
-        while (first.pending.length > 0) await step([first]);
-        const folder = await mkdtemp(join(tmpdir(), 'facing-prefix-'));
-        try {
-            const file = join(folder, 'state');
-            await native.saveSequenceStateToFile(file, first.sequence, Uint32Array.from(prefix));
-            for (const slot of lacking) {
-                rewind(slot, 0);
-                await native.loadSequenceStateFromFile(file, slot.sequence, context.contextSize);
-                slot.held = [...prefix];
-            }
-        } finally {
-            await rm(folder, { recursive: true, force: true });
+    async function feed(sequence: Sequence, tokens: Token[]): Promise<void> {
+        while (sequence.held.length < tokens.length) {
+            await sequences.evaluate([{ sequence, tokens: tokens.slice(sequence.held.length, sequence.held.length + context.batchSize) }]);
         }
     }
 
-    async function begin(slot: Slot, request: Request, temperature?: number): Promise<void> {
-        const { prompt, item } = request;
+    async function start(request: Request, sequence: Sequence): Promise<void> {
+        const { call, item, index } = request;
+        const tokens = tokenize(call.prefix + item.prompt);
+        if (tokens.length >= context.contextSize) return call.report(index, { text: '', truncated: true });
         const grammar = item.grammar && new LlamaGrammarEvaluationState({ model, grammar: await model.llama.createGrammar({ grammar: item.grammar }) });
-        slot.sampler.applyConfig({
-            ...(temperature && { ...SAMPLING, temperature, seed: ++seed }),
+        const sampler = samplers[sequence.id];
+        sampler.applyConfig({
+            ...(call.temperature && { ...SAMPLING, temperature: call.temperature, seed: ++seed }),
             ...(grammar && { grammarEvaluationState: nativeGrammarState(grammar) }),
         });
-        // The last token is always evaluated, for its logits.
-        rewind(slot, Math.min(sharedLength(prompt, slot.held), prompt.length - 1));
-        Object.assign(slot, { request, pending: prompt.slice(slot.held.length), answer: [] });
+        // The prefix's last token may merge with what follows it, and the prompt's last is always evaluated, for its logits.
+        const prefix = tokens.slice(0, Math.min(sharedLength(call.prefixTokens, tokens), call.prefixTokens.length - 1));
+        await sequences.recall(sequence, tokens.slice(0, -1), prefix.length);
+        await feed(sequence, prefix);
+        jobs.push({ ...request, sequence, sampler, tokens, promptLength: tokens.length });
     }
 
-    /** Takes the slot's next token. Returns the completion if that ends it. */
-    function advance(slot: Slot, { item, prompt }: Request, token: Token | -1, stop: string[]): Completion | null {
+    async function fillSequences(): Promise<void> {
+        const free = sequences.all.filter(sequence => !jobs.some(job => job.sequence === sequence));
+        // With the longest first, the sequences empty from the far end and those at work stay neighbours.
+        const starting = waiting.splice(0, free.length).sort((a, b) => b.item.prompt.length - a.item.prompt.length);
+        for (const [at, request] of starting.entries()) await start(request, free[at]).catch(request.call.fail);
+        jobs.sort((a, b) => a.sequence.id - b.sequence.id);
+    }
+
+    /** Returns the completion if this token ends it. */
+    function extend({ tokens, promptLength, item, call }: Job, token: Token | -1): Completion | null {
         const ended = token === -1 || model.isEogToken(token);
-        if (!ended) slot.answer.push(token);
-        const text = model.detokenize(slot.answer, true, prompt.slice(-3));
-        const stopAt = Math.min(...stop.map(mark => text.indexOf(mark)).filter(at => at >= 0));
+        if (!ended) tokens.push(token);
+        const text = model.detokenize(tokens.slice(promptLength), true, tokens.slice(Math.max(0, promptLength - 3), promptLength));
+        const stopAt = Math.min(...call.stop.map(mark => text.indexOf(mark)).filter(at => at >= 0));
         if (ended || stopAt < Infinity) return { text: text.slice(0, stopAt), truncated: false };
-        if (slot.answer.length >= item.maxTokens || slot.held.length >= context.contextSize || item.isHopeless?.(text)) return { text, truncated: true };
-        slot.pending = [token];
-        return null;
+        const isOver = tokens.length - promptLength >= item.maxTokens || tokens.length >= context.contextSize || item.isHopeless?.(text);
+        return isOver ? { text, truncated: true } : null;
     }
 
-    async function decode(
-        { prefix, items, stop, temperature }: CompletionBatch,
-        onResult: (index: number, completion: Completion) => void,
-        signal?: AbortSignal,
-    ): Promise<void> {
-        const waiting: Request[] = [];
-        items.forEach((item, index) => {
-            const prompt = tokenize(prefix + item.prompt);
-            if (prompt.length < context.contextSize) waiting.push({ index, item, prompt });
-            else onResult(index, { text: '', truncated: true });
+    async function advance(): Promise<void> {
+        await fillSequences();
+        // Prompts are read apart from the steps. Each step then runs the output layer, which is as wide as the vocabulary, just once.
+        const reading = jobs.find(({ sequence, tokens }) => sequence.held.length < tokens.length - 1);
+        if (reading)
+            return feed(reading.sequence, reading.tokens.slice(0, Math.min(reading.tokens.length - 1, reading.sequence.held.length + context.batchSize)));
+        if (jobs.length === 0) return;
+        const next = await sequences.step(jobs.map(({ sequence, tokens, sampler }): Feed => ({ sequence, tokens: tokens.slice(-1), sampler })));
+        jobs = jobs.filter((job, at) => {
+            const completion = extend(job, next[at]);
+            if (completion) job.call.report(job.index, completion);
+            return !completion;
         });
-        if (waiting.length === 0) return;
-        // The prefix's last token may merge with what follows it.
-        await sharePrefix(tokenize(prefix).slice(0, -1), slots.slice(0, waiting.length));
-        for (;;) {
-            stopIfCancelled(signal);
-            const free = slots.filter(slot => !slot.request);
-            // llama.cpp runs only neighbouring sequences in one pass, so the longest go first, and the slots empty from the far end.
-            const starting = waiting.splice(0, free.length).sort((a, b) => b.prompt.length - a.prompt.length);
-            for (const [at, request] of starting.entries()) await begin(free[at], request, temperature);
-            const busy = slots.filter(slot => slot.request);
-            if (busy.length === 0) return;
-            for (const [slot, logits] of await step(busy)) {
-                const request = slot.request as Request;
-                const completion = advance(slot, request, await native.sampleToken(logits, slot.sampler), stop);
-                if (!completion) continue;
-                slot.request = null;
-                onResult(request.index, completion);
-            }
+    }
+
+    async function work(): Promise<void> {
+        while (calls.size > 0) {
+            await inTurn(advance).catch(error => {
+                sequences.clear();
+                calls.forEach(call => call.fail(error));
+            });
+            for (const call of calls) if (call.signal?.aborted) call.fail(new Fault('CANCELLED', 'Cancelled.'));
+            jobs = jobs.filter(job => calls.has(job.call));
         }
+        working = null;
     }
 
     return {
-        complete: (...request) =>
-            decode(...request).catch(error => {
-                for (const slot of slots) rewind(Object.assign(slot, { request: null, pending: [] }), 0);
-                throw error;
+        sideBySide: true,
+
+        complete: (batch, onResult, signal) =>
+            new Promise((resolve, reject) => {
+                if (batch.items.length === 0) return resolve();
+                const call: Call = {
+                    ...batch,
+                    prefixTokens: tokenize(batch.prefix),
+                    signal,
+                    left: batch.items.length,
+                    report(index, completion) {
+                        try {
+                            if (calls.has(call)) onResult(index, completion);
+                        } catch (error) {
+                            call.fail(error);
+                        }
+                        if (--call.left === 0 && calls.delete(call)) resolve();
+                    },
+                    fail(error) {
+                        calls.delete(call);
+                        waiting = waiting.filter(request => request.call !== call);
+                        reject(error);
+                    },
+                };
+                calls.add(call);
+                waiting = waiting.concat(batch.items.map((item, index) => ({ call, index, item })));
+                working ??= work();
             }),
+
+        async release() {
+            await working;
+            samplers.forEach(sampler => sampler.dispose());
+            await model.dispose();
+        },
     };
 }

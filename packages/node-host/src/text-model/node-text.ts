@@ -1,18 +1,20 @@
 import { Fault } from '@facing/contract';
-import { createQueue } from '@facing/engine';
+import { createQueue, type Queue } from '@facing/engine';
 import type { TextRuntime } from '@facing/engine/ports';
 
 export interface NodeTextOptions {
     threads: number;
     /** How many items are decoded side by side. Each takes memory for a whole context. */
     sequences?: number;
+    /** Each decoding step takes a turn here, so other work that takes turns never shares the threads with it. */
+    inTurn?: Queue;
 }
 
-const SEQUENCES = 12;
+const SEQUENCES = 8;
 /** Bounds the time between two looks at the cancel signal. */
 const BATCH_TOKENS = 256;
 
-export function createNodeText({ threads, sequences = SEQUENCES }: NodeTextOptions): TextRuntime {
+export function createNodeText({ threads, sequences = SEQUENCES, inTurn = createQueue() }: NodeTextOptions): TextRuntime {
     return {
         async load(modelPath, { contextTokens, overrides }) {
             // Importing the library takes most of a second, which a run that only recognizes need not pay.
@@ -22,12 +24,7 @@ export function createNodeText({ threads, sequences = SEQUENCES }: NodeTextOptio
                 throw new Fault('PACK_DAMAGED', `The translation model does not load (${error.message}).`);
             });
             const context = await model.createContext({ contextSize: contextTokens, sequences, threads, batchSize: BATCH_TOKENS, swaFullCache: true });
-            const decoder = createDecoder(context);
-            const inTurn = createQueue();
-            return {
-                complete: (...request) => inTurn(() => decoder.complete(...request)),
-                release: () => inTurn(() => model.dispose()),
-            };
+            return createDecoder(context, inTurn);
         },
     };
 }

@@ -1,0 +1,97 @@
+import { Fault, isFault } from '@facing/contract';
+import { exportContents, exportFormats } from '@facing/documents/export';
+
+import { showProgress } from '../progress';
+import { reasonOf } from '../run-command';
+import { connect, type Connection } from './connection';
+import { createLocalTranslation } from './local';
+import { runOnline } from './online';
+import type { TranslateSettings } from './options';
+import { asJson, asText, passagesOf, writeCopy } from './output';
+import { type Reading, startReading } from './reading';
+import { openWorkbench } from './workbench';
+
+/** Spares the user a long translation that could not be written. */
+function checkExport({ opened }: Reading, { out, content }: TranslateSettings): void {
+    if (!out) return;
+    const formats = exportFormats(opened.summary.kind);
+    if (!formats.includes(out.format)) throw new Fault('EXPORT_UNSUPPORTED', `This file is exported as ${formats.join(' or ')}, not as ${out.format}.`);
+    if (!exportContents(out.format).includes(content)) throw new Fault('EXPORT_UNSUPPORTED', `The ${content} text is not exported as ${out.format}.`);
+}
+
+function adviceFor(error: unknown): string {
+    if (isFault(error, 'LANGUAGE_UNKNOWN')) return ' Name it with --from.';
+    return isFault(error, 'PASSWORD_NEEDED') ? ' Give it with --password.' : '';
+}
+
+/** Returns whether every file succeeded. The next pages are read while the last are translated, and results are printed in the order given. */
+export async function translateFiles(settings: TranslateSettings): Promise<boolean> {
+    const { stage, engine } = settings;
+    const workbench = await openWorkbench(settings);
+    const local = createLocalTranslation(workbench, settings.to);
+    let connection: Promise<Connection> | undefined;
+    let printed = Promise.resolve();
+    let succeeded = true;
+
+    /** Reads every page. What is still being translated then is left in `underWay`. */
+    async function work(reading: Reading, underWay: Promise<void>[]): Promise<void> {
+        const { language, opened, file } = reading;
+        const show = showProgress((done, total) => `${file}: page ${done} of ${total}`);
+        const translatesHere = language && stage === 'translate' && engine === 'local';
+        checkExport(reading, settings);
+        if (translatesHere) await workbench.loadTranslator();
+        for (let index = 0; index < opened.summary.pageCount; index++) {
+            if (index > 0) await local.hasRoom();
+            const page = await reading.page(index);
+            if (!language) for (const block of page.blocks) block.translatedText = block.sourceText;
+            if (translatesHere) {
+                const translation = local.translate(page, language);
+                // Its failure is reported when the file ends.
+                translation.catch(() => undefined);
+                underWay.push(translation);
+            }
+            if (opened.summary.pageCount > 1 && stage !== 'names') show(index + 1, opened.summary.pageCount);
+        }
+        if (!language || stage === 'recognize' || engine === 'local') return;
+        const { send } = await (connection ??= workbench.offTheClock(() => connect(settings)));
+        await runOnline(reading, language, settings, send);
+    }
+
+    async function finish(reading: Reading): Promise<void> {
+        await writeCopy(reading, settings, workbench);
+        const ms = workbench.lap();
+        const failed = stage === 'translate' ? passagesOf(reading).filter(passage => passage.translatedText === null).length : 0;
+        if (failed > 0) console.error(`${reading.file}: ${failed} of ${passagesOf(reading).length} passages failed their checks and keep their source text`);
+        if (settings.json) console.log(asJson(reading, settings, ms));
+        else if (!settings.out) console.log((settings.files.length > 1 ? `# ${reading.file}\n` : '') + asText(reading, settings));
+    }
+
+    for (const file of settings.files) {
+        await local.hasRoom();
+        const underWay: Promise<void>[] = [];
+        const started = startReading(file, settings, workbench);
+        const worked = started.then(reading => work(reading, underWay));
+        await worked.catch(() => undefined);
+        printed = printed.then(async () => {
+            try {
+                await Promise.all([worked, ...underWay]);
+                await finish(await started);
+            } catch (error) {
+                workbench.lap();
+                console.error(`${file}: ${reasonOf(error)}${adviceFor(error)}`);
+                succeeded = false;
+            }
+            await started.then(({ opened }) => opened.close()).catch(() => undefined);
+        });
+        if (underWay.length === 0) await printed;
+    }
+    await printed;
+    await Promise.all([
+        workbench.engine.release(),
+        connection?.then(
+            ({ close }) => close(),
+            () => undefined,
+        ),
+    ]);
+    return succeeded;
+}
