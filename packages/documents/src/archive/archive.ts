@@ -1,7 +1,9 @@
 import type { ByteSource } from '@facing/engine/ports';
+import CRC32 from 'crc-32';
 
 import { checkSize, corrupt, MEGABYTE } from '../bytes';
-import { type Entry, readDirectory } from './directory';
+import { pictureType } from '../pictures/media-type';
+import { damagedArchive, type Entry, readDirectory } from './directory';
 import { unpack } from './unpack';
 
 export const MAX_ENTRY_BYTES = 64 * MEGABYTE;
@@ -28,7 +30,10 @@ export async function openArchive(source: ByteSource): Promise<Archive> {
 
     async function read(entry: Entry): Promise<Uint8Array> {
         checkSize('An entry of the archive', entry.size, MAX_ENTRY_BYTES);
-        return unpack(source, entry);
+        const bytes = await unpack(source, entry);
+        // A picture's decoder finds damage by itself, and checksums are slow on a phone.
+        if (!pictureType(bytes) && CRC32.buf(bytes) >>> 0 !== entry.crc) throw damagedArchive();
+        return bytes;
     }
 
     return {

@@ -1,7 +1,6 @@
-import JSZip from 'jszip';
-
 import { Fault } from '@facing/contract';
 import type { ByteSource } from '@facing/engine/ports';
+import JSZip from 'jszip';
 
 import { corrupt, joinBytes } from '../bytes';
 import { damagedArchive, END, type Entry, LOCAL, RECORD, viewOf } from './directory';
@@ -9,8 +8,8 @@ import { damagedArchive, END, type Entry, LOCAL, RECORD, viewOf } from './direct
 export const STORED = 0;
 const DEFLATED = 8;
 const ONLY_NAME = 'x';
-/** Deflate adds five bytes to each block that it cannot shrink. */
-const DEFLATE_OVERHEAD = { share: 1.1, bytes: 1_024 };
+/** Deflate may grow data a little, and the inflater hands its output over only in whole chunks of 16 KB. */
+const READ_AHEAD = { share: 1.1, bytes: 20 * 1024 };
 
 /** jszip's typings leave out this documented method. */
 interface Streamable {
@@ -30,7 +29,7 @@ export async function unpack(source: ByteSource, entry: Entry, wanted = entry.si
         return source.read(start, Math.min(wanted, entry.size));
     }
     if (entry.method !== DEFLATED) throw new Fault('FILE_UNSUPPORTED', 'The archive is compressed by a method other than deflate.');
-    const packed = await source.read(start, Math.min(entry.packedSize, Math.ceil(wanted * DEFLATE_OVERHEAD.share) + DEFLATE_OVERHEAD.bytes));
+    const packed = await source.read(start, Math.min(entry.packedSize, Math.ceil(wanted * READ_AHEAD.share) + READ_AHEAD.bytes));
     return inflate(packed, entry, wanted);
 }
 

@@ -1,7 +1,6 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
-
 import { Fault } from '@facing/contract';
+import { detect } from 'chardet';
 
 const SAMPLE_BYTES = 32 * 1024;
 

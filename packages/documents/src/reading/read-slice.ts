@@ -67,11 +67,8 @@ function shiftBox(box: Box, by: number): Box {
 function shiftBlock(block: TextBlock, by: number): TextBlock {
     const shifted = { ...block, bbox: shiftBox(block.bbox, by) };
     if (!block.placement) return shifted;
-    const { frames, covers } = block.placement;
-    const placement = {
-        ...block.placement,
-        frames: frames.map(frame => shiftBox(frame, by)),
-        covers: covers.map(cover => cover.map(({ x, y }) => ({ x, y: y + by }))),
-    };
-    return { ...shifted, placement };
+    const { frames, balloon, covers } = block.placement;
+    const shiftAll = (boxes: Box[]): Box[] => boxes.map(box => shiftBox(box, by));
+    const shiftedCovers = covers.map(cover => cover.map(({ x, y }) => ({ x, y: y + by })));
+    return { ...shifted, placement: { ...block.placement, frames: shiftAll(frames), covers: shiftedCovers, ...(balloon && { balloon: shiftAll(balloon) }) } };
 }

@@ -1,7 +1,6 @@
+import { Fault } from '@facing/contract';
 import { decodeHTMLStrict } from 'entities/decode';
 import { XMLParser } from 'fast-xml-parser';
-
-import { Fault } from '@facing/contract';
 
 import { byteString, corrupt, decodeText } from '../bytes';
 import { element, isElement, type XmlFile, type XmlNode } from './tree';
