@@ -1,3 +1,4 @@
+import { joinBytes } from '../bytes/source';
 import { damaged } from './bytes';
 import { ZpDecoder } from './zp';
 
@@ -12,15 +13,12 @@ const RANKED = 4;
 export function inflateBzz(data: Uint8Array): Uint8Array {
     const zp = new ZpDecoder(data);
     const contexts = new Uint8Array(CONTEXT_COUNT);
-    let whole = new Uint8Array(0);
-    for (let size = readSize(zp); size > 0; size = readSize(zp)) {
-        if (size > MAX_BLOCK_BYTES || whole.length + size > MAX_BYTES) throw damaged('a compressed chunk is too large');
-        const longer = new Uint8Array(whole.length + size - 1);
-        longer.set(whole);
-        unsort(readSortedBlock(zp, contexts, size), longer.subarray(whole.length));
-        whole = longer;
+    const blocks: Uint8Array[] = [];
+    for (let size = readSize(zp), total = size; size > 0; total += size = readSize(zp)) {
+        if (size > MAX_BLOCK_BYTES || total > MAX_BYTES) throw damaged('a compressed chunk is too large');
+        blocks.push(unsorted(readSortedBlock(zp, contexts, size)));
     }
-    return whole;
+    return joinBytes(blocks);
 }
 
 function readSize(zp: ZpDecoder): number {
@@ -82,7 +80,8 @@ function readRank(zp: ZpDecoder, contexts: Uint8Array, previous: number): number
 }
 
 /** The inverse Burrows–Wheeler transform. */
-function unsort({ symbols, endAt }: SortedBlock, output: Uint8Array): void {
+function unsorted({ symbols, endAt }: SortedBlock): Uint8Array {
+    const output = new Uint8Array(symbols.length - 1);
     const starts = new Uint32Array(256);
     const occurrence = new Uint32Array(symbols.length);
     for (let at = 0; at < symbols.length; at++) if (at !== endAt) occurrence[at] = starts[symbols[at]]++;
@@ -97,4 +96,5 @@ function unsort({ symbols, endAt }: SortedBlock, output: Uint8Array): void {
         at = starts[symbols[at]] + occurrence[at];
     }
     if (at !== endAt) throw damaged('a compressed block does not add up');
+    return output;
 }

@@ -2,9 +2,9 @@ import { Fault, isFault } from '@facing/contract';
 import type { PageContent } from '@facing/engine/page';
 import type { ByteSource, Imaging, Pixels } from '@facing/engine/ports';
 
-import type { FixedDocument } from '../model';
+import { checkPageIndex, type FixedDocument } from '../model';
 import { asFixedDocument, chaptersOf, checkPageCount, createTurns, keepingLastPage, type PagedFile, readTextLayer } from '../paged';
-import { readChunks, readDirectory, readInfoChunk } from './container';
+import { type Component, readChunks, readDirectory, readInfoChunk } from './container';
 import { createPageDrawer } from './draw';
 import { readHiddenText } from './hidden-text';
 import type { JpegDecoder } from './layers';
@@ -22,15 +22,20 @@ export async function openDjvuPages(source: ByteSource, decodeJpeg: JpegDecoder)
     const pages = components.filter(component => component.isPage);
     checkPageCount(pages.length);
 
+    function pageAt(index: number): Component {
+        checkPageIndex(index, pages.length);
+        return pages[index];
+    }
+
     const inTurn = createTurns();
     const draw = createPageDrawer(source, components, decodeJpeg);
-    const infoOf = async (index: number): Promise<PageInfo> => pageInfoOf(await readInfoChunk(source, pages[index]));
+    const infoOf = async (index: number): Promise<PageInfo> => pageInfoOf(await readInfoChunk(source, pageAt(index)));
     const drawn = keepingLastPage();
-    const pixels = (index: number): Promise<Pixels> => drawn(index, async () => draw(await infoOf(index), await readChunks(source, pages[index])));
+    const pixels = (index: number): Promise<Pixels> => drawn(index, async () => draw(await infoOf(index), await readChunks(source, pageAt(index))));
     const chapters = chaptersOf(outline ? noneIfDamaged(() => readOutline(outline, pages)) : [], pages.length);
 
     async function readText(index: number): Promise<PageContent | null> {
-        const chunks = await readChunks(source, pages[index]);
+        const chunks = await readChunks(source, pageAt(index));
         const lines = noneIfDamaged(() => readHiddenText(chunks));
         if (lines.length === 0) return null;
         const page = await pixels(index);

@@ -10,6 +10,9 @@ const REACH = { tall: 0.7, short: 0.47, below: 0.21, square: 0.92 };
 const TALL = /[\p{Lu}\dbdfhijklßбфйё()[\]/?!"“”'’À-ž]/u;
 const HANGING = /[gjpqyQдзруфцщ()[\]βγζημξρφχψ]/u;
 const CASED = /[\p{Lu}\p{Ll}\d]/u;
+const CLINGS_BACK = /^[,.;:!?)\]»”-]/;
+const CLINGS_ON = /[([«„]$|\p{L}-$/u;
+const NARROWEST_SPACE = 0.22;
 /** No page's words cover it more often than this. */
 const MOST_OVERLAP = 3;
 
@@ -55,11 +58,9 @@ function runsOfLine(line: HiddenWord[], pixels: Pixels): PageRun[] {
     const paper = new Paper(pixels, angle);
     const words = line.map(({ text, box }) => {
         const stated = turnBox(box, -angle);
-        const ink = paper.inkIn(stated, paper.coloursIn(growBox(stated, stated.h / 4)).background) ?? stated;
-        if (UNSPACED.test(text)) return { text, ink, size: ink.h / REACH.square, drop: REACH.square / 2 - COLUMN_BASELINE, sure: true };
-        if (!CASED.test(text)) return { text, ink: { ...ink, y: stated.y, h: stated.h }, size: stated.h / (1 + DESCENT / 2), drop: REACH.below, sure: false };
-        const drop = HANGING.test(text) ? REACH.below : /[,;]/.test(text) ? REACH.below / 2 : 0;
-        return { text, ink, size: ink.h / (drop + (TALL.test(text) ? REACH.tall : REACH.short)), drop, sure: true };
+        const { background } = paper.coloursIn(growBox(stated, stated.h / 4));
+        const ink = paper.inkIn(stated, background) ?? stated;
+        return { text, stated, background, ...measure(text, stated, ink) };
     });
     const measured = words.some(word => word.sure) ? words.filter(word => word.sure) : words;
     const size = quantileOf(
@@ -78,9 +79,27 @@ function runsOfLine(line: HiddenWord[], pixels: Pixels): PageRun[] {
         size,
         angle,
         vertical: angle === 90 && line.some(({ text }) => UNSPACED.test(text)),
-        spaced: at > 0 && !UNSPACED.test(word.text[0]),
+        spaced:
+            at > 0
+                ? !CLINGS_BACK.test(word.text) && !CLINGS_ON.test(words[at - 1].text)
+                : followsSpace(word.stated.x, lineBaseline, size, paper, word.background),
         bold: false,
         math: false,
         stacked: false,
     }));
+}
+
+/** `drop` is how far the ink hangs below the baseline. Punctuation alone gives no sure measure. */
+function measure(text: string, stated: Box, ink: Box): { ink: Box; size: number; drop: number; sure: boolean } {
+    if (UNSPACED.test(text)) return { ink, size: ink.h / REACH.square, drop: REACH.square / 2 - COLUMN_BASELINE, sure: true };
+    if (!CASED.test(text)) return { ink: { ...ink, y: stated.y, h: stated.h }, size: stated.h / (1 + DESCENT / 2), drop: REACH.below, sure: false };
+    const drop = HANGING.test(text) ? REACH.below : /[,;]/.test(text) ? REACH.below / 2 : 0;
+    return { ink, size: ink.h / (drop + (TALL.test(text) ? REACH.tall : REACH.short)), drop, sure: true };
+}
+
+/** Some writers cut a line into pieces anywhere, even within a word. The page shows whether there is a space at the cut. */
+function followsSpace(x: number, baseline: number, size: number, paper: Paper, background: number): boolean {
+    const band = { y: baseline - REACH.short * size, w: size / 2, h: REACH.short * size };
+    const [before, after] = [paper.inkIn({ ...band, x: x - band.w }, background), paper.inkIn({ ...band, x }, background)];
+    return !before || (!!after && after.x - before.x - before.w > NARROWEST_SPACE * size);
 }

@@ -2,7 +2,7 @@ import { Fault } from '@facing/contract';
 import type { PageContent, Size } from '@facing/engine/page';
 import type { Imaging, Pixels } from '@facing/engine/ports';
 
-import { type DocumentSummary, type FixedDocument, MAX_PAGES } from '../model';
+import { type DocumentSummary, type FixedDocument, MAX_PAGES, tooManyPages } from '../model';
 
 /** An A4 sheet at 300 dpi. Larger pages are drawn at a lower resolution. */
 export const MOST_PAGE_PIXELS = 9_000_000;
@@ -22,7 +22,7 @@ export function asFixedDocument({ pixels, ...file }: PagedFile, imaging: Imaging
 
 export function checkPageCount(pageCount: number): void {
     if (pageCount === 0) throw new Fault('FILE_CORRUPT', 'The file has no pages.');
-    if (pageCount > MAX_PAGES) throw new Fault('TOO_MANY_PAGES', `The file has ${pageCount} pages; the limit is ${MAX_PAGES}.`, { limit: MAX_PAGES });
+    if (pageCount > MAX_PAGES) throw tooManyPages();
 }
 
 /** A page is usually drawn twice in a row, for its text's colours and for the screen. */

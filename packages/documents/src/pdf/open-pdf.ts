@@ -3,7 +3,7 @@ import type { PageContent } from '@facing/engine/page';
 import type { ByteSource, Pixels } from '@facing/engine/ports';
 import type { PDFPageProxy } from 'pdfjs-dist';
 
-import type { FixedDocument } from '../model';
+import { checkPageIndex, type FixedDocument } from '../model';
 import { asFixedDocument, createTurns, keepingLastPage, type PagedFile, readTextLayer } from '../paged';
 import { drawPage, sizeOf } from './draw';
 import type { PdfPlatform, PdfRuntime } from './platform';
@@ -42,6 +42,7 @@ export async function openPdfPages(source: ByteSource, password: string | undefi
 
     const withPage = <Result>(index: number, task: (page: PDFPageProxy) => Promise<Result>): Promise<Result> =>
         inTurn(async () => {
+            checkPageIndex(index, summary.pageCount);
             if (session && (drawings >= DRAWINGS_IN_A_SESSION || session.bytesRead() > bytesToOpen + BYTES_IN_A_SESSION)) await endSession();
             session ??= startSession(source, password, runtime);
             return session

@@ -9,10 +9,7 @@ export type PdfAssetFolder = 'cmaps' | 'standard_fonts' | 'wasm';
 export interface PdfCanvas {
     width: number;
     height: number;
-    getContext(
-        kind: '2d',
-        options: { willReadFrequently: boolean },
-    ): { getImageData(x: number, y: number, width: number, height: number): { data: Uint8ClampedArray } } | null;
+    getContext(kind: '2d', options: object): { getImageData(x: number, y: number, width: number, height: number): { data: Uint8ClampedArray } } | null;
 }
 
 export interface PdfRuntime {

@@ -2,9 +2,9 @@ import { countWords } from '@facing/contract';
 import { type Box, centreOf, cornersOf, growBox, overlapX, type TextBlock, turnPoint, unionOf } from '@facing/engine/page';
 
 import { keptRunsOf } from './formulas';
-import { joinLines } from './line-text';
+import { isMarker, joinLines } from './line-text';
 import { type Line, lineOf } from './lines';
-import { endsSentence, MARKER, type Paragraph } from './paragraphs';
+import { endsSentence, type Paragraph } from './paragraphs';
 import { bottomOf, commonest, lastOf, rightOf, type Run, turnBox } from './runs';
 
 const COVER_MARGIN = 0.08;
@@ -88,7 +88,7 @@ function withMarkerApart(passage: Paragraph[]): { marker: Run[]; parts: Line[][]
     const parts = passage.map(paragraph => paragraph.lines);
     const [first, ...below] = parts[0];
     const [marker, ...rest] = first.runs;
-    const hangs = rest.length > 0 && MARKER.exec(marker.text)?.[0] === marker.text && rest[0].box.x - rightOf(marker.box) > 0.2 * first.size;
+    const hangs = rest.length > 0 && isMarker(marker.text) && rest[0].box.x - rightOf(marker.box) > 0.2 * first.size;
     if (!hangs || marker.vertical || below.some(line => line.box.x < rightOf(marker.box))) return { marker: [], parts };
     return { marker: [marker], parts: [[lineOf(rest), ...below], ...parts.slice(1)] };
 }

@@ -32,10 +32,11 @@ export function markFormulas(lines: Line[]): void {
         const { baseline, size, box, runs } = line;
         const share = shares.get(line) ?? 1;
         const opensWithWords = !runs[0].math && /^\p{L}{2,} \p{L}{2}|^\p{Lu}\p{Ll}+ [^=]/u.test(line.text);
+        const holdsClause = runs.some(run => !run.math && /(\p{L}{2,20} ){3}\p{L}{2}/u.test(run.text));
         const carriesOn = between(baseline - 1.6 * size, baseline - 0.6 * size).some(
             above => !above.formula && Math.abs(above.box.x - box.x) < 0.3 * size && above.box.w > Math.max(15 * size, box.w - size),
         );
-        if (share > 0 && (opensWithWords || carriesOn)) return false;
+        if (share > 0 && (opensWithWords || holdsClause || carriesOn)) return false;
         line.formula = share < (runs.some(run => run.stacked) ? LEAST_PROSE.inDisplay : LEAST_PROSE.alone);
         return !line.formula && share < 1;
     });

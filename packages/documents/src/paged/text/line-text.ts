@@ -9,6 +9,11 @@ const LOWERED = '₀₁₂₃₄₅₆₇₈₉₊₋₋₍₎';
 const ACCENTS = '`´ˆ˜¯˘˙¨˚˝ˇ¸';
 const COMBINING = '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030a\u030b\u030c\u0327';
 
+/** A bullet, or the number of an item or section. */
+export const MARKER = /^(?:[•◦▪■□●○‣⁃∗*·►➢✓\ue000-\uf8ff]|\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})\)|\[\d{1,3}\]|\d{1,2}\.(?:\d{1,2}\.?)*|[①-⑳])(?=\s|$)/u;
+
+export const isMarker = (text: string): boolean => MARKER.exec(text)?.[0] === text;
+
 export function isRightToLeft(text: string): boolean {
     return 2 * countOf(text, RIGHT_TO_LEFT) > countOf(text, /\p{L}/gu);
 }

@@ -1,8 +1,9 @@
+import { hasLetters } from '@facing/contract';
 import { type Box, overlapX, unionOf } from '@facing/engine/page';
 
 import { lengthOf } from './flows';
 import { markFormulas } from './formulas';
-import { textOfLine } from './line-text';
+import { isMarker, textOfLine } from './line-text';
 import type { Paper } from './paper';
 import { ASCENT, commonest, DESCENT, indexByBaseline, lastOf, rightOf, type Run } from './runs';
 
@@ -139,7 +140,9 @@ function joinWideSpaces(pieces: Piece[], paper: Paper): Piece[] {
         if (!right) return undefined;
         const gap = right.left - left.right;
         const isDrawnNext = Math.abs(right.runs[0].order - lastOf(left.runs).order) <= 4;
-        if (gap > WIDEST_SPACE * size || !isDrawnNext || witnessesOf(left, right) >= (gap > 1.5 * size ? 1 : 2)) return undefined;
+        if (gap > WIDEST_SPACE * size || !isDrawnNext) return undefined;
+        const opensItem = isMarker(left.runs.map(run => run.text).join('')) && right.runs.some(run => hasLetters(run.text));
+        if (!opensItem && witnessesOf(left, right) >= (gap > 1.5 * size ? 1 : 2)) return undefined;
         const gapBox = { x: left.right + 0.25 * size, y: baseline - 0.6 * size, w: gap - 0.5 * size, h: 0.5 * size };
         return paper.inkIn(gapBox, lastOf(left.runs).colours.background) ? undefined : right;
     }

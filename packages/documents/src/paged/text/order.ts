@@ -1,7 +1,8 @@
 import { countWords } from '@facing/contract';
 import { type Box, overlapY, unionOf } from '@facing/engine/page';
 
-import { endsSentence, MARKER, type Paragraph, startsInLowerCase } from './paragraphs';
+import { MARKER } from './line-text';
+import { endsSentence, type Paragraph, startsInLowerCase } from './paragraphs';
 import { bottomOf, lastOf, quantileOf, rightOf, sumOf } from './runs';
 
 const MARGIN_SHARE = 0.09;
@@ -26,7 +27,10 @@ export function inReadingOrder(paragraphs: Paragraph[], page: Box): Paragraph[] 
 function ordered(paragraphs: Paragraph[]): Paragraph[] {
     if (paragraphs.length <= 1) return paragraphs;
     const [columns, bands] = [splitAlong(paragraphs, 'x'), splitAlong(paragraphs, 'y')];
-    if (columns.length > 1) return (bands.length > 1 && isTable(paragraphs) ? bands : columns).flatMap(ordered);
+    if (columns.length > 1) {
+        const panels = panelsOf(columns);
+        return (panels.length > 1 ? panels : bands.length > 1 ? bands : columns).flatMap(ordered);
+    }
     if (bands.length === 1) return [...paragraphs].sort((a, b) => a.box.y - b.box.y);
     // Two columns may happen to break at the same height. Bands that share a gutter are read as one.
     const sections = [bands[0]];
@@ -38,7 +42,18 @@ function ordered(paragraphs: Paragraph[]): Paragraph[] {
     return sections.flatMap(ordered);
 }
 
-function isTable(paragraphs: Paragraph[]): boolean {
+/** A column of short cells is read row by row with the column of text beside it. */
+function panelsOf(columns: Paragraph[][]): Paragraph[][] {
+    const panels: Paragraph[][] = [];
+    let cells: Paragraph[] = [];
+    for (const column of columns) {
+        cells = cells.concat(column);
+        if (!holdsCells(column)) panels.push(cells.splice(0));
+    }
+    return [...panels.slice(0, -1), [...(lastOf(panels) ?? []), ...cells]];
+}
+
+function holdsCells(paragraphs: Paragraph[]): boolean {
     const words = paragraphs.map(({ lines }) => sumOf(lines, line => countWords(line.text)));
     const inCells = sumOf(words, count => (count <= 3 * MOST_WORDS_IN_A_CELL ? count : 0));
     return quantileOf(words, 0.5) <= MOST_WORDS_IN_A_CELL && 2 * inCells > sumOf(words, count => count);

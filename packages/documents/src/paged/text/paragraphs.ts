@@ -1,7 +1,7 @@
 import { hasLetters } from '@facing/contract';
 import { type Box, centreOf, overlapX, unionOf } from '@facing/engine/page';
 
-import { isRightToLeft } from './line-text';
+import { isRightToLeft, MARKER } from './line-text';
 import type { Line } from './lines';
 import type { Paper } from './paper';
 import { indexByBaseline, lastOf, quantileOf, rightOf, UNSPACED } from './runs';
@@ -14,7 +14,6 @@ const WIDEST_CELL = 14;
 /** An alphabet needs this much across to be set in the place of vertical columns. */
 const NARROWEST_VERTICAL = 7;
 
-export const MARKER = /^(?:[•◦▪■□●○‣⁃∗*·►➢✓\ue000-\uf8ff]|\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})\)|\[\d{1,3}\]|\d{1,2}\.(?:\d{1,2}\.?)*|[①-⑳])(?=\s|$)/u;
 const SENTENCE_END = /[.!?:。！？…][\p{Pe}\p{Pf}"'“⁰¹²³⁴-⁹\s]*$|[」』]$/u;
 
 export const endsSentence = (text: string): boolean => SENTENCE_END.test(text.slice(-12));
@@ -117,7 +116,7 @@ function startsParagraph(line: Line, paragraph: Line[], below: Line | undefined,
     if (MARKER.test(line.text) && (ended || MARKER.test(paragraph[0].text) || !/^\(?\d/.test(line.text))) return true;
     if (!hasLetters(above.text) && paragraph.length === 1) return true;
     if (!hasLetters(line.text) && (ended || Math.abs(indent) > 2)) return true;
-    if (startsInLowerCase(line.text) && !ended) return false;
+    if (startsInLowerCase(line.text) && !line.runs[0].math && !ended) return false;
     if (line.bold ? !above.bold : paragraph.every(other => other.bold)) return true;
     if (ended && line.runs[0].bold && !lastOf(above.runs).bold) return true;
 

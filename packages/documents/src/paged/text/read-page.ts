@@ -1,4 +1,4 @@
-import { countWords, hasLetters } from '@facing/contract';
+import { countWords } from '@facing/contract';
 import { type Box, boxAround, growBox, type PageContent, sharedArea } from '@facing/engine/page';
 import type { Pixels } from '@facing/engine/ports';
 
@@ -20,8 +20,12 @@ const LEAST_VISIBLE_SHARE = 0.6;
 /** Lettering that the layer lacks makes it unsound when it is this many times the rest, and about ten lines or more. */
 const MOST_UNREAD = { times: 3, share: 0.01 };
 const SIZE_TOLERANCE = { typeset: 0.08, scan: 0.28 };
-const MOST_WORDS_IN_A_LABEL = 6;
+/** Recognizers size each line or word afresh. */
+const MOST_TYPESET_SIZES = 20;
+const MOST_WORDS_IN_A_LABEL = 4;
 const LARGEST_FIGURE_SHARE = 0.6;
+/** A lone letter of an alphabet is a label or a variable. */
+const WORD = /\p{L}\p{M}*\p{L}|[\p{Lo}]/u;
 const ROMAN_PAGE_NUMBER = /^[\s–—-]*(?=[ivxlc])(xc|xl|l?x{0,3})(ix|iv|v?i{0,3})[\s–—-]*$/i;
 
 /** A page's blocks from its own text, or null if that text cannot be trusted. In a scan, the text's sizes and positions are an earlier recognizer's guesses. */
@@ -42,11 +46,10 @@ export function readTextLayer(pageRuns: PageRun[], pixels: Pixels, isScan: boole
     if (unread > MOST_UNREAD.share && unread > MOST_UNREAD.times * (lettering - unread)) return null;
 
     const page = { x: 0, y: 0, w: pixels.width, h: pixels.height };
-    const figures = marks.shapes().filter(({ figure, box }) => figure && box.w * box.h < LARGEST_FIGURE_SHARE * page.w * page.h);
     const setting: Setting = {
         page,
-        figures,
-        tolerance: isScan ? SIZE_TOLERANCE.scan : SIZE_TOLERANCE.typeset,
+        figures: figuresOf(marks.shapes(), page),
+        tolerance: isScan || new Set(runs.map(run => run.size.toFixed(1))).size > MOST_TYPESET_SIZES ? SIZE_TOLERANCE.scan : SIZE_TOLERANCE.typeset,
         text: prose.join('\n').toLowerCase(),
         bodySize: commonest(
             runs,
@@ -70,9 +73,18 @@ export function readTextLayer(pageRuns: PageRun[], pixels: Pixels, isScan: boole
     return { width: pixels.width, height: pixels.height, blocks, obstacles };
 }
 
+const areaOf = (box: Box): number => box.w * box.h;
+
+/** Drawings and pictures, and the axes or frames that they largely fill. */
+function figuresOf(shapes: Shape[], page: Box): Box[] {
+    const modest = shapes.filter(({ box }) => areaOf(box) < LARGEST_FIGURE_SHARE * areaOf(page));
+    const drawings = modest.filter(shape => shape.figure).map(shape => shape.box);
+    return modest.filter(({ box, figure }) => figure || drawings.some(drawing => sharedArea(drawing, box) > areaOf(box) / 3)).map(shape => shape.box);
+}
+
 interface Setting {
     page: Box;
-    figures: Shape[];
+    figures: Box[];
     tolerance: number;
     text: string;
     bodySize: number;
@@ -84,13 +96,12 @@ function layOut({ paper }: Flow, lines: Line[], { figures, tolerance, text, body
 
     function isLabel({ lines, box, size }: Paragraph): boolean {
         const onPage = turnBox(box, angle);
-        const isInside = ({ box: figure }: Shape): boolean =>
-            Math.min(figure.w, figure.h) > 3 * size && sharedArea(growBox(figure, size / 2), onPage) > 0.8 * box.w * box.h;
-        return size < 1.3 * bodySize && countWords(lines.map(line => line.text).join(' ')) <= MOST_WORDS_IN_A_LABEL && figures.some(isInside);
+        const isInside = (figure: Box): boolean => Math.min(figure.w, figure.h) > 3 * size && sharedArea(growBox(figure, size / 2), onPage) > 0.8 * areaOf(box);
+        return size < 1.3 * bodySize && lines.every(line => countWords(line.text) <= MOST_WORDS_IN_A_LABEL) && figures.some(isInside);
     }
 
     const isPassage = (paragraph: Paragraph): boolean =>
-        paragraph.lines.some(line => !line.formula && hasLetters(line.text) && !ROMAN_PAGE_NUMBER.test(line.text)) && !isLabel(paragraph);
+        paragraph.lines.some(line => !line.formula && WORD.test(line.text) && !ROMAN_PAGE_NUMBER.test(line.text)) && !isLabel(paragraph);
 
     const all = paragraphsOf(lines, paper, tolerance);
     const paragraphs = all.filter(isPassage);

@@ -6,6 +6,10 @@ const LEAST_WORDLIKE = 0.6;
 /** A scan's text is worth keeping only if it is about as good as recognition would be. */
 const LEAST_WORDLIKE_IN_A_SCAN = 0.85;
 
+const MOST_SHUFFLED = 0.07;
+
+/** A word's capital turns up inside it when its letters are stored out of order. */
+const SHUFFLED = /^\p{Ll}+\p{Lu}/u;
 const UNMAPPED = /[\p{Cc}\p{Co}\p{Cn}\ufffd]/gu;
 /** Ordinary punctuation counts neither for nor against a text. */
 const COUNTED = /[^\s.,:;()[\]'’‘"“”„«»/…·•_=+−–—\u3000-\u303f-]/gu;
@@ -18,7 +22,9 @@ export function readsAsText(runs: Run[], lines: string[], isScan: boolean): bool
     const text = lines.join(' ');
     const counted = countOf(text, COUNTED);
     if (counted < FEWEST_TO_JUDGE) return true;
-    const wordlike = sumOf(text.match(TOKEN) ?? [], token => (isWordlike(token) ? token.length : 0));
+    const tokens = text.match(TOKEN) ?? [];
+    if (isScan && tokens.filter(token => SHUFFLED.test(token)).length > Math.max(3, MOST_SHUFFLED * tokens.length)) return false;
+    const wordlike = sumOf(tokens, token => (isWordlike(token) ? token.length : 0));
     return wordlike >= (isScan ? LEAST_WORDLIKE_IN_A_SCAN : LEAST_WORDLIKE) * counted;
 }
 

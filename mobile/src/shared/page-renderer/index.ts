@@ -1,0 +1,2 @@
+export { PageRendererHost } from './PageRendererHost';
+export { PdfOriginalPage, SHOWS_NATIVE_PDF } from './PdfOriginalPage';
