@@ -12,6 +12,7 @@ export interface AliasSpelling {
 export interface GlossaryRow {
     original: string;
     aliases: string[];
+    epithets: string[];
     gender: Gender;
     /** The user picked `gender`, so even `unknown` stands. */
     genderChosen: boolean;
@@ -54,6 +55,7 @@ export function newRow(name: Pick<FoundName, 'original'> & Partial<FoundName>, {
     return {
         original,
         aliases: [],
+        epithets: [],
         gender,
         genderChosen: false,
         detectedGender: gender,
@@ -83,6 +85,7 @@ function withEvidence<Row extends GlossaryRow>(row: Row, name: FoundName, chapte
         ...row,
         gender: row.gender === 'unknown' && !row.genderChosen ? name.gender : row.gender,
         detectedGender: row.detectedGender === 'unknown' ? name.gender : row.detectedGender,
+        epithets: [...new Set([...row.epithets, ...(name.epithets ?? [])])].slice(0, REQUEST_LIMITS.epithets),
         example: row.example || name.example,
         speakerHint: row.speakerHint || name.speakerHint,
         count: row.count + (chapter > row.lastChapter ? name.count : 0),
@@ -121,13 +124,13 @@ export function skipRow<Row extends GlossaryRow>(row: Row): Row {
 
 /** A row as a request carries it. Alias spellings are settled here, from stored suggestions, so that they are the same in every chapter. */
 export function termOf(row: GlossaryRow): GlossaryTerm {
-    const { original, gender, spelling, customSpelling, aliases } = row;
-    if (spelling === 'keep' || !customSpelling) return { original, gender, spelling: 'keep', aliases };
+    const { original, gender, spelling, customSpelling, aliases, epithets } = row;
+    if (spelling === 'keep' || !customSpelling) return { original, gender, spelling: 'keep', aliases, epithets };
     const usual = new Map(row.suggestedAliasSpellings.map(({ alias, spelling }) => [alias, spelling]));
     if (row.suggestedSpelling) usual.set(original, row.suggestedSpelling);
     // An alias that the user added has no suggestion, and is left to the backend.
     const settled = aliases.filter(alias => usual.has(alias) || row.aliasSpellings.some(chosen => chosen.alias === alias));
     const spellings = spellingsOf({ ...row, aliases: settled }, form => usual.get(form) ?? form);
     const aliasSpellings = settled.map(alias => ({ alias, spelling: spellings.get(alias)!.slice(0, REQUEST_LIMITS.nameLength) }));
-    return { original, gender, spelling, customSpelling, aliases, aliasSpellings };
+    return { original, gender, spelling, customSpelling, aliases, aliasSpellings, epithets };
 }

@@ -1,3 +1,4 @@
+export * from './boundaries';
 export * from './glossary';
 export * from './matcher';
 export * from './spellings';

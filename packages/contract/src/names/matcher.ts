@@ -70,7 +70,7 @@ function keepLongest<T>(candidates: NameMatch<T>[], textLength: number): NameMat
 }
 
 /** Finds whole names, longest first, with their inflections in `language`. Of two owners of one form, the first listed wins. */
-export function createNameMatcher<T>(names: Iterable<readonly [form: string, owner: T]>, language: LanguageCode): NameMatcher<T> {
+export function createNameMatcher<T>(names: Iterable<readonly [form: string, owner: T]>, language: LanguageCode, isWhole = isWholeName): NameMatcher<T> {
     const root: Node<T> = { next: new Map(), names: [] };
     /** For each word that a text may hold, the listed words that it can stand for. */
     const lemmas = new Map<string, Set<string>>();
@@ -100,7 +100,7 @@ export function createNameMatcher<T>(names: Iterable<readonly [form: string, own
                 const { start } = tokens[first];
                 // Rose is not a rose, but ROSE is Rose.
                 const name = node.names.find(({ capitals }) => capitals.every((capital, offset) => !capital || tokens[first + offset].capital));
-                if (name && isWholeName(text, start, token.end, language))
+                if (name && isWhole(text, start, token.end, language))
                     candidates.push({ start, end: token.end, form: name.form, owner: name.owner, inflected });
                 walk(node, first, at + 1, inflected);
             });

@@ -15,7 +15,7 @@ export function isInScriptOf(name: string, language: LanguageCode): boolean {
 }
 
 const WORD = /[^\s・·]+/g;
-/** The share of letter pairs that two spellings of one word have in common, at least. */
+/** The least likeness of two spellings of one word. */
 const ALIKE = 0.25;
 
 function letterPairs(word: string): Set<string> {
@@ -23,7 +23,8 @@ function letterPairs(word: string): Set<string> {
     return new Set(Array.from({ length: padded.length - 1 }, (_, at) => padded.slice(at, at + 2)));
 }
 
-function likeness(a: string, b: string): number {
+/** From 0 to 1: the share of letter pairs that two words have in common. */
+export function likeness(a: string, b: string): number {
     const [left, right] = [letterPairs(a), letterPairs(b)];
     return (2 * [...left].filter(pair => right.has(pair)).length) / (left.size + right.size);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LANGUAGE_CODES } from '../languages';
+import { stripMarkers } from '../markers';
 
 export const REQUEST_LIMITS = {
     texts: 5_000,
@@ -11,6 +12,9 @@ export const REQUEST_LIMITS = {
     contextPassages: 8,
     glossaryEntries: 3_000,
     aliases: 60,
+    /** Originals and aliases over the whole glossary. */
+    glossaryForms: 20_000,
+    epithets: 8,
     nameLength: 120,
 } as const;
 
@@ -30,6 +34,8 @@ export const glossaryTermSchema = z.object({
         .array(z.object({ alias: name, spelling: name }))
         .max(REQUEST_LIMITS.aliases)
         .optional(),
+    /** Words that stand for the character in narration, such as "I" or "doctor". They help to find speakers, and are never respelled or shown. */
+    epithets: z.array(name).max(REQUEST_LIMITS.epithets).optional(),
 });
 export type GlossaryTerm = z.infer<typeof glossaryTermSchema>;
 
@@ -63,6 +69,7 @@ export const foundNameSchema = z.object({
     aliases: z.array(name).default([]),
     suggestedSpelling: name.optional(),
     aliasSpellings: glossaryTermSchema.shape.aliasSpellings,
+    epithets: glossaryTermSchema.shape.epithets,
     example: z.string().default(''),
     count: z.number().default(1),
 });
@@ -80,3 +87,8 @@ export const translateResponseSchema = z.object({
     speakers: z.array(z.string()).optional(),
 });
 export type TranslateResponse = z.infer<typeof translateResponseSchema>;
+
+/** What texts cost of the allowance: their characters (code points), without span markers. */
+export function countSourceChars(texts: readonly string[]): number {
+    return texts.reduce((total, text) => total + Array.from(stripMarkers(text)).length, 0);
+}
