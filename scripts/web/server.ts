@@ -16,6 +16,8 @@ export interface WebServerOptions {
     /** A folder of models, which the app then takes its packs from. */
     models?: string;
     backendUrl?: string;
+    /** For the models in the browser. By default the app chooses. */
+    threads?: number;
 }
 
 const HOST = '127.0.0.1';
@@ -33,11 +35,12 @@ async function mirrorPath(models: string): Promise<string> {
 const wantsPage = ({ url, headers }: IncomingMessage): boolean => url === '/' || (headers.accept ?? '').includes('text/html');
 
 /** Serves the app on this machine only, with the backend under /api. */
-export async function serveWeb({ port, site, models, backendUrl }: WebServerOptions): Promise<{ url: string; close(): void }> {
+export async function serveWeb({ port, site, models, backendUrl, threads }: WebServerOptions): Promise<{ url: string; close(): void }> {
     const mirror = models && (await mirrorPath(models));
     const mounts = new Map<string, Handler>();
     if (models && mirror) mounts.set(mirror, serveFolder(models));
     if (backendUrl) mounts.set('/api', passTo(backendUrl));
+    const settings = Object.entries({ 'model-mirror': mirror, threads }).flatMap(([name, value]) => (value ? `<meta name="${name}" content="${value}">` : []));
 
     async function answer(request: IncomingMessage, response: ServerResponse): Promise<unknown> {
         if (!OWN_NAME.test(request.headers.host ?? '')) return response.writeHead(403).end();
@@ -46,7 +49,7 @@ export async function serveWeb({ port, site, models, backendUrl }: WebServerOpti
             if (request.url?.startsWith(`${path}/`)) return serve(Object.assign(request, { url: request.url.slice(path.length) }), response);
         }
         if (!wantsPage(request)) return site.serveFile(request, response);
-        const page = (await site.page()).replace('</head>', `${mirror ? `<meta name="model-mirror" content="${mirror}">` : ''}</head>`);
+        const page = (await site.page()).replace('</head>', `${settings.join('')}</head>`);
         return response.writeHead(200, { 'Content-Type': 'text/html; charset=utf-8', 'Cache-Control': 'no-cache' }).end(page);
     }
 

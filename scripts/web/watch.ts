@@ -9,6 +9,8 @@ import { writeServiceWorker } from './service-worker';
 import { passTo, serveFolder, type Site } from './site';
 
 const RETRY_MS = 500;
+/** Metro announces changes over WebSockets, for which the app has no other use. */
+const DEAF_TO_METRO = '<script>WebSocket = class extends EventTarget { send() {} close() {} };</script>';
 
 /** The app as its sources are whenever a page is loaded. An open page is left alone, since reloading it would drop its models. */
 export async function watchedSite(metroPort: number): Promise<Site> {
@@ -17,7 +19,10 @@ export async function watchedSite(metroPort: number): Promise<Site> {
     const runtime = await prepareRuntime(folder);
 
     // Under CI, Metro would not watch.
-    const metro = launch('expo', ['start', '--no-dev', '--port', String(metroPort)], { ...EXPO, env: { ...EXPO.env, CI: '0', BROWSER: 'none' } });
+    const metro = launch('expo', ['start', '--localhost', '--port', String(metroPort)], {
+        ...EXPO,
+        env: { ...EXPO.env, CI: '0', BROWSER: 'none', EXPO_NO_METRO_LAZY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    });
     const metroUrl = `http://localhost:${metroPort}`;
     while (!(await fetch(`${metroUrl}/status`).catch(() => undefined))) {
         if (metro.exitCode !== null) throw new Error('Metro did not start.');
@@ -38,7 +43,7 @@ export async function watchedSite(metroPort: number): Promise<Site> {
     return {
         async page() {
             const [response] = await Promise.all([fetch(metroUrl, { headers: { accept: 'text/html' } }), rebuild()]);
-            return response.text();
+            return (await response.text()).replace('<head>', `<head>${DEAF_TO_METRO}`);
         },
         serveFile: (request, response) => fromFolder(request, response, () => fromMetro(request, response)),
         async close() {

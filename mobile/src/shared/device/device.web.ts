@@ -1,13 +1,13 @@
 import { Asset } from 'expo-asset';
 import type { PackShelf } from '@facing/engine/packs';
 
-import { config } from '../config';
 import { LIBRARY_FOLDER } from './folders';
 import { FONT_ASSETS } from './font-assets';
 import type { AppFiles, DeviceEngine, DocumentDesk } from './types';
 import { createObjectUrls } from './web/object-urls';
 import { keepAppOffline } from './web/offline';
 import { fileAt, openOpfsFolder } from './web/opfs';
+import { engineSettings } from './web/page-settings';
 import { startWorker } from './web/start-worker';
 import type { DeskWorker, EngineWorker, FontUrls } from './web/workers';
 
@@ -47,10 +47,8 @@ export const desk: DocumentDesk = deskWorker;
 /** Call it once, before anything else here. */
 export async function prepareDevice(): Promise<void> {
     const fontUrls = Object.fromEntries(Object.entries(FONT_ASSETS).map(([face, asset]) => [face, Asset.fromModule(asset).uri])) as FontUrls;
-    // `npm start -- --models` names its mirror in the page, so that one build serves with and without it.
-    const mirror = document.querySelector<HTMLMetaElement>('meta[name=model-mirror]')?.content ?? config.modelMirror;
     const { port1, port2 } = new MessageChannel();
     // The workers answer in order, so the first screen need not wait for them to load.
-    void engineWorker.start(port1, mirror && new URL(mirror, location.href).href);
+    void engineWorker.start(port1, engineSettings());
     void deskWorker.start(port2, fontUrls);
 }

@@ -4,8 +4,8 @@ import { createDevicePacks, type DevicePacks } from '../device-packs';
 import { PACKS_FOLDER } from '../folders';
 import { releasedWhenIdle } from '../released-when-idle';
 import { connect } from './rpc';
-import { webTextRuntime } from './text-runtime';
-import { webVisionRuntime } from './vision-runtime';
+import { createWebTextRuntime } from './text-runtime';
+import { createWebVisionRuntime } from './vision-runtime';
 import { createWorkerFileStore } from './worker-file-store';
 import type { EngineWorker, Recognizing } from './workers';
 
@@ -15,7 +15,7 @@ let packs: DevicePacks;
 let engine: LocalEngine;
 
 connect(self as never, {
-    async start(desk, mirror) {
+    async start(desk, { mirror, threads }) {
         const files = createWorkerFileStore(PACKS_FOLDER);
         const { deviceMemory } = navigator as { deviceMemory?: number };
         packs = createDevicePacks({
@@ -24,7 +24,7 @@ connect(self as never, {
             memoryBytes: deviceMemory && deviceMemory * GIB,
             fetch: (url, init) => fetch(url, { ...init, cache: 'no-store' }),
         });
-        engine = releasedWhenIdle(createLocalEngine({ files, packs, vision: webVisionRuntime, text: webTextRuntime }));
+        engine = releasedWhenIdle(createLocalEngine({ files, packs, vision: createWebVisionRuntime(threads), text: createWebTextRuntime(threads) }));
         connect(desk, { recognize: engine.recognize } satisfies Recognizing);
     },
     translate: (texts, src, dst, options) => engine.translate(texts, src, dst, options),

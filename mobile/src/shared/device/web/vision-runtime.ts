@@ -4,21 +4,20 @@ import { appAssetUrl } from './app-assets';
 import onnxWorkerUrl from './onnx.worker?url';
 import { bytesOf, fileAt } from './opfs';
 import { type RunningWorker, startWorker } from './start-worker';
-import { THREADS } from './threads';
 import type { OnnxWorker } from './workers';
 
 /** Each holds its own copy of the model. */
 const MOST_WORKERS = 4;
 
 /** A session lives in workers of its own, since ending them is the only way to get WebAssembly's memory back. */
-export const webVisionRuntime: VisionRuntime = {
-    threads: THREADS,
+export const createWebVisionRuntime = (threads: number): VisionRuntime => ({
+    threads,
     async open(model, { sideBySide = false } = {}) {
         const bytes = typeof model === 'string' ? await bytesOf(await fileAt(model)) : model;
         const script = await appAssetUrl(onnxWorkerUrl);
-        const workers = Array.from({ length: sideBySide ? Math.min(THREADS, MOST_WORKERS) : 1 }, () => startWorker<OnnxWorker>(script));
+        const workers = Array.from({ length: sideBySide ? Math.min(threads, MOST_WORKERS) : 1 }, () => startWorker<OnnxWorker>(script));
         const release = async (): Promise<void> => workers.forEach(worker => worker.stop());
-        const [names] = await Promise.all(workers.map(({ remote }) => remote.open(bytes, sideBySide ? 1 : THREADS))).catch(async error => {
+        const [names] = await Promise.all(workers.map(({ remote }) => remote.open(bytes, sideBySide ? 1 : threads))).catch(async error => {
             await release();
             throw error;
         });
@@ -40,4 +39,4 @@ export const webVisionRuntime: VisionRuntime = {
             },
         };
     },
-};
+});

@@ -7,6 +7,11 @@ import type { DeviceEngine, DocumentDesk } from '../types';
 
 export type FontUrls = Record<FontFace, string>;
 
+export interface EngineSettings {
+    mirror?: string;
+    threads: number;
+}
+
 /** What the engine's worker offers the desk's. */
 export type Recognizing = Pick<LocalEngine, 'recognize'>;
 
@@ -16,7 +21,7 @@ export interface DeskWorker extends DocumentDesk, Pick<FileStore, 'sha256'> {
 }
 
 export interface EngineWorker extends DeviceEngine {
-    start(desk: MessagePort, mirror?: string): Promise<void>;
+    start(desk: MessagePort, settings: EngineSettings): Promise<void>;
     listPacks: PackShelf['list'];
     downloadPack: PackShelf['download'];
     removePack: PackShelf['remove'];
