@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+    globalSetup: './support/global-setup.ts',
+    outputDir: process.env.E2E_OUTPUT ?? '../test-results',
+    // The models take every core, and run far slower when two browsers compete.
+    workers: 1,
+    timeout: 300_000,
+    expect: { timeout: 30_000 },
+    forbidOnly: Boolean(process.env.CI),
+    reporter: 'list',
+    projects: [
+        { name: 'acceptance', testDir: 'acceptance' },
+        { name: 'journeys', testDir: 'journeys' },
+    ],
+});

@@ -1,0 +1,3 @@
+export * from './actions';
+export { test } from './fixtures';
+export { expect } from '@playwright/test';
