@@ -17,7 +17,10 @@ export default tseslint.config(
         rules: {
             'no-undef': 'off',
             'simple-import-sort/exports': 'error',
-            'simple-import-sort/imports': ['error', { groups: [['^\\u0000'], ['^node:'], ['^react$', '^react-native$', '^expo', '^@?\\w'], ['^@/'], ['^\\.']] }],
+            'simple-import-sort/imports': [
+                'error',
+                { groups: [['^\\u0000'], ['^node:'], ['^react$', '^react-native$', '^expo', '^@?\\w'], ['^@/shared'], ['^@/'], ['^\\.']] },
+            ],
             '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
         },
     },
@@ -50,7 +53,10 @@ export default tseslint.config(
         files: PORTABLE,
         ignores: TESTS,
         rules: {
-            'no-restricted-imports': ['error', { patterns: [{ group: ['node:*', 'react', 'react-native', 'expo*'], message: 'Reach the host through a port.' }] }],
+            'no-restricted-imports': [
+                'error',
+                { patterns: [{ group: ['node:*', 'react', 'react-native', 'expo*'], message: 'Reach the host through a port.' }] },
+            ],
             'no-restricted-globals': ['error', 'Buffer', 'process', 'window', 'document'],
         },
     },

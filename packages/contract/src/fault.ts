@@ -4,6 +4,8 @@ export type FaultCode =
     | 'PACK_DAMAGED'
     | 'LANGUAGE_UNKNOWN'
     | 'LANGUAGE_UNSUPPORTED'
+    | 'SAME_LANGUAGE'
+    | 'REVIEW_NEEDED'
     | 'TRANSLATION_FAILED'
     // Downloads and storage. `details.status` is the HTTP status of a refusal.
     | 'OFFLINE'

@@ -1,0 +1,2 @@
+export * from './persisted';
+export * from './preferences';

@@ -1,0 +1,18 @@
+import { ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { ActionButton, type ActionButtonProps } from './ActionButton';
+import { AppText } from './AppText';
+import { FacingPages } from './FacingPages';
+
+export function EmptyView({ message, action }: { message: string; action?: ActionButtonProps }): ReactElement {
+    return (
+        <ScrollView contentContainerClassName="grow items-center justify-center gap-6 p-8">
+            <FacingPages />
+            <AppText colour="ink-soft" centred>
+                {message}
+            </AppText>
+            {action && <ActionButton {...action} />}
+        </ScrollView>
+    );
+}
