@@ -1,0 +1,13 @@
+export * from './api/blocks';
+export { KEYS as DOCUMENT_KEYS } from './api/changes';
+export * from './api/chapters';
+export * from './api/documents';
+export * from './api/pages';
+export * from './api/queue';
+export * from './api/search';
+export * from './api/stored-files';
+export * from './lib/chapter-title';
+export * from './lib/document-route';
+export * from './lib/fold-text';
+export * from './model/queries';
+export type * from './model/types';

@@ -1,0 +1,4 @@
+export * from './api/token';
+export * from './api/usage';
+export * from './model/entitlement';
+export * from './model/rules';

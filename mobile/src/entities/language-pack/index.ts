@@ -1,0 +1,2 @@
+export * from './model/packs';
+export * from './ui/PackDownload';

@@ -1,0 +1,3 @@
+export * from './backend';
+export { deviceId } from './install';
+export * from './query-client';

@@ -1,0 +1,3 @@
+export * from './billing';
+export * from './stand-ins';
+export type * from './types';
