@@ -1,0 +1,2 @@
+export * from './navigation/RootLayout';
+export * from './navigation/TabsLayout';

@@ -1,0 +1,2 @@
+export { followStore } from './model/purchases';
+export * from './ui/PlanChoices';
