@@ -1,5 +1,6 @@
-import { useAbility } from '@/entities/entitlement';
 import { type ReadingMode, usePreferences } from '@/shared/store';
+
+import { useAbility } from '@/entities/entitlement';
 
 /** The mode that the user chose, or Translated while Bilingual is locked. */
 export function useReadingMode(): ReadingMode {

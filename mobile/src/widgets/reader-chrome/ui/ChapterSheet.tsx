@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Chapter, chapterAt, chapterTitle } from '@/entities/document';
 import { LinkRow, Sheet } from '@/shared/ui';
+
+import { type Chapter, chapterAt, chapterTitle } from '@/entities/document';
 
 interface ChapterSheetProps {
     open: boolean;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAbility } from '@/entities/entitlement';
 import { openPlans } from '@/shared/routes';
 import { prefer, type ReadingMode } from '@/shared/store';
 import { PillGroup } from '@/shared/ui';
+
+import { useAbility } from '@/entities/entitlement';
 
 import { useReadingMode } from '../model/reading-mode';
 

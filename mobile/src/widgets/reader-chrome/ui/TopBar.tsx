@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/shared/routes';

@@ -1,0 +1,1 @@
+export { ViewerPage as default } from '@/pages/viewer';

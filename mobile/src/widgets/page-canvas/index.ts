@@ -1,0 +1,2 @@
+export { PageCanvas, type PageCanvasHandle } from './ui/PageCanvas';
+export { PageStatus } from './ui/PageStatus';

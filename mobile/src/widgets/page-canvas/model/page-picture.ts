@@ -1,0 +1,31 @@
+import { stopIfCancelled } from '@facing/contract';
+import { createQueue } from '@facing/engine';
+import type { Size } from '@facing/engine/page';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { desk, files } from '@/shared/device';
+
+import { type LibraryDocument, storedFileOf } from '@/entities/document';
+
+/** Long enough for a change of mode, and short enough that the URIs stay valid. */
+const KEPT_MS = 3_000;
+
+export interface PagePicture extends Size {
+    tiles: { uri: string; top: number; height: number }[];
+}
+
+const inTurn = createQueue();
+
+/** Pages are drawn one at a time, and one that has scrolled past before its turn is skipped. */
+export function usePagePicture(document: LibraryDocument, index: number): UseQueryResult<PagePicture> {
+    return useQuery({
+        queryKey: ['page-picture', document.id, index],
+        gcTime: KEPT_MS,
+        queryFn: ({ signal }) =>
+            inTurn(async () => {
+                stopIfCancelled(signal);
+                const { tiles, ...size } = await desk.viewPage(await storedFileOf(document), index);
+                return { ...size, tiles: await Promise.all(tiles.map(async ({ path, ...band }) => ({ ...band, uri: await files.uri(path) }))) };
+            }),
+    });
+}
