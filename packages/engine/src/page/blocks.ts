@@ -23,6 +23,8 @@ export type BlockRole = 'paragraph' | 'column' | 'bubble' | 'caption' | 'heading
 export interface Placement {
     /** Where the translation goes: a balloon's free interior, or the block's own area. Text that runs on into another column has several. */
     frames: Box[];
+    /** A balloon's whole free interior, as slabs from top to bottom. */
+    balloon?: Box[];
     /** Polygons over the source lettering and its furigana, to be filled with `background`. */
     covers: Point[][];
     /** Degrees clockwise by which the frames and their text turn about each frame's centre. */

@@ -1,9 +1,6 @@
 /** `data` must start at offset 0 of its buffer: the phone's runtime ignores `byteOffset`. */
 export type Tensor = { dims: readonly number[] } & (
-    | { type: 'float32'; data: Float32Array }
-    | { type: 'uint8'; data: Uint8Array }
-    | { type: 'int32'; data: Int32Array }
-    | { type: 'int64'; data: BigInt64Array }
+    { type: 'float32'; data: Float32Array } | { type: 'uint8'; data: Uint8Array } | { type: 'int32'; data: Int32Array } | { type: 'int64'; data: BigInt64Array }
 );
 
 export interface VisionSession {
@@ -17,6 +14,9 @@ export interface VisionSession {
 export interface VisionRuntime {
     /** How many threads may work at any moment. */
     threads: number;
-    /** `model` is a FileStore location, or the bytes of a graph. A session takes all threads unless told otherwise. */
-    open(model: string | Uint8Array, options?: { threads?: number }): Promise<VisionSession>;
+    /**
+     * `model` is a FileStore location, or the bytes of a graph. `sideBySide` announces many small runs, up to `threads` of them in flight:
+     * a host does best to give each one thread, and may instead queue them.
+     */
+    open(model: string | Uint8Array, options?: { sideBySide?: boolean }): Promise<VisionSession>;
 }

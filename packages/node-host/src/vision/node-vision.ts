@@ -1,26 +1,59 @@
-import type { Tensor, VisionRuntime, VisionSession } from '@facing/engine/ports';
-import * as ort from 'onnxruntime-node';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+import type { VisionRuntime, VisionSession } from '@facing/engine/ports';
 
 const ERRORS_ONLY = 3;
+/** Each worker holds its own copy of the model. */
+const MAX_WORKERS = 4;
 
-function adapt(session: ort.InferenceSession): VisionSession {
+/** A worker keeps the process alive only while it owes an answer. */
+async function answerOf<Answer>(worker: Worker): Promise<Answer> {
+    worker.ref();
+    const [answer] = await once(worker, 'message').finally(() => worker.unref());
+    if (answer instanceof Error) throw answer;
+    return answer;
+}
+
+async function stop(worker: Worker): Promise<void> {
+    worker.ref();
+    worker.postMessage(null);
+    await once(worker, 'exit');
+}
+
+/** onnxruntime-node blocks the thread that calls it, so sessions live in worker threads. */
+async function openSession(model: string | Uint8Array, workerCount: number, threadsEach: number): Promise<VisionSession> {
+    // Idle threads would otherwise spin between runs, on cores that the next step needs.
+    const settings = { intraOpNumThreads: threadsEach, logSeverityLevel: ERRORS_ONLY, extra: { session: { force_spinning_stop: '1' } } };
+    const start = (): Worker => new Worker(new URL('./session-worker.mjs', import.meta.url), { workerData: { model, settings }, execArgv: [] });
+    const idle = Array.from({ length: workerCount }, start);
+    const waiting: ((worker: Worker) => void)[] = [];
+    const take = async (): Promise<Worker> => idle.pop() ?? new Promise(resolve => waiting.push(resolve));
+    const [names] = await Promise.all(idle.map(worker => answerOf<Pick<VisionSession, 'inputNames' | 'outputNames'>>(worker)));
     return {
-        inputNames: session.inputNames,
-        outputNames: session.outputNames,
-        async run(feeds, outputs = session.outputNames) {
-            const inputs = Object.entries(feeds).map(([name, { type, data, dims }]) => [name, new ort.Tensor(type, data, dims)]);
-            return (await session.run(Object.fromEntries(inputs), outputs)) as Record<string, Tensor>;
+        ...names,
+        async run(feeds, outputs) {
+            const worker = await take();
+            try {
+                worker.postMessage({ feeds, outputs });
+                return await answerOf(worker);
+            } finally {
+                if (waiting.length > 0) waiting.shift()?.(worker);
+                else idle.push(worker);
+            }
         },
-        release: () => session.release(),
+        async release() {
+            for (let left = workerCount; left > 0; left--) await stop(await take());
+        },
     };
 }
 
 export function createNodeVision({ threads }: { threads: number }): VisionRuntime {
     return {
         threads,
-        async open(model, options) {
-            const settings = { intraOpNumThreads: options?.threads ?? threads, logSeverityLevel: ERRORS_ONLY } as const;
-            return adapt(await (typeof model === 'string' ? ort.InferenceSession.create(model, settings) : ort.InferenceSession.create(model, settings)));
+        open(model, options) {
+            const workerCount = options?.sideBySide ? Math.min(threads, MAX_WORKERS) : 1;
+            return openSession(model, workerCount, Math.floor(threads / workerCount));
         },
     };
 }

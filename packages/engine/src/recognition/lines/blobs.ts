@@ -1,6 +1,7 @@
-import { boxAround, centreOf, type Point, toDegrees, turnPoint } from '../../page';
+import { type Box, boxAround, centreOf, type Point, toDegrees, turnPoint } from '../../page';
 import type { Region } from '../../ports';
 import type { TextMap } from '../models/detector';
+import { createSets } from '../numbers';
 
 /** Pixels `start` up to `end` of a row. */
 export interface Run {
@@ -12,11 +13,7 @@ export interface Run {
 /** The connected patches of a mask, each as its runs from the top down. */
 export function findBlobs({ mask, width, height }: Pick<TextMap, 'mask' | 'width' | 'height'>): Run[][] {
     const runs: Run[] = [];
-    const parents: number[] = [];
-    const rootOf = (index: number): number => {
-        while (parents[index] !== index) index = parents[index] = parents[parents[index]];
-        return index;
-    };
+    const sets = createSets();
     for (let y = 0, above = 0; y < height; y++) {
         // `indexOf` is native, so the empty parts of the page cost no JavaScript.
         const row = mask.subarray(y * width, (y + 1) * width);
@@ -24,17 +21,28 @@ export function findBlobs({ mask, width, height }: Pick<TextMap, 'mask' | 'width
         for (let start = row.indexOf(1); start >= 0;) {
             const gap = row.indexOf(0, start);
             const end = gap < 0 ? width : gap;
-            const index = runs.push({ y, start, end }) - 1;
-            parents.push(index);
+            const index = sets.add();
+            runs.push({ y, start, end });
             while (above < firstOfRow && runs[above].end < start) above++;
-            for (let other = above; other < firstOfRow && runs[other].start <= end; other++) parents[rootOf(other)] = rootOf(index);
+            for (let other = above; other < firstOfRow && runs[other].start <= end; other++) sets.join(index, other);
             start = row.indexOf(1, end);
         }
         above = firstOfRow;
     }
-    const blobs = new Map<number, Run[]>();
-    runs.forEach((run, index) => blobs.get(rootOf(index))?.push(run) ?? blobs.set(rootOf(index), [run]));
-    return [...blobs.values()];
+    return sets.gather(runs);
+}
+
+export function blobBox(blob: Run[]): Box {
+    let [left, right] = [Infinity, 0];
+    for (const { start, end } of blob) {
+        if (start < left) left = start;
+        if (end > right) right = end;
+    }
+    return { x: left, y: blob[0].y, w: right - left, h: blob[blob.length - 1].y + 1 - blob[0].y };
+}
+
+export function blobArea(blob: Run[]): number {
+    return blob.reduce((area, { start, end }) => area + end - start, 0);
 }
 
 function convexHull(points: Point[]): Point[] {

@@ -1,0 +1,98 @@
+import { regionOfBox } from '../../imaging';
+import type { Size } from '../../page';
+import type { Picture, Region } from '../../ports';
+import type { Job } from '../job';
+import { knob, trace } from '../knob';
+import { type Detector, DETECTOR_STEP, type TextMap } from '../models/detector';
+import { clamp, quantile, sum } from '../numbers';
+import { blobArea, enclose, findBlobs } from './blobs';
+
+/** Enough for the lettering of comics, signs and screens. */
+const FIRST_SHORT_SIDE = knob('side', 480);
+const FIRST_MAX_SCALE = 1.25;
+const MAX_SCALE = 2;
+const MAX_CLOSE_SHORT_SIDE = 1600;
+const MAX_MAP_PIXELS = 48_000_000;
+const TILE_PIXELS = 1_000_000;
+const TILE_MAX_SIDE = 1536;
+const TILE_MARGIN = 2 * DETECTOR_STEP;
+const MIN_STRENGTH = knob('strength', 0.45);
+const MIN_AREA = 8;
+/** Lines thinner than this, in the detector's pixels, run together or get lost. */
+const TOO_THIN = knob('thin', 11.5);
+const COMFORTABLE = knob('comf', 16);
+const MARGINS = { ends: knob('me', 1.2), besideRow: knob('mr', 1.15), besideColumn: knob('mc', 0.65) };
+
+interface Stretch {
+    start: number;
+    end: number;
+    keepFrom: number;
+    keepTo: number;
+}
+
+/** Cuts a side into overlapping stretches, each of which answers for its middle part only. */
+function stretchesOf(length: number, longest: number): Stretch[] {
+    const count = length <= longest ? 1 : Math.ceil(length / (longest - 2 * TILE_MARGIN));
+    const edge = (index: number): number => Math.round((index * length) / count / DETECTOR_STEP) * DETECTOR_STEP;
+    return Array.from({ length: count }, (_, index) => {
+        const [keepFrom, keepTo] = [edge(index), edge(index + 1)];
+        return { start: Math.max(0, keepFrom - TILE_MARGIN), end: Math.min(length, keepTo + TILE_MARGIN), keepFrom, keepTo };
+    });
+}
+
+/** Tiles are stitched into one map before lines are looked for, so a line across a seam is found once. */
+async function mapPicture(picture: Picture, { width, height }: Size, detector: Detector, job: Job): Promise<TextMap> {
+    const map = { width, height, mask: new Uint8Array(width * height), strength: new Uint8Array(width * height) };
+    const [scaleX, scaleY] = [picture.width / width, picture.height / height];
+    for (const across of stretchesOf(width, TILE_MAX_SIDE)) {
+        const w = across.end - across.start;
+        for (const down of stretchesOf(height, Math.min(TILE_MAX_SIDE, TILE_PIXELS / w))) {
+            await job.pause();
+            const h = down.end - down.start;
+            const region = regionOfBox({ x: across.start * scaleX, y: down.start * scaleY, w: w * scaleX, h: h * scaleY });
+            const tile = await detector.map(await picture.sample(region, { width: w, height: h }));
+            for (let y = down.keepFrom; y < down.keepTo; y++) {
+                const row = (y - down.start) * w - across.start;
+                map.mask.set(tile.mask.subarray(row + across.keepFrom, row + across.keepTo), y * width + across.keepFrom);
+                map.strength.set(tile.strength.subarray(row + across.keepFrom, row + across.keepTo), y * width + across.keepFrom);
+            }
+            job.report('finding', (across.keepFrom * height + (across.keepTo - across.keepFrom) * down.keepTo) / (width * height));
+        }
+    }
+    return map;
+}
+
+async function sight(picture: Picture, scale: number, detector: Detector, job: Job): Promise<Region[]> {
+    const [width, height] = [picture.width, picture.height].map(side => Math.max(1, Math.round((side * scale) / DETECTOR_STEP)) * DETECTOR_STEP);
+    const map = await mapPicture(picture, { width, height }, detector, job);
+    return findBlobs(map).flatMap(blob => {
+        const area = blobArea(blob);
+        if (area < MIN_AREA) return [];
+        let total = 0;
+        for (const { y, start, end } of blob) for (let at = y * width + start; at < y * width + end; at++) total += map.strength[at];
+        const core = enclose(blob, { x: picture.width / width, y: picture.height / height });
+        // The detector marks a shrunken line. This undoes the shrinking.
+        const margin = (core.width * core.height) / (core.width + core.height);
+        const [sideways, upwards] = core.height > core.width * 1.2 ? [MARGINS.besideColumn, MARGINS.ends] : [MARGINS.ends, MARGINS.besideRow];
+        const region = { ...core, width: core.width + margin * sideways, height: core.height + margin * upwards };
+        return total / area / 255 >= MIN_STRENGTH ? [region] : [];
+    });
+}
+
+export const lengthOf = (region: Region): number => Math.max(region.width, region.height);
+export const thicknessOf = (region: Region): number => Math.min(region.width, region.height);
+
+/** Looks at the picture small, which is quick, and again closer if its print turns out fine. The regions are turned by 45 degrees at most. */
+export async function sightLines(picture: Picture, detector: Detector, job: Job): Promise<Region[]> {
+    const shortSide = Math.min(picture.width, picture.height);
+    const closest = Math.min(MAX_SCALE, MAX_CLOSE_SHORT_SIDE / shortSide, Math.sqrt(MAX_MAP_PIXELS / (picture.width * picture.height)));
+    const scale = Math.min(FIRST_MAX_SCALE, FIRST_SHORT_SIDE / shortSide, closest);
+    let found = await sight(picture, scale, detector, job);
+    const finest = quantile(found, 0.25, thicknessOf, lengthOf) * scale;
+    trace('first', found.length, 'finest', finest.toFixed(1), 'chars', sum(found.map(one => lengthOf(one) / thicknessOf(one))).toFixed(0));
+    if (finest < TOO_THIN) {
+        const closer = clamp((scale * COMFORTABLE) / (finest || COMFORTABLE / 2), scale, closest);
+        if (closer > scale * 1.2) found = await sight(picture, closer, detector, job);
+    }
+    return found;
+}

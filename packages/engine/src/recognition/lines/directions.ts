@@ -1,0 +1,28 @@
+import type { Region } from '../../ports';
+import { redirect } from '../frames';
+import { bestOf, quantile, sum } from '../numbers';
+import { lengthOf, thicknessOf } from './cores';
+
+/** From this length to thickness on, a line's shape shows which way it runs. */
+const CLEARLY_LONG = 1.45;
+/** From this on, its tilt is to be trusted too. */
+const STEADY = 3.5;
+const STEEP_TILT = 12;
+
+export const slenderness = (region: Region): number => lengthOf(region) / thicknessOf(region);
+const isTall = (region: Region): boolean => region.height > region.width;
+
+/** Points each line rightwards or downwards. A short one, whose shape says little, follows the nearest long one. */
+export function directLines(seen: Region[]): Region[] {
+    const long = seen.filter(region => slenderness(region) >= CLEARLY_LONG);
+    const steady = seen.filter(region => slenderness(region) >= STEADY);
+    const pageTilt = quantile(steady, 0.5, region => region.angle, lengthOf);
+    const pageIsTall = sum(long.map(region => (isTall(region) ? 1 : -1) * slenderness(region))) > 0;
+    return seen.map(region => {
+        const distanceTo = (other: Region): number => Math.hypot(other.centre.x - region.centre.x, other.centre.y - region.centre.y);
+        const nearest = long.length > 0 ? bestOf(long, other => -distanceTo(other)) : region;
+        const runsDown = distanceTo(nearest) < 3 * lengthOf(region) ? isTall(nearest) && (pageIsTall || nearest === region) : pageIsTall;
+        const ownTilt = slenderness(region) >= STEADY || (slenderness(region) >= 2 && Math.abs(region.angle) > STEEP_TILT);
+        return redirect({ ...region, angle: ownTilt ? region.angle : pageTilt }, runsDown ? 90 : 0);
+    });
+}

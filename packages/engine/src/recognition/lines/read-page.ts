@@ -1,0 +1,88 @@
+import { growBox, sharedArea } from '../../page';
+import type { Picture, Region } from '../../ports';
+import { boxInFrame, redirect } from '../frames';
+import type { Job } from '../job';
+import { knob, trace } from '../knob';
+import type { Reader } from '../models/reader';
+import { bestOf, sum } from '../numbers';
+import { directLines, slenderness } from './directions';
+import { measureInk } from './ink';
+import { CAREFUL, QUICK, readLine, type StripShape, type TextLine } from './read-line';
+
+const SURE = knob('sure', 0.9);
+export const LEGIBLE = knob('legible', 0.7);
+/** How many of the longest lines decide which recognizer reads the page, and which way up it is. */
+const SAMPLE_LINES = 6;
+/** A later choice must read the sample this much better than an earlier one. */
+const CLEAR_LEAD = 0.04;
+
+/** Opens a recognizer; they are tried in order, and only while none reads well. */
+export type ReaderChoice = () => Promise<Reader>;
+
+interface Attempt {
+    reader: Reader;
+    /** 180 for a page that is upside down. */
+    turn: number;
+    lines: Map<Region, TextLine>;
+    score: number;
+}
+
+const weightOf = (line: TextLine): number => slenderness(line.region);
+
+/** Every line of the page, legible or not. */
+export async function readPage(picture: Picture, sightings: Region[], choices: ReaderChoice[], job: Job): Promise<{ lines: TextLine[]; reader: Reader }> {
+    // Longest first, so that the threads finish together.
+    const seen = directLines(sightings).sort((a, b) => slenderness(b) - slenderness(a));
+    const bounds = seen.map(region => boxInFrame(region, 0));
+
+    async function read(reader: Reader, region: Region, turn: number, shape: StripShape): Promise<TextLine> {
+        const turned = redirect(region, turn);
+        const near = growBox(bounds[seen.indexOf(region)], 4 * turned.height);
+        const others = seen.filter((other, index) => other !== region && sharedArea(near, bounds[index]) > 0).map(other => boxInFrame(other, turned.angle));
+        return readLine(picture, reader, await measureInk(picture, turned, others), turned, shape);
+    }
+
+    async function attempt(reader: Reader, turn: number): Promise<Attempt> {
+        const sample = seen.slice(0, SAMPLE_LINES);
+        const lines = await job.each(sample, region => read(reader, region, turn, QUICK));
+        const score = sum(lines.map(line => line.legibility * weightOf(line))) / sum(lines.map(weightOf));
+        trace('attempt', turn, score.toFixed(2));
+        return { reader, turn, score, lines: new Map(sample.map((region, index) => [region, lines[index]])) };
+    }
+
+    async function chooseAttempt(): Promise<Attempt> {
+        let best: Attempt | undefined;
+        for (const turn of [0, 180]) {
+            for (const choice of choices) {
+                const next = await attempt(await choice(), turn);
+                if (!best || next.score > best.score + CLEAR_LEAD * (turn ? 4 : 1)) best = next;
+                const lines = [...best.lines.values()];
+                const isUpright = lines.some(line => line.legibility > 0.97 && line.text.length > 3);
+                if (best.score >= 0.95 || (isUpright && choice === choices[choices.length - 1])) return best;
+            }
+        }
+        return best as Attempt;
+    }
+
+    const { reader, turn, lines: sampled } = await chooseAttempt();
+
+    async function readWell(region: Region): Promise<TextLine> {
+        const tries = [sampled.get(region) ?? (await read(reader, region, turn, QUICK))];
+        const isDoubtful = (bar: number): boolean => tries.every(line => line.legibility < bar);
+        const isPrint = tries[0].strokes.length > 0 || slenderness(region) > 2.5;
+        if (isDoubtful(SURE) && (isPrint || !isDoubtful(0.5))) tries.push(await read(reader, region, turn, CAREFUL));
+        if (isDoubtful(LEGIBLE) && isPrint && slenderness(region) < 2.2)
+            tries.push(await read(reader, region, region.angle > 45 ? turn - 90 : turn + 90, QUICK));
+        if (isDoubtful(LEGIBLE) && isPrint && slenderness(region) > 3 && region.angle > 45) tries.push(await read(reader, region, turn + 180, QUICK));
+        trace(
+            'line',
+            Math.round(region.centre.x),
+            Math.round(region.centre.y),
+            Math.round(region.angle),
+            tries.map(line => `${line.text} ${line.legibility.toFixed(2)} em${line.em.toFixed(0)} s${line.strokes.length}`).join(' | '),
+        );
+        return bestOf(tries, line => line.legibility - (line.region.angle === tries[0].region.angle ? 0 : 0.2));
+    }
+
+    return { lines: await job.each(seen, readWell, 'reading'), reader };
+}
