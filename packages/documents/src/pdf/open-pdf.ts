@@ -32,8 +32,9 @@ export async function openPdfPages(source: ByteSource, password: string | undefi
         await ending?.close();
     }
 
-    async function failAfterEnding(error: unknown): Promise<never> {
-        await endSession();
+    function failAfterEnding(error: unknown): never {
+        // Not awaited: pdf.js never finishes closing a file whose read has failed.
+        void endSession();
         throw error;
     }
 

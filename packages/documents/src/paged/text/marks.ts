@@ -8,9 +8,8 @@ const VISIBLE_CONTRAST = 48;
 const STROKE_CONTRAST = 100;
 /** A shape of fewer cells is dust, or an accent that reaches past its line. */
 const FEWEST_CELLS = 6;
-/** In a table or a text box nearly all of the ink lies in straight lines of at least this many cells. */
-const STRAIGHT_CELLS = 5;
-const MOST_STRAIGHT_IN_A_FIGURE = 0.85;
+/** In a table or a text box nearly all of the ink lies in upright and level lines. */
+const MOST_STRAIGHT_IN_A_FIGURE = 0.8;
 
 export interface Shape {
     box: Box;
@@ -27,34 +26,40 @@ export class Marks {
     private readonly down: number;
     private readonly inked: Uint8Array;
     private readonly strokes: Uint8Array;
+    private readonly edgesAcross: Uint8Array;
+    private readonly edgesDown: Uint8Array;
 
     constructor({ width, height, data }: Pixels) {
         const cell = (this.cell = Math.max(2, Math.round(Math.sqrt(width * height * Math.SQRT2) / CELLS_ALONG_A_PAGE)));
         [this.across, this.down] = [Math.ceil(width / cell), Math.ceil(height / cell)];
         this.inked = new Uint8Array(this.across * this.down);
         this.strokes = new Uint8Array(this.across * this.down);
-        const lightAt = (x: number, y: number): number => {
-            const at = (y * width + x) * 4;
-            return (data[at] + 2 * data[at + 1] + data[at + 2]) >> 2;
+        this.edgesAcross = new Uint8Array(this.across * this.down);
+        this.edgesDown = new Uint8Array(this.across * this.down);
+
+        /** Notes where the light changes most along a line of pixels, and returns its contrast. */
+        const scan = (pixel: number, stride: number, steps: number, edges: Uint8Array, at: number): number => {
+            let [darkest, lightest, previous, sharpest, edge] = [255, 0, 0, 0, 0];
+            for (let step = 0, byte = pixel * 4; step <= steps; step++, byte += stride * 4) {
+                const light = (data[byte] + 2 * data[byte + 1] + data[byte + 2]) >> 2;
+                darkest = Math.min(darkest, light);
+                lightest = Math.max(lightest, light);
+                if (step > 0 && Math.abs(light - previous) > sharpest) {
+                    sharpest = Math.abs(light - previous);
+                    edge = step;
+                }
+                previous = light;
+            }
+            if (lightest - darkest > VISIBLE_CONTRAST) edges[at] = edge;
+            return lightest - darkest;
         };
         // The middle row and the middle column of a cell meet every line that passes through it.
-        for (let row = 0, at = 0; row < this.down; row++) {
-            const middleY = Math.min(row * cell + (cell >> 1), height - 1);
-            for (let column = 0; column < this.across; column++, at++) {
-                const middleX = Math.min(column * cell + (cell >> 1), width - 1);
-                let [darkest, lightest] = [255, 0];
-                for (let step = 0; step <= cell; step++) {
-                    const light = lightAt(Math.min(column * cell + step, width - 1), middleY);
-                    darkest = Math.min(darkest, light);
-                    lightest = Math.max(lightest, light);
-                }
-                if (lightest - darkest > STROKE_CONTRAST) this.strokes[at] = 1;
-                for (let step = 0; step <= cell; step++) {
-                    const light = lightAt(middleX, Math.min(row * cell + step, height - 1));
-                    darkest = Math.min(darkest, light);
-                    lightest = Math.max(lightest, light);
-                }
-                if (lightest - darkest > VISIBLE_CONTRAST) this.inked[at] = 1;
+        for (let top = 0, at = 0; top < height; top += cell) {
+            for (let left = 0; left < width; left += cell, at++) {
+                const [w, h] = [Math.min(cell, width - 1 - left), Math.min(cell, height - 1 - top)];
+                if (scan((top + (h >> 1)) * width + left, 1, w, this.edgesAcross, at) > STROKE_CONTRAST) this.strokes[at] = 1;
+                scan(top * width + left + (w >> 1), width, h, this.edgesDown, at);
+                if (this.edgesAcross[at] || this.edgesDown[at]) this.inked[at] = 1;
             }
         }
     }
@@ -94,7 +99,7 @@ export class Marks {
             }
             if (cells.length < FEWEST_CELLS) continue;
             const top = Math.floor(start / across);
-            const straight = cells.filter(at => this.isInLine(at, 1, across) || this.isInLine(at, across, 1)).length;
+            const straight = cells.filter(at => this.isInLine(at)).length;
             shapes.push({
                 box: this.boxOf(left, top, right - left + 1, bottom - top + 1),
                 parts: this.partsOf(cells),
@@ -104,14 +109,10 @@ export class Marks {
         return shapes;
     }
 
-    /** In a long run of ink that is thin the other way. */
-    private isInLine(at: number, along: number, aside: number): boolean {
-        const reach = (step: number): number => {
-            let count = 0;
-            while (count < STRAIGHT_CELLS && this.inked[at + (count + 1) * step]) count++;
-            return count;
-        };
-        return reach(along) + reach(-along) >= STRAIGHT_CELLS && reach(aside) + reach(-aside) <= 1;
+    /** An upright or level line has its edge at the same place in the next cell. */
+    private isInLine(at: number): boolean {
+        const repeats = (edges: Uint8Array, step: number): boolean => edges[at] > 0 && (edges[at] === edges[at - step] || edges[at] === edges[at + step]);
+        return repeats(this.edgesAcross, this.across) || repeats(this.edgesDown, 1);
     }
 
     /** Runs of cells in a row, each joined to an equal run above it. */

@@ -38,7 +38,7 @@ export function paragraphsOf(lines: Line[], paper: Paper, tolerance: number): Pa
     function usualPitchAt(size: number): number {
         if (!usualPitches.has(size)) {
             const alike = pitches.filter(other => Math.abs(other.size - size) <= tolerance * size * 0.6).map(other => other.pitch);
-            usualPitches.set(size, alike.length < 3 ? 1.4 * size : quantileOf(alike, 0.35));
+            usualPitches.set(size, alike.length < 3 ? Math.min(1.55 * size, ...alike) : quantileOf(alike, 0.35));
         }
         return usualPitches.get(size) ?? size;
     }
@@ -60,8 +60,9 @@ export function paragraphsOf(lines: Line[], paper: Paper, tolerance: number): Pa
     });
 }
 
-/** A tall formula in a line pushes its neighbours away. */
-function overhangOf({ runs, box }: Line): number {
+/** Ruby or a tall formula in a line pushes its neighbours away. */
+function overhangOf({ runs, box, size }: Line): number {
+    if (runs.some(run => run.ruby)) return size / 4;
     return runs.some(run => run.stacked || run.math) ? (unionOf(runs.map(run => run.box)).h - box.h) / 2 : 0;
 }
 

@@ -3,10 +3,11 @@ import { type Box, boxAround, growBox, type PageContent, sharedArea } from '@fac
 import type { Pixels } from '@facing/engine/ports';
 
 import { placeBlock, type PlacedBlock } from './blocks';
+import { figuresOf } from './figures';
 import { type Flow, flowsOf, lengthOf } from './flows';
 import { withFractionsJoined } from './formulas';
 import { type Line, linesOf } from './lines';
-import { Marks, type Shape } from './marks';
+import { Marks } from './marks';
 import { inReadingOrder, passagesOf } from './order';
 import { type Paragraph, paragraphsOf } from './paragraphs';
 import { withRubyAttached } from './ruby';
@@ -23,7 +24,6 @@ const SIZE_TOLERANCE = { typeset: 0.08, scan: 0.28 };
 /** Recognizers size each line or word afresh. */
 const MOST_TYPESET_SIZES = 20;
 const MOST_WORDS_IN_A_LABEL = 4;
-const LARGEST_FIGURE_SHARE = 0.6;
 /** A lone letter of an alphabet is a label or a variable. */
 const WORD = /\p{L}\p{M}*\p{L}|[\p{Lo}]/u;
 const ROMAN_PAGE_NUMBER = /^[\s–—-]*(?=[ivxlc])(xc|xl|l?x{0,3})(ix|iv|v?i{0,3})[\s–—-]*$/i;
@@ -36,8 +36,8 @@ export function readTextLayer(pageRuns: PageRun[], pixels: Pixels, isScan: boole
     if (runs.length === 0 || lengthOf(runs) < LEAST_VISIBLE_SHARE * lengthOf(pageRuns)) return null;
 
     const linesByFlow = flows.map(({ runs, paper }) => linesOf(withFractionsJoined(withRubyAttached(runs), paper), paper));
-    const prose = linesByFlow.flat().flatMap(line => (line.formula ? [] : line.text));
-    if (linesByFlow.flat().length > MAX_LINES || !readsAsText(runs, prose, isScan)) return null;
+    const lines = linesByFlow.flat();
+    if (lines.length > MAX_LINES || !readsAsText(lines, isScan)) return null;
 
     const marks = new Marks(pixels);
     const lettering = marks.letteringShare();
@@ -50,7 +50,7 @@ export function readTextLayer(pageRuns: PageRun[], pixels: Pixels, isScan: boole
         page,
         figures: figuresOf(marks.shapes(), page),
         tolerance: isScan || new Set(runs.map(run => run.size.toFixed(1))).size > MOST_TYPESET_SIZES ? SIZE_TOLERANCE.scan : SIZE_TOLERANCE.typeset,
-        text: prose.join('\n').toLowerCase(),
+        text: lines.map(line => line.text.toLowerCase()).join('\n'),
         bodySize: commonest(
             runs,
             run => Math.round(run.size),
@@ -73,15 +73,6 @@ export function readTextLayer(pageRuns: PageRun[], pixels: Pixels, isScan: boole
     return { width: pixels.width, height: pixels.height, blocks, obstacles };
 }
 
-const areaOf = (box: Box): number => box.w * box.h;
-
-/** Drawings and pictures, and the axes or frames that they largely fill. */
-function figuresOf(shapes: Shape[], page: Box): Box[] {
-    const modest = shapes.filter(({ box }) => areaOf(box) < LARGEST_FIGURE_SHARE * areaOf(page));
-    const drawings = modest.filter(shape => shape.figure).map(shape => shape.box);
-    return modest.filter(({ box, figure }) => figure || drawings.some(drawing => sharedArea(drawing, box) > areaOf(box) / 3)).map(shape => shape.box);
-}
-
 interface Setting {
     page: Box;
     figures: Box[];
@@ -96,7 +87,8 @@ function layOut({ paper }: Flow, lines: Line[], { figures, tolerance, text, body
 
     function isLabel({ lines, box, size }: Paragraph): boolean {
         const onPage = turnBox(box, angle);
-        const isInside = (figure: Box): boolean => Math.min(figure.w, figure.h) > 3 * size && sharedArea(growBox(figure, size / 2), onPage) > 0.8 * areaOf(box);
+        const isInside = (figure: Box): boolean =>
+            Math.min(figure.w, figure.h) > 3 * size && sharedArea(growBox(figure, size / 2), onPage) > 0.8 * box.w * box.h;
         return size < 1.3 * bodySize && lines.every(line => countWords(line.text) <= MOST_WORDS_IN_A_LABEL) && figures.some(isInside);
     }
 

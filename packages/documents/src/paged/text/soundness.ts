@@ -1,4 +1,6 @@
-import { countOf, type Run, sumOf } from './runs';
+import { lengthOf } from './flows';
+import type { Line } from './lines';
+import { countOf, sumOf } from './runs';
 
 const FEWEST_TO_JUDGE = 20;
 const MOST_UNMAPPED = 0.1;
@@ -16,10 +18,13 @@ const COUNTED = /[^\s.,:;()[\]'’‘"“”„«»/…·•_=+−–—\u3000-\
 const TOKEN = /[\p{L}\p{M}\p{N}\p{Sc}%]+/gu;
 
 /** Whether the characters that a file gives for its glyphs read as language at all. */
-export function readsAsText(runs: Run[], lines: string[], isScan: boolean): boolean {
-    const plain = runs.filter(run => !run.math && run.text.length > 1);
+export function readsAsText(lines: Line[], isScan: boolean): boolean {
+    const plain = lines.flatMap(line => line.runs).filter(run => !run.math && run.text.length > 1);
     if (sumOf(plain, run => countOf(run.text, UNMAPPED)) > MOST_UNMAPPED * sumOf(plain, run => run.text.length)) return false;
-    const text = lines.join(' ');
+    // Junk looks like mathematics, so formulas in ordinary fonts are excused only while they are the lesser part.
+    const doubtful = lines.filter(line => !(line.formula && line.runs.some(run => run.math)));
+    const prose = doubtful.filter(line => !line.formula);
+    const text = (2 * lengthOf(prose) > lengthOf(doubtful) ? prose : doubtful).map(line => line.text).join(' ');
     const counted = countOf(text, COUNTED);
     if (counted < FEWEST_TO_JUDGE) return true;
     const tokens = text.match(TOKEN) ?? [];
