@@ -51,14 +51,7 @@ export interface Languages {
 
 const isSquare = (text: string): boolean => (text.match(SQUARE_LETTER)?.length ?? 0) * 3 > (text.match(LETTER)?.length ?? 0);
 
-function describePassage(
-    block: TranslatedBlock,
-    placement: Placement & { balloon?: Box[] },
-    text: string,
-    languages: Languages,
-    rooms: Room[],
-    pageWidth: number,
-): Passage {
+function describePassage(block: TranslatedBlock, placement: Placement, text: string, languages: Languages, rooms: Room[], pageWidth: number): Passage {
     const centred = placement.align === 'center';
     const inBalloon = block.role === 'bubble';
     const typeface = typefaceFor([languages.targetLang, languages.sourceLang], inBalloon || block.role === 'heading' || (block.role === 'caption' && centred));

@@ -5,7 +5,8 @@ import { languageName } from '@/shared/i18n';
 import { usePreferences } from '@/shared/store';
 
 import { type LibraryDocument, useChapters } from '@/entities/document';
-import { TranslationOptions } from '@/features/translate-document';
+import { ExportButton } from '@/features/export-document';
+import { translatePages, TranslationOptions } from '@/features/translate-document';
 import { PageCanvas, type PageCanvasHandle, PageStatus } from '@/widgets/page-canvas';
 import { ReaderFrame, useBars, useReadingMode } from '@/widgets/reader-chrome';
 
@@ -32,6 +33,7 @@ export function Viewer({ document }: { document: LibraryDocument }): ReactElemen
             onSeek={next => canvas.current?.seek(next)}
             reversed={flow === 'right-to-left'}
             chapters={useChapters(document.id)}
+            actions={<ExportButton document={document} onTranslateRest={translatePages} />}
             options={close => (
                 <>
                     {turnable && <FlowChoice flow={flow} />}

@@ -1,0 +1,1 @@
+export { handOff } from './hand-off';
