@@ -45,10 +45,10 @@ function scatter({ values, active, blocksAcross }: Coefficients, shrink: number)
 const lift = (near: number, far: number): number => (9 * near - far + 16) >> 5;
 const predict = (near: number, far: number): number => (9 * near - far + 8) >> 4;
 
-function liftAtEdge(samples: Int16Array, at: number, step: number, k: number, count: number, beyond = 0): void {
-    const near = (k >= 1 ? samples[at - step] : 0) + (k + 1 < count ? samples[at + step] : 0);
-    const far = (k >= 3 ? samples[at - 3 * step] : 0) + (k + 3 < count ? samples[at + 3 * step] : beyond);
-    samples[at] -= lift(near, far);
+/** Samples past the end are zero, except that the first eight places hold `padding`. */
+function liftAtEdge(samples: Int16Array, at: number, step: number, k: number, count: number, padding = 0): void {
+    const after = (by: number): number => (k + by < count ? samples[at + by * step] : k + by < 8 ? padding : 0);
+    samples[at] -= lift((k >= 1 ? samples[at - step] : 0) + after(1), (k >= 3 ? samples[at - 3 * step] : 0) + after(3));
 }
 
 function predictAtEdge(samples: Int16Array, at: number, step: number, k: number, count: number): void {
@@ -75,9 +75,9 @@ function restoreColumns(samples: Int16Array, scale: number, across: number, step
 function restoreRow(samples: Int16Array, start: number, step: number, count: number): void {
     const far = 3 * step;
     // In a row of under eight samples, real files repeat the last odd sample past the end where the reference has zero.
-    const beyond = count >= 4 ? samples[start + ((count - 2) | 1) * step] : 0;
+    const padding = count >= 4 ? samples[start + ((count - 2) | 1) * step] : 0;
     for (let k = 0, at = start; k < count; k += 2, at += 2 * step) {
-        if (k < 3 || k + 3 >= count) liftAtEdge(samples, at, step, k, count, k === 2 || k === 4 ? beyond : 0);
+        if (k < 3 || k + 3 >= count) liftAtEdge(samples, at, step, k, count, padding);
         else samples[at] -= lift(samples[at - step] + samples[at + step], samples[at - far] + samples[at + far]);
     }
     for (let k = 1, at = start + step; k < count; k += 2, at += 2 * step) {

@@ -48,9 +48,9 @@ describe('a page looks as in ddjvu', () => {
         expect(await distanceOf(photo(painted(203, 131), options))).toBe(0);
     });
 
-    test('as a photograph of any size from 49 pixels up', async () => {
+    test('as a photograph of any small size', async () => {
         await fc.assert(
-            fc.asyncProperty(fc.integer({ min: 49, max: 140 }), fc.integer({ min: 49, max: 140 }), fc.constantFrom(1, 3), async (width, height, channels) => {
+            fc.asyncProperty(fc.integer({ min: 16, max: 140 }), fc.integer({ min: 16, max: 140 }), fc.constantFrom(1, 3), async (width, height, channels) => {
                 expect(await distanceOf(photo(painted(width, height, channels)))).toBe(0);
             }),
             { numRuns: 20 },

@@ -8,6 +8,7 @@ import { ASCENT, COLUMN_BASELINE, DESCENT, type PageRun, type Run, sumOf, UNSPAC
 const MAX_LEAN = 6;
 const SMALLEST_SIZE = 3;
 const FAINTEST_INK = 45;
+const KANA = /^[\p{Script=Hiragana}\p{Script=Katakana}ー]+$/u;
 
 export interface Flow {
     paper: Paper;
@@ -58,7 +59,9 @@ function withStacksAsColumns(runs: PageRun[]): PageRun[] {
         const [from, to] = [centreOfRun(upper), centreOfRun(lower)];
         const { x, y } = turnPoint({ x: to.x - from.x, y: to.y - from.y }, (upper.vertical ? 90 : 0) - upper.angle);
         const gap = y - sumOf([upper, lower], run => (run.vertical ? run.length : run.size)) / 2;
-        return Math.abs(x) < 0.7 * upper.size && gap > -0.7 * upper.size && gap < 0.3 * upper.size;
+        // Ruby is spread out over its word.
+        const widest = KANA.test(upper.text + lower.text) ? 1.2 : 0.3;
+        return Math.abs(x) < 0.7 * upper.size && gap > -0.7 * upper.size && gap < widest * upper.size;
     };
     const isBeside = (left: PageRun | undefined, right: PageRun | undefined): boolean => {
         if (!left || !right || left.vertical || right.vertical) return false;

@@ -10,7 +10,8 @@ const ACCENTS = '`´ˆ˜¯˘˙¨˚˝ˇ¸';
 const COMBINING = '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030a\u030b\u030c\u0327';
 
 /** A bullet, or the number of an item or section. */
-export const MARKER = /^(?:[•◦▪■□●○‣⁃∗*·►➢✓\ue000-\uf8ff]|\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})\)|\[\d{1,3}\]|\d{1,2}\.(?:\d{1,2}\.?)*|[①-⑳])(?=\s|$)/u;
+export const MARKER =
+    /^(?:[•‣⁃∗*·\u25a0-\u25ff\u2700-\u27bf\ue000-\uf8ff]|\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})\)|\[\d{1,3}\]|\d{1,2}\.(?:\d{1,2}\.?)*|[①-⑳])(?=\s|$)/u;
 
 export const isMarker = (text: string): boolean => MARKER.exec(text)?.[0] === text;
 

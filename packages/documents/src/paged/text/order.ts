@@ -54,6 +54,7 @@ function panelsOf(columns: Paragraph[][]): Paragraph[][] {
 }
 
 function holdsCells(paragraphs: Paragraph[]): boolean {
+    if (2 * paragraphs.filter(({ lines }) => MARKER.test(lines[0].text)).length > paragraphs.length) return false;
     const words = paragraphs.map(({ lines }) => sumOf(lines, line => countWords(line.text)));
     const inCells = sumOf(words, count => (count <= 3 * MOST_WORDS_IN_A_CELL ? count : 0));
     return quantileOf(words, 0.5) <= MOST_WORDS_IN_A_CELL && 2 * inCells > sumOf(words, count => count);

@@ -14,6 +14,7 @@ const WIDEST_CELL = 14;
 /** An alphabet needs this much across to be set in the place of vertical columns. */
 const NARROWEST_VERTICAL = 7;
 
+const FOOTNOTE = /^[¹²³⁴-⁹]/;
 const SENTENCE_END = /[.!?:。！？…][\p{Pe}\p{Pf}"'“⁰¹²³⁴-⁹\s]*$|[」』]$/u;
 
 export const endsSentence = (text: string): boolean => SENTENCE_END.test(text.slice(-12));
@@ -51,7 +52,9 @@ export function paragraphsOf(lines: Line[], paper: Paper, tolerance: number): Pa
         stack.slice(1).forEach((line, at) => {
             const [above, group] = [stack[at], lastOf(groups)];
             const isFar = line.baseline - above.baseline > PARAGRAPH_SPACING * usualPitchAt(line.size) + overhangOf(above) + overhangOf(line);
-            const isNextCell = column.w < WIDEST_CELL * line.size && !line.runs[0].vertical && startsRow(line, above, rowMatesOf(line), rowMatesOf(above));
+            const isInItem = MARKER.test(group[0].text) && line.box.x > group[0].box.x + line.size / 2;
+            const isNextCell =
+                !isInItem && column.w < WIDEST_CELL * line.size && !line.runs[0].vertical && startsRow(line, above, rowMatesOf(line), rowMatesOf(above));
             if (isFar || isNextCell || startsParagraph(line, group, stack[at + 2], column)) groups.push([line]);
             else group.push(line);
         });
@@ -114,7 +117,8 @@ function startsParagraph(line: Line, paragraph: Line[], below: Line | undefined,
     const above = lastOf(paragraph);
     const { size } = line;
     const [ended, indent] = [endsSentence(above.text), (line.box.x - above.box.x) / size];
-    if (MARKER.test(line.text) && (ended || MARKER.test(paragraph[0].text) || !/^\(?\d/.test(line.text))) return true;
+    if (MARKER.test(line.text) && (ended || indent < -0.7 || MARKER.test(paragraph[0].text) || !/^\(?\d/.test(line.text))) return true;
+    if (ended && FOOTNOTE.test(line.text)) return true;
     if (!hasLetters(above.text) && paragraph.length === 1) return true;
     if (!hasLetters(line.text) && (ended || Math.abs(indent) > 2)) return true;
     if (startsInLowerCase(line.text) && !line.runs[0].math && !ended) return false;

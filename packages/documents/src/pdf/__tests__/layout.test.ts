@@ -34,6 +34,17 @@ describe('columns', () => {
         expect(page.blocks[0]).toMatchObject({ role: 'heading', placement: { align: 'center' } });
     });
 
+    test('of short numbered items are lists, not a table', async () => {
+        const item = (number: number, rows: string[], x: number, y: number) => [text(`${number}.`, x, y, mono), ...lines(rows, x + 20, y, mono)];
+        const page = await read([
+            ...item(1, ['Leaving the Old', 'Harbour'], 60, 200),
+            ...item(2, ['Crossing the', 'Bay'], 60, 225),
+            ...item(3, ['Reaching the', 'Island'], 300, 200),
+            ...item(4, ['Going Home'], 300, 225),
+        ]);
+        expect(textsOf(page)).toEqual(['Leaving the Old Harbour', 'Crossing the Bay', 'Reaching the Island', 'Going Home']);
+    });
+
     test('share a sentence as one block with two frames, past a footnote', async () => {
         const page = await read([
             ...lines(['The keeper climbs the tower each', 'evening and lights the lamp that'], 60, 600, mono),
