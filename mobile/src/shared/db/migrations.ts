@@ -69,6 +69,7 @@ export const MIGRATIONS: readonly string[] = [
         translatedText TEXT,
         translatedSpans TEXT,
         failed INTEGER NOT NULL DEFAULT 0,
+        outdated INTEGER NOT NULL DEFAULT 0,
         speaker TEXT,
         extras TEXT NOT NULL
     );

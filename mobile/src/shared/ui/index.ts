@@ -3,6 +3,7 @@ export * from './AppText';
 export * from './ConfirmSheet';
 export * from './EmptyView';
 export * from './FacingPages';
+export * from './FormField';
 export * from './Glyph';
 export * from './GoneView';
 export * from './LanguageField';

@@ -26,7 +26,7 @@ export function listTranslatedBlocks(documentId: string): Promise<PlacedBlock[]>
 /** Null marks the block as failed. An answer to a text that was corrected meanwhile is dropped. */
 export async function saveTranslation(page: PageState, block: Block, translation: StyledText | null): Promise<void> {
     await db.run(
-        'UPDATE blocks SET translatedText = ?, translatedSpans = ?, failed = ? WHERE id = ? AND sourceText = ?',
+        'UPDATE blocks SET translatedText = ?, translatedSpans = ?, failed = ?, outdated = 0 WHERE id = ? AND sourceText = ?',
         translation?.text ?? null,
         translation?.spans.length ? JSON.stringify(translation.spans) : null,
         translation === null,

@@ -10,7 +10,7 @@ import { type PageRow, toPageState } from './rows';
 
 const WAITING = `status = iif(read, 'recognized', 'pending'), error = NULL`;
 const PAGES_OF_DOCUMENT = 'pageId IN (SELECT id FROM pages WHERE documentId = ?)';
-const UNTRANSLATED = 'translatedText = NULL, translatedSpans = NULL';
+const UNTRANSLATED = 'translatedText = NULL, translatedSpans = NULL, failed = 0';
 
 async function rework(documentId: string, work: (sql: Sql) => Promise<unknown>): Promise<void> {
     await transaction(async sql => {
@@ -49,9 +49,9 @@ export function redoBlocks(documentId: string, blockIds: number[], sourceText?: 
     const ids = JSON.stringify(blockIds);
     const chosen = 'id IN (SELECT value FROM json_each(?))';
     return rework(documentId, async sql => {
-        await sql.run(`UPDATE blocks SET ${UNTRANSLATED} WHERE ${chosen}`, ids);
+        await sql.run(`UPDATE blocks SET outdated = 1 WHERE ${chosen}`, ids);
         if (sourceText !== undefined) {
-            await sql.run(`UPDATE blocks SET sourceText = ?, failed = 0, extras = json_remove(extras, '$.spans') WHERE ${chosen}`, sourceText, ids);
+            await sql.run(`UPDATE blocks SET sourceText = ?, ${UNTRANSLATED}, extras = json_remove(extras, '$.spans') WHERE ${chosen}`, sourceText, ids);
         }
         const pages = await sql.all<{ index: number }>(
             `UPDATE pages SET ${WAITING}, queued = 1 WHERE id IN (SELECT pageId FROM blocks WHERE ${chosen}) RETURNING "index"`,
@@ -71,7 +71,7 @@ export function restartDocument(documentId: string, sourceLang: LanguageCode | n
         );
         await sql.run('UPDATE documents SET sourceLang = ?, targetLang = ? WHERE id = ?', sourceLang, targetLang, documentId);
         await sql.run(`UPDATE chapters SET namesFound = 0, status = 'untranslated' WHERE documentId = ?`, documentId);
-        await sql.run(`${reread ? 'DELETE FROM blocks' : `UPDATE blocks SET ${UNTRANSLATED}, failed = 0`} WHERE ${PAGES_OF_DOCUMENT}`, documentId);
+        await sql.run(`${reread ? 'DELETE FROM blocks' : `UPDATE blocks SET ${UNTRANSLATED}`} WHERE ${PAGES_OF_DOCUMENT}`, documentId);
         if (reread) await sql.run('UPDATE pages SET read = 0, words = 0 WHERE documentId = ?', documentId);
         await sql.run(`UPDATE pages SET ${WAITING}, engine = NULL, counted = 0 WHERE documentId = ?`, documentId);
         for (const { index } of stale) await reindexPage(sql, documentId, index);

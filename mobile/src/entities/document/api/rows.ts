@@ -39,6 +39,7 @@ export function toBlock({ extras, translatedSpans, ...row }: BlockRow): Block {
         bbox: JSON.parse(row.bbox),
         vertical: !!row.vertical,
         failed: !!row.failed,
+        outdated: !!row.outdated,
         translatedSpans: translatedSpans ? JSON.parse(translatedSpans) : undefined,
     };
 }

@@ -45,6 +45,8 @@ export interface Block extends TranslatedBlock {
     id: number;
     /** Its answer failed the checks twice: it shows its source with Retry. */
     failed: boolean;
+    /** It waits to be translated afresh, and shows the old translation until then. */
+    outdated: boolean;
     speaker: string | null;
 }
 

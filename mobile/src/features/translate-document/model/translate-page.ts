@@ -85,7 +85,7 @@ async function attempt(errand: Errand, signal: AbortSignal): Promise<void> {
     const translate = chosen === 'online' ? online(errand, src, glossary, signal) : onDevice(errand, src, signal);
 
     const passages = (await loadPage(document.id, page.index))?.blocks.filter(block => hasLetters(block.sourceText)) ?? [];
-    const due = passages.filter(block => block.translatedText === null);
+    const due = passages.filter(block => block.translatedText === null || block.outdated);
     const work = async (): Promise<boolean> => due.length === 0 || (await translateBlocks(errand, due, translate)) || due.length < passages.length;
     const metered = isMetered(tier, document.kind) && !page.counted && passages.length > 0;
     const succeeded = await (metered ? spendPage(page.words, work) : work());

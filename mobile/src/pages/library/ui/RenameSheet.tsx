@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { describeFault } from '@/shared/i18n';
-import { ActionButton, Sheet, TextField } from '@/shared/ui';
+import { ActionButton, FormField, Sheet } from '@/shared/ui';
 
 import { changeDocument, type LibraryDocument, LONGEST_TITLE } from '@/entities/document';
 
@@ -24,20 +24,13 @@ export function RenameSheet({ document, onDelete, onClose }: RenameSheetProps): 
     );
     return (
         <Sheet open title={t('rename.title')} onClose={onClose}>
-            <Controller
+            <FormField
                 control={form.control}
                 name="title"
-                render={({ field, fieldState }) => (
-                    <TextField
-                        label={t('rename.field')}
-                        value={field.value}
-                        onChangeText={field.onChange}
-                        onSubmitEditing={() => void save()}
-                        error={fieldState.error?.message}
-                        maxLength={LONGEST_TITLE}
-                        selectTextOnFocus
-                    />
-                )}
+                label={t('rename.field')}
+                onSubmitEditing={() => void save()}
+                maxLength={LONGEST_TITLE}
+                selectTextOnFocus
             />
             <ActionButton label={t('common:save')} onPress={() => void save()} />
             <ActionButton label={t('delete.action')} icon="trash-outline" kind="outline" onPress={onDelete} />

@@ -1,0 +1,1 @@
+export { BookReaderPage as default } from '@/pages/book-reader';

@@ -1,0 +1,1 @@
+export { GlossaryReviewPage as default } from '@/pages/glossary-review';

@@ -1,0 +1,4 @@
+export * from './lib/affected';
+export * from './ui/EntryList';
+export * from './ui/EntrySheet';
+export * from './ui/GlossaryReview';
