@@ -1,0 +1,53 @@
+import { GENDER, PERSON, sexOf } from './evidence';
+import type { Tag } from './tags';
+import type { Character, Lean, Part, Passage, Reference } from './types';
+
+const PRONOUN_WEIGHT = { reflexive: 2, possessor: 1.2, subject: 1, address: 0, other: 0 } as const;
+/** With somebody else in the sentence, a pronoun may be theirs. */
+const CROWDED = 0.3;
+
+export function addEvidence({ evidence }: Pick<Character, 'evidence'>, lean: Lean | undefined): void {
+    const sex = sexOf(lean);
+    if (sex) evidence[sex] += Math.abs(lean!);
+}
+
+/** The pronoun that carries on from a name: the next one in its sentence, or the subject of the next sentence. */
+function pronounLean(part: Part, at: number, following: Part | undefined): Lean {
+    const { references } = part;
+    const subject = references[at].role === 'subject';
+    const later = references[at + 1];
+    const next = later ?? following?.references[0];
+    if (next?.kind !== 'pronoun' || (!later && next.role !== 'subject')) return 0;
+    const alone = at === 0 || (at === 1 && references[0].kind === 'narrator');
+    return Math.sign(next.lean ?? 0) * PRONOUN_WEIGHT[next.role] * (alone ? 1 : CROWDED) * (subject ? 1 : 0.5) * GENDER.hint;
+}
+
+/** One provisional character for each way in which a name is written, with the evidence of its mentions. */
+export function collectForms(passages: Passage[], tags: (Tag | undefined)[]): Character[] {
+    const speaking = new Set<Reference>(tags.flatMap(tag => (tag?.kind === 'speech' ? [tag.reference] : [])));
+    const forms = new Map<string, Character>();
+    passages.forEach(({ parts }, passage) =>
+        parts.forEach((part, place) =>
+            part.references.forEach((reference, at) => {
+                const { name } = reference;
+                if (!name) return;
+                const form = forms.get(name.text) ?? {
+                    names: [name],
+                    mentions: [],
+                    epithets: new Set(),
+                    personhood: name.personhood,
+                    evidence: { male: 0, female: 0 },
+                };
+                forms.set(name.text, form);
+                if (name.title) form.names = [name];
+                form.mentions.push({ reference, passage, part });
+                form.personhood += (reference.personhood ?? 0) + (speaking.has(reference) ? PERSON.likely : 0);
+                if (reference.epithet) form.epithets.add(reference.epithet);
+                addEvidence(form, reference.lean);
+                const following = part.spoken ? undefined : parts.slice(place + 1, place + 3).find(other => !other.spoken);
+                if (reference.role !== 'address') addEvidence(form, pronounLean(part, at, following) * (part.spoken ? 0.6 : 1));
+            }),
+        ),
+    );
+    return [...forms.values()];
+}

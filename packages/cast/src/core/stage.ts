@@ -1,0 +1,74 @@
+import { addTo, maxBy, pushTo } from './collections';
+import { differ, sexOf } from './evidence';
+import { probableSex } from './gender';
+import type { Character, Passage, Reference, Sex } from './types';
+
+/** Anybody who may speak: a character, an unnamed narrator, or a stranger such as "the driver". */
+export interface Actor {
+    character?: Character;
+    sex?: Sex;
+}
+
+export interface Stage {
+    narrator: Actor;
+    /** Names are certain; pronouns and nouns are guesses. */
+    actorOf: Map<Reference, Actor>;
+    /** For each passage, how strongly it suggests that each actor is in the scene. */
+    presence: Map<Actor, number>[];
+}
+
+const PRESENCE = { subject: 1, narrated: 0.5, addressed: 1.5, spokenOf: 0.03, guessed: 0.3 } as const;
+/** How many of the people last named a pronoun may go back to. */
+const IN_FOCUS = 6;
+const FOCUS_FADES = 0.6;
+
+/** Works out whom each reference stands for, and who is present where. */
+export function setStage(passages: Passage[], characters: Character[], storyteller: Character | undefined): Stage {
+    const actorOf = new Map<Reference, Actor>();
+    const byEpithet = new Map<string, Actor[]>();
+    let narrator: Actor = {};
+    for (const character of characters) {
+        const actor = { character, sex: probableSex(character) };
+        if (character === storyteller) narrator = actor;
+        for (const { reference } of character.mentions) actorOf.set(reference, actor);
+        for (const epithet of character.epithets) if ((byEpithet.get(epithet)?.length ?? 0) < IN_FOCUS) pushTo(byEpithet, epithet, actor);
+    }
+
+    let focus = new Map<Actor, number>();
+    const guess = (reference: Reference, spoken: boolean): Actor | undefined => {
+        const sex = sexOf(reference.lean);
+        const epithet = reference.name?.role ?? reference.epithet;
+        if (reference.kind === 'narrator') return spoken ? undefined : narrator;
+        if (epithet) {
+            const holders = (byEpithet.get(epithet) ?? []).filter(actor => spoken || actor !== narrator);
+            if (holders.length || spoken) return maxBy(holders, actor => (focus.get(actor) ?? 0) + (actor.character?.mentions.length ?? 0) / 100);
+            pushTo(byEpithet, epithet, { sex });
+            return byEpithet.get(epithet)!.at(-1);
+        }
+        if (spoken || reference.kind !== 'pronoun') return undefined;
+        const fitting = [...focus.keys()].filter(actor => !differ(actor.sex, sex));
+        return maxBy(fitting, actor => focus.get(actor)! * (actor.sex ? 1 : 0.5));
+    };
+
+    const presence = passages.map(({ parts }) => {
+        const present = new Map<Actor, number>();
+        for (const { references, spoken } of parts) {
+            if (!spoken) {
+                const kept = [...focus].sort((a, b) => b[1] - a[1]).slice(0, IN_FOCUS);
+                focus = new Map(kept.map(([actor, weight]) => [actor, weight * FOCUS_FADES]));
+            }
+            for (const reference of references) {
+                const actor = actorOf.get(reference) ?? guess(reference, spoken);
+                if (!actor) continue;
+                actorOf.set(reference, actor);
+                const inNarration = reference.role === 'subject' ? PRESENCE.subject : PRESENCE.narrated;
+                const inSpeech = reference.role === 'address' ? PRESENCE.addressed : PRESENCE.spokenOf;
+                const certainty = reference.kind === 'pronoun' || !(actor.character || actor === narrator) ? PRESENCE.guessed : 1;
+                addTo(present, actor, (spoken ? inSpeech : inNarration) * certainty);
+                if (!spoken && actor !== narrator && (focus.has(actor) || focus.size < 2 * IN_FOCUS)) addTo(focus, actor, inNarration);
+            }
+        }
+        return present;
+    });
+    return { narrator, actorOf, presence };
+}

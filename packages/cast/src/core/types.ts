@@ -1,0 +1,94 @@
+import type { GlossaryTerm } from '@facing/contract';
+
+export type Sex = 'male' | 'female';
+
+/** Evidence of gender: above zero for male, below zero for female. */
+export type Lean = number;
+
+export interface Span {
+    start: number;
+    end: number;
+}
+
+/** One way of writing a name, taken apart. */
+export interface PersonName {
+    /** As a glossary row lists it. */
+    text: string;
+    given?: string;
+    /** A patronymic. */
+    middle?: string;
+    family?: string;
+    /** A single word that may be a given name, a surname or a nickname. */
+    lone?: string;
+    /** Tells people of one surname apart, such as `mrs`. */
+    title?: string;
+    /** `text` without its title. */
+    untitled?: string;
+    /** A role that serves as a name, such as the Queen. */
+    role?: string;
+    lean: Lean;
+    /** How much the name alone suggests a person. */
+    personhood: number;
+}
+
+/** Words that stand for somebody. `narrator` is the "I" of narration. */
+export interface Reference extends Span {
+    kind: 'name' | 'pronoun' | 'noun' | 'narrator';
+    role: 'subject' | 'possessor' | 'reflexive' | 'address' | 'other';
+    name?: PersonName;
+    /** What this occurrence says about gender. */
+    lean?: Lean;
+    /** How much this occurrence suggests a person; below zero, a place or a thing. */
+    personhood?: number;
+    /** A rank or trade: one that stands with a name, or a noun that may be a stranger's. */
+    epithet?: string;
+    /** The title that the person behind a noun probably bears: `mrs` for "her mother". */
+    title?: string;
+}
+
+/** A paragraph, and where in it somebody speaks. */
+export interface Paragraph {
+    text: string;
+    quotes: Span[];
+    /** Its last quotation runs on into the next paragraph. */
+    runsOn: boolean;
+}
+
+/** A quotation, or one sentence of narration. */
+export interface Part extends Span {
+    text: string;
+    spoken: boolean;
+    references: Reference[];
+}
+
+export interface Passage extends Paragraph {
+    parts: Part[];
+}
+
+export interface Character {
+    term?: GlossaryTerm;
+    names: PersonName[];
+    mentions: { reference: Reference; passage: number; part: Part }[];
+    epithets: Set<string>;
+    personhood: number;
+    evidence: Record<Sex, number>;
+}
+
+/** What the core needs to know of a language. */
+export interface Profile {
+    /** The references of each paragraph, in order and never overlapping. `known` are the forms that the glossary lists. */
+    findReferences(paragraphs: Paragraph[], known: string[]): Reference[][];
+    parseName(text: string): PersonName;
+    /** Whether a sentence of narration reports speech. */
+    reportsSpeech(sentence: string): boolean;
+    /** Opens a sentence that belongs to the quotation before it, even across a paragraph break. */
+    quotative?: RegExp;
+    /** A speech tag inside a line of dialogue that no mark sets off. */
+    incise?: RegExp;
+    /** Speech tags stand before their quotation, so a sentence after one is never its tag unless it ends there. */
+    tagsLead?: boolean;
+    /** Other given names that may mean the same person: the full form of a nickname, or the reverse. */
+    variantsOf?(given: string): string[];
+    /** What a line says about the gender of who speaks it. */
+    voiceOf?(line: string): Lean;
+}

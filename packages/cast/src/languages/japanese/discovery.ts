@@ -1,0 +1,122 @@
+import { addTo, setOf } from '../../core/collections';
+import { PERSON } from '../../core/evidence';
+import { isPersonName, type Token } from './tokenizer';
+import { HONORIFIC, PERSON_WORDS, SPEECH_VERB } from './words';
+
+const LONGEST_NAME = 6;
+const KATAKANA_NAME = /[ァ-ヺ][ァ-ヺー]{1,15}(?:[・＝=][ァ-ヺ][ァ-ヺー]{0,15}){0,3}/g;
+const KANA_BEFORE_HONORIFIC = /[ぁ-ん]{2,6}(?=さん|ちゃん|くん|君|先輩)/g;
+/** They take an honorific, and name nobody. */
+const COMMON_BEFORE_HONORIFIC =
+    /^[おご御]?(?:[奥皆客神仏姫嬢婆爺兄姉父母坊上殿貴諸細主暴若何同左模有赤]|.*[屋者員手人長]|みな|たく|おく|かあ|とう|にい|ねえ|じい|ばあ|おじ|おば|おっ|あか|苦労|疲れ|馳走|世話|互い|前|まえ|日|月|星|陰|かげ|気の毒|っか|ぼっ|坊っ)$/;
+const NOT_SPEAKERS = setOf(
+    '声 顔 目 眼 口 手 心 気 胸 頭 体 話 言葉 返事 今 今度 今日 後 時 事 方 音 名 名前 問題 理由 意味 答え 様子 表情 視線 電話 手紙 最後 最初 本当 実 一人',
+);
+const DUBBED = /^と(?:[い云言]う|呼ば|名乗|申[しす])(?:の[はが])?.{0,2}(?:名|渾名|あだ名|綽名|男|女|少|娘|下女|者|奴|人)/;
+const FEWEST_SPEECHES = 3;
+
+const isNominal = ({ tag }: Token): boolean => /^(?:名詞,(?:一般|固有名詞|サ変|形容動詞|接尾,(?:一般|人名|地域))|接頭詞,名詞|UNK)/.test(tag);
+const textOf = (tokens: Token[]): string => tokens.map(token => token.text).join('');
+
+/** Runs of nouns, cut short at an honorific. */
+function nounRuns(text: string, tokens: Token[]): Token[][] {
+    const runs: Token[][] = [[]];
+    for (const token of tokens) {
+        const run = runs.at(-1)!;
+        const honorific = run.length > 0 && (HONORIFIC.exec(text.slice(token.start, token.start + 6))?.[0].length ?? 0) >= token.text.length;
+        const joins =
+            isNominal(token) &&
+            /^\p{L}+$/u.test(token.text) &&
+            !honorific &&
+            !/^(?:たち|達|ら|等|家)$/.test(token.text) &&
+            !PERSON_WORDS.get(token.text)?.epithet;
+        if (joins) run.push(token);
+        else if (run.length) runs.push([]);
+    }
+    return runs.filter(run => run.length);
+}
+
+/** The dictionary splits a name that it lacks into single kanji, which belong to it; a longer word beside it does not. */
+function nameWithin(run: Token[]): Token[] {
+    const belongs = (token?: Token): boolean => token !== undefined && (isPersonName(token) || /^\p{Script=Han}$/u.test(token.text));
+    let first = run.findIndex(isPersonName);
+    let last = first;
+    if (first < 0) return [];
+    while ((belongs(run[first - 1]) && !PERSON_WORDS.has(run[first - 1].text)) || (first > 0 && run[first - 1].tag.includes('地域') && last === first)) first--;
+    while (belongs(run[last + 1])) last++;
+    return run.slice(first, last + 1);
+}
+
+/** The short phrase before は or が in a sentence that reports speech. A nickname is found no other way. */
+function speakersOf(text: string, tokens: Token[]): string[] {
+    return tokens.flatMap((token, at) => {
+        if (!/^[はが]$/.test(token.text) || !SPEECH_VERB.test(text.slice(token.end, token.end + 60).split('。')[0])) return [];
+        const phrase = tokens.slice(Math.max(0, at - 3), at);
+        const words = phrase.slice(phrase.findLastIndex(({ tag }) => /^(?:助詞|記号|接続詞|副詞|連体詞|動詞|名詞,副詞可能)/.test(tag)) + 1);
+        return words.length && isNominal(words[0]) ? [textOf(words)] : [];
+    });
+}
+
+/** Kana give no word boundary, so a name is the longest ending that all its occurrences share. */
+function kanaNames(texts: string[]): string[] {
+    const endings = new Map<string, number>();
+    const found = texts.flatMap(text =>
+        Array.from(text.matchAll(KANA_BEFORE_HONORIFIC), ({ 0: kana, index }) => ({ kana, alone: !/\p{L}/u.test(text[index - 1] ?? '') })),
+    );
+    for (const { kana } of found) for (let length = 2; length <= kana.length; length++) addTo(endings, kana.slice(-length));
+    return found.flatMap(({ kana, alone }) => {
+        const times = endings.get(kana.slice(-2))!;
+        let length = 2;
+        while (length < kana.length && endings.get(kana.slice(-length - 1))! >= 0.8 * times) length++;
+        const name = kana.slice(-length);
+        const plausible =
+            length <= 4 && !/^[んっゃゅょをはがの]|[てでらどばもはがを]$/.test(name.replace(/(?<=[さあ].)ら$|^は(?=[るなやじ])|^の(?=[ぞどり])/, '・'));
+        return plausible && (times > 1 || alone) && !COMMON_BEFORE_HONORIFIC.test(kana.slice(-2)) ? [name] : [];
+    });
+}
+
+function katakanaPersonhood(tokens: Token[]): number {
+    if (tokens.some(isPersonName)) return PERSON.likely;
+    if (tokens.length > 1 || !tokens[0]?.reading) return PERSON.hint;
+    return PERSON.unlikely - PERSON.hint;
+}
+
+/** The forms that may be names, each with how much the form alone suggests a person. */
+export function discoverNames(texts: string[], tokens: Token[][], analyse: (word: string) => Token[]): Map<string, number> {
+    const names = new Map<string, number>();
+    const propose = (name: string, personhood: number): void => {
+        if (name && !PERSON_WORDS.has(name)) names.set(name, Math.max(personhood, names.get(name) ?? -Infinity));
+    };
+    const speeches = new Map<string, number>();
+    texts.forEach((text, index) => {
+        for (const [word] of text.matchAll(KATAKANA_NAME)) propose(word, katakanaPersonhood(analyse(word)));
+        for (const speaker of speakersOf(text, tokens[index])) addTo(speeches, speaker);
+        for (const run of nounRuns(text, tokens[index])) {
+            const [whole, listed] = [textOf(run), nameWithin(run)];
+            const after = text.slice(run.at(-1)!.end, run.at(-1)!.end + 12);
+            const name = textOf(listed);
+            if (name && name.length <= LONGEST_NAME && !/[ァ-ヺ]/.test(name)) {
+                const whollyListed = listed.every(isPersonName);
+                propose(
+                    name,
+                    name.length === 1 || !/\p{Script=Han}/u.test(name)
+                        ? -PERSON.hint
+                        : whollyListed && listed.length > 1
+                          ? PERSON.enough
+                          : whollyListed
+                            ? PERSON.likely
+                            : 0,
+                );
+            } else if (whole.length <= LONGEST_NAME && !COMMON_BEFORE_HONORIFIC.test(whole) && !PERSON_WORDS.has(whole + HONORIFIC.exec(after)?.[0])) {
+                if (/^(?:さん|くん|君|ちゃん|さま|様(?![子々])|先輩|氏|嬢)/.test(after) && /[^ぁ-ん]/.test(whole)) propose(whole, 0);
+            }
+            if (DUBBED.test(after) && whole.length <= LONGEST_NAME) propose(whole, name || /名/.test(after) ? PERSON.likely : -PERSON.hint);
+        }
+    });
+    for (const name of kanaNames(texts)) propose(name, -PERSON.hint);
+    for (const [speaker, times] of speeches) {
+        const isStranger = NOT_SPEAKERS.has(speaker) || /(?:[人者達ら員屋]|たち|さん|君|様|ちゃん|くん|先生)$/.test(speaker);
+        if (times >= FEWEST_SPEECHES && !isStranger && speaker.length <= LONGEST_NAME) propose(speaker, 0);
+    }
+    return names;
+}

@@ -1,0 +1,76 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- The library has no types, and importers of this package must see these.
+/// <reference path="./az.d.ts" />
+import { promisify } from 'node:util';
+
+import Az, { type Parse } from 'az';
+
+import { FEMALE, GENDER, MALE, PERSON } from '../core/evidence';
+import type { Lean, Profile } from '../core/types';
+import { leanOfEnding } from './spaced/list-lexicon';
+import { spacedProfile } from './spaced/profile';
+import { shortFormsOf } from './spaced/short-forms';
+import { RUSSIAN } from './spaced/tables/slavic';
+import type { Entry } from './spaced/types';
+
+const SHORT_FORMS =
+    shortFormsOf(`александр:саша,шура,саня александра:саша,шура алексей:алеша,леша,леха анастасия:настя,ася анатолий:толя андрей:андрюша анна:аня,анюта,нюра
+    антон:антоша аркадий:аркаша артем:тема борис:боря вадим:вадик валентина:валя валерий:валера валерия:лера варвара:варя василий:вася виктор:витя виктория:вика
+    владимир:володя,вова владислав:влад вячеслав:слава галина:галя геннадий:гена георгий:жора,гоша григорий:гриша даниил:даня дарья:даша дмитрий:дима,митя
+    евгений:женя евгения:женя евдокия:дуня авдотья:дуня екатерина:катя,катерина катерина:катя елена:лена елизавета:лиза,лизавета лизавета:лиза иван:ваня илья:илюша ирина:ира
+    константин:костя ксения:ксюша лариса:лара лев:лева леонид:леня лидия:лида любовь:люба людмила:люда,мила максим:макс маргарита:рита мария:маша,маруся,марья марья:маша
+    михаил:миша надежда:надя настасья:настя наталья:наташа,ната наталия:наташа николай:коля ольга:оля павел:паша,павлуша петр:петя,петруша полина:поля родион:родя роман:рома
+    светлана:света семен:сеня сергей:сережа софья:соня софия:соня станислав:стас степан:степа тамара:тома татьяна:таня федор:федя юлия:юля юрий:юра яков:яша`);
+const ENDEARMENT = /(?:[ео]ньк|[еои]чк|[ую]шк|ь?к)а$|ик$/;
+const PATRONYMIC = { male: /(?:[ое]вич|ьич|ыч)$/, female: /(?:[ое]вна|ична)$/ };
+
+await promisify(Az.Morph.init)();
+
+const parse = (word: string): Parse[] => Az.Morph(word, { parsers: ['Dictionary'], ignoreCase: true, stutter: 0, typos: 0 });
+const isName = ({ tag }: Parse): boolean => Boolean(tag.Name || tag.Surn || tag.Patr);
+
+/** The gender that all the readings agree on. */
+function leanOf(parses: Parse[]): Lean {
+    const leans = new Set(parses.map(({ tag }) => (tag['Ms-f'] || tag['ms-f'] ? 0 : tag.masc ? MALE : tag.femn ? FEMALE : 0)));
+    return leans.size === 1 ? [...leans][0] : 0;
+}
+
+function lookUp(written: string): Entry {
+    const [word] = written.split('-');
+    const parses = parse(word);
+    const common = parses.some(reading => !isName(reading) && !reading.tag.Geox && !reading.tag.Poss);
+    const nominatives = parses.filter(({ tag }) => tag.nomn && tag.sing);
+    const [givens, families] = [nominatives.filter(({ tag }) => tag.Name), nominatives.filter(({ tag }) => tag.Surn)];
+    const personhood = common || parses.some(({ tag }) => tag.Geox) ? PERSON.hint : PERSON.enough;
+    const patronymic = leanOfEnding(word, PATRONYMIC) || leanOf(nominatives.filter(({ tag }) => tag.Patr));
+    if (patronymic && !common) return { part: 'middle', lean: patronymic * GENDER.certain, personhood, common };
+    if (givens.length) return { part: 'given', lean: leanOf(givens) * GENDER.enough, personhood, common };
+    if (!families.length && parses.some(({ tag }) => tag.Geox)) return { lean: 0, personhood: PERSON.unlikely, common };
+    const ofSurname = leanOfEnding(word, RUSSIAN.surnames);
+    // Unlisted names in -ина and -ин may be foreign given names, of either gender.
+    const sure = families.length > 0 || !/[иы]на?$/.test(word);
+    if (families.length || (ofSurname && !common))
+        return { part: 'family', lean: ofSurname * (sure ? GENDER.certain : GENDER.likely), personhood: families.length ? personhood : PERSON.likely, common };
+    return { lean: 0, personhood: common ? -PERSON.hint : PERSON.hint, common };
+}
+
+function agreementOf(lower: string): Lean {
+    if (!leanOfEnding(lower, RUSSIAN.agreement)) return 0;
+    const [best] = parse(lower);
+    return best?.tag.VERB && best.tag.past ? leanOf([best]) : 0;
+}
+
+function personNounOf(lower: string): Lean | undefined {
+    const [best] = parse(lower);
+    return best?.tag.NOUN && best.tag.anim && best.tag.nomn ? leanOf([best]) : undefined;
+}
+
+function variantsOf(given: string): string[] {
+    const plain = given.replaceAll('ё', 'е');
+    const stem = plain.replace(ENDEARMENT, '');
+    const shorts = stem === plain ? [plain] : [`${stem}а`, `${stem}я`, `${stem}ша`, plain.replace(/ка$/, 'а'), stem];
+    const fullForms = shorts.flatMap(short => SHORT_FORMS.get(short) ?? []);
+    if (fullForms.length) return [...new Set(fullForms)];
+    return plain === given && stem === plain ? [] : shorts;
+}
+
+export const profile: Profile = spacedProfile({ code: 'ru', table: RUSSIAN, lexicon: { lookUp, agreementOf, personNounOf, variantsOf } });

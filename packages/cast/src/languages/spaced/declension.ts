@@ -1,0 +1,77 @@
+import { inflectionsOf } from '../../../../contract/src/names/inflection';
+
+import { addTo, listOf, maxBy, memoize } from '../../core/collections';
+import { FEMALE, GENDER, MALE } from '../../core/evidence';
+import type { Lean } from '../../core/types';
+import type { Grammar } from './grammar';
+
+export interface BaseForm {
+    words: string[];
+    /** The text has another case than the nominative. */
+    oblique: boolean;
+}
+
+/** What the words around a name say of it. */
+export interface CaseClues {
+    title: Lean;
+    /** The gender of a verb that it may be the subject of. */
+    verb: Lean;
+    afterPreposition: boolean;
+}
+
+export type Decliner = (words: string[], clues: CaseClues) => BaseForm;
+
+const SCORE = { known: 3, asWritten: 0.8, undeclined: -1, listed: 0.5, wrongSex: -4, title: 5, verb: 2.5, preposition: 2 } as const;
+const LONGEST_ENDING = 3;
+/** The second half of such a name is an adjective, and declines as one. */
+const JUNIOR = /-младш\p{L}+$/u;
+
+/**
+ * Puts names into the nominative. One ending fits several names (Ивановой, Александра), so each reading is weighed by the dictionary,
+ * the glossary, the other forms in the chapter, and agreement.
+ */
+export function createDecliner(surfaces: Set<string>, known: Set<string>, grammar: Grammar): Decliner {
+    const endings = ['', ...listOf(grammar.table.nominatives ?? '')];
+    const basesOf = memoize((surface: string): string[] => {
+        const bases = new Set([surface]);
+        for (let cut = 1; cut <= Math.min(LONGEST_ENDING, surface.length - 1); cut++) {
+            for (const base of endings.map(ending => surface.slice(0, -cut) + ending)) {
+                if (inflectionsOf(base.toLowerCase(), grammar.code).includes(surface.toLowerCase())) bases.add(base);
+            }
+        }
+        return [...bases];
+    });
+    const share = (surface: string, base: string): number => (surface === base ? 1 : 0.5);
+    const support = new Map<string, number>();
+    for (const surface of surfaces) for (const base of basesOf(surface)) addTo(support, base, share(surface, base));
+
+    const readWord = (surface: string, sex: Lean, oblique: boolean): { base: string; score: number } => {
+        const readings = (oblique ? basesOf(surface) : [surface]).map(base => {
+            const { lean, personhood, part } = grammar.lexicon.lookUp(base);
+            const others = Math.max(0, (support.get(base) ?? 0) - share(surface, base));
+            const asWritten = base === surface ? SCORE.asWritten + (oblique ? SCORE.undeclined : 0) : 0;
+            const unheardOf = base !== surface && !part && !others && !known.has(base);
+            const fit = Math.abs(lean) >= GENDER.likely && lean * sex < 0 ? SCORE.wrongSex : 0;
+            return {
+                base,
+                score: unheardOf ? -Infinity : others + asWritten + fit + (part ? personhood * SCORE.listed : 0) + (known.has(base) ? SCORE.known : 0),
+            };
+        });
+        return maxBy(readings, ({ score }) => score)!;
+    };
+
+    return (written, { title, verb, afterPreposition }) => {
+        const words = written.map(word => word.replace(JUNIOR, ''));
+        const readings = [MALE, FEMALE].flatMap(sex =>
+            [false, true].map(oblique => {
+                const read = words.map(word => readWord(word, sex, oblique));
+                const shown = read.reduce((lean, { base }) => lean || Math.sign(grammar.lexicon.lookUp(base).lean), 0) || sex;
+                const clues =
+                    title * shown * SCORE.title + (!oblique && verb === shown ? SCORE.verb : 0) + (oblique && afterPreposition ? SCORE.preposition : 0);
+                return { read, oblique, sex, score: read.reduce((sum, { score }) => sum + score, clues) };
+            }),
+        );
+        const { read, oblique, sex } = maxBy(readings, ({ score }) => score)!;
+        return { words: read.map(({ base }, at) => (JUNIOR.test(written[at]) ? `${base}-младш${sex === MALE ? 'ий' : 'ая'}` : base)), oblique };
+    };
+}

@@ -1,0 +1,46 @@
+import { getGender } from 'gender-detection-from-name';
+
+import type { LanguageCode } from '@facing/contract';
+
+import { FEMALE, GENDER, MALE, PERSON } from '../../core/evidence';
+import type { Lean } from '../../core/types';
+import { givenNamesOf, placesOf, surnamesOf, WESTERN } from '../given-names';
+import type { Entry, LanguageTable } from './types';
+
+const PATRONYMIC = { male: /(?:[oe]vit?ch|[ое]вич|ійович)$/, female: /(?:[oe]vna|[іїое]вна)$/ };
+const REGISTERS = ['en', 'it', 'es', 'fr', 'de', 'tr'] as const;
+const BROAD_LEANS: Record<string, Lean> = { male: MALE, female: FEMALE };
+
+export function leanOfEnding(word: string, endings: LanguageTable['surnames']): Lean {
+    return endings?.female.test(word) ? FEMALE : endings?.male.test(word) ? MALE : 0;
+}
+
+/**
+ * Looks words up in lists of names. The language's own list is trusted most, those of its neighbours less, and the broad register of
+ * every name ever given least, since it holds surnames too.
+ */
+export function listLookUp(code: LanguageCode, table: LanguageTable, isCommon: (lower: string) => boolean, own = givenNamesOf(code)): (word: string) => Entry {
+    const [foreign, surnames, places] = [givenNamesOf(...WESTERN), surnamesOf(code), placesOf(code)];
+    const register = REGISTERS.find(language => language === code);
+    return word => {
+        const common = isCommon(word.toLowerCase());
+        const registered = BROAD_LEANS[getGender(word, register)] ?? 0;
+        const patronymic = leanOfEnding(word, PATRONYMIC);
+        if (patronymic) return { part: 'middle', lean: patronymic * GENDER.certain, personhood: PERSON.enough, common };
+        const listed = own.get(word) ?? (common ? undefined : foreign.get(word));
+        if (listed !== undefined) {
+            const trusted = (own.has(word) || registered === listed) && !surnames.has(word) && (code !== 'en' || registered !== -listed);
+            return {
+                part: 'given',
+                lean: listed * (trusted ? GENDER.enough : GENDER.hint),
+                personhood: common || places.has(word) ? PERSON.hint : PERSON.enough,
+                common,
+            };
+        }
+        if (places.has(word)) return { lean: 0, personhood: PERSON.unlikely, common };
+        const ofSurname = common ? 0 : leanOfEnding(word, table.surnames);
+        if (ofSurname || surnames.has(word)) return { part: 'family', lean: ofSurname * GENDER.enough, personhood: common ? 0 : PERSON.likely, common };
+        if (common || table.capitalizesNouns) return { lean: 0, personhood: -PERSON.hint, common };
+        return { lean: registered * GENDER.hint, personhood: PERSON.hint + Math.abs(registered) / 2, common };
+    };
+}

@@ -1,0 +1,130 @@
+import { capitalize, tableOf } from '../../core/collections';
+import { GENDER, PERSON } from '../../core/evidence';
+import type { Paragraph, Reference } from '../../core/types';
+import { createDecliner, type Decliner } from './declension';
+import type { Grammar } from './grammar';
+import { isListedGiven, plainName, roleName, titledName } from './names';
+import { findRuns, usageOf } from './runs';
+import { agreementAround, followerOf, governorOf, roleOf } from './syntax';
+import type { Run, Word } from './types';
+import { wordsOf } from './words';
+
+interface Chapter {
+    grammar: Grammar;
+    /** Words that begin a longer name somewhere, and so are given names. */
+    givenNames: Set<string>;
+    decline?: Decliner;
+}
+
+const USE = { address: 1.2, possessor: 0.6, acts: 0.6, inPlace: -1.5, afterArticle: -0.4, afterArticleAsNoun: -3, agreement: 1.5 } as const;
+const LIKELY_TITLE = tableOf(['mrs', 'mother wife aunt mamma mama'], ['mr', 'father husband uncle papa'], ['lady', 'ladyship'], ['lord', 'lordship']);
+
+function personhoodOfUse(words: Word[], run: Run, role: Reference['role'], grammar: Grammar): number {
+    const previous = words[run.first].opensClause ? undefined : words[run.first - 1];
+    if (run.titles.length) return run.core.length ? PERSON.likely : 0;
+    if (previous && grammar.articles.has(previous.lower)) return grammar.table.capitalizesNouns ? USE.afterArticleAsNoun : USE.afterArticle;
+    if (role === 'address') return words[run.first].opensSentence ? USE.address / 2 : USE.address;
+    if (role === 'possessor') return USE.possessor;
+    if (previous && grammar.placePrepositions.has(previous.lower)) return USE.inPlace;
+    const follower = followerOf(words, run.last);
+    const acts = follower !== undefined && (grammar.lexicon.isVerb?.(follower.lower) ?? !grammar.table.capitalizesNouns);
+    return role === 'subject' && acts ? USE.acts : 0;
+}
+
+function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar, givenNames, decline }: Chapter): Reference | undefined {
+    const { first, last, titles, core } = run;
+    const span = { start: words[first].start, end: words[last].end };
+    const ranks = titles.map(word => ({ word, ...grammar.personWords.get(word.lower)! }));
+    const sex = ranks.findLast(rank => rank.lean)?.lean ?? 0;
+    const epithet = ranks.findLast(rank => rank.kind === 'rank')?.lemma;
+    const usualRole = roleOf(words, first, last, clauseTaken, grammar);
+    if (!core.length) {
+        const { kind, lemma } = ranks.at(-1)!;
+        return kind === 'title' && words[first].spoken ? undefined : { ...span, kind: 'name', role: usualRole, name: roleName(capitalize(lemma), grammar) };
+    }
+
+    const governor = governorOf(words, first, grammar)?.lower ?? '';
+    const verb = agreementAround(words, first, last, grammar);
+    const written = core.map(word => (word.text.length === 1 ? `${word.text}.` : word.text));
+    const base = decline?.(written, { title: sex, verb, afterPreposition: grammar.prepositions.has(governor) }) ?? { words: written, oblique: false };
+    const role = base.oblique && usualRole === 'subject' ? 'other' : decline && !base.oblique && usualRole === 'other' && verb ? 'subject' : usualRole;
+
+    const title = ranks.findLast(rank => rank.title);
+    // "The Miss Hales" are several people.
+    if (title && !decline && grammar.articles.has(words[first - 1]?.lower) && grammar.code === 'en' && core.at(-1)!.lower.endsWith('s')) return undefined;
+    const titleText =
+        title &&
+        (title.word.lower === title.lemma ? title.word.text : title.lemma) + (title.word.after.startsWith('.') && !grammar.table.titlesTrail ? '.' : '');
+    const isGiven = (word: string, kind: string): boolean =>
+        isListedGiven(word, kind, grammar) || (givenNames.has(word) && grammar.lexicon.lookUp(word).lean * sex >= 0);
+    const name = titleText ? titledName(titleText, base.words, grammar, isGiven) : plainName(base.words, grammar);
+    const lean = sex * (GENDER.enough + GENDER.hint) + (role === 'subject' ? verb * USE.agreement : 0);
+    return { ...span, kind: 'name', role, name, lean, epithet, personhood: personhoodOfUse(words, run, role, grammar) };
+}
+
+function wordReference(words: Word[], at: number, clauseTaken: boolean, grammar: Grammar): Reference | undefined {
+    const word = words[at];
+    const span = { start: word.start, end: word.end };
+    const pronoun = grammar.pronouns.get(word.lower);
+    if (pronoun) {
+        // "Her" is a possessive only before a noun.
+        const next = followerOf(words, at)?.lower;
+        const isObject =
+            pronoun.role === 'possessor' &&
+            (!next || grammar.prepositions.has(next) || grammar.articles.has(next) || /^(?:and|that|so|as|up|out|again)$/.test(next));
+        return { ...span, ...pronoun, role: isObject ? 'other' : pronoun.role };
+    }
+    const listed = grammar.personWords.get(word.lower);
+    const inTag = !word.spoken && (words[at - 2]?.spoken || words[at - 3]?.spoken) && !word.opensSentence;
+    const lean = listed?.lean ?? (inTag ? grammar.lexicon.personNounOf?.(word.lower) : undefined);
+    if (lean === undefined) return undefined;
+    const role = listed && listed.lemma !== word.lower ? 'other' : roleOf(words, at, at, clauseTaken, grammar);
+    if (word.spoken && role !== 'address') return undefined;
+    const epithet = !listed || listed.kind === 'rank' ? (listed?.lemma ?? word.lower) : undefined;
+    return { ...span, kind: 'noun', role, lean, epithet, title: LIKELY_TITLE.get(word.lower) };
+}
+
+/** In a language that drops subjects, the verb of a speech tag still shows a gender. */
+function droppedSubject(words: Word[], at: number, grammar: Grammar): Reference | undefined {
+    const word = words[at];
+    const lean = grammar.table.agreement && !word.spoken && words[at - 1]?.spoken ? grammar.agreementOf(word.lower) : 0;
+    return lean ? { start: word.start, end: word.end, kind: 'pronoun', role: 'subject', lean } : undefined;
+}
+
+function referencesOf(words: Word[], runs: Run[], chapter: Chapter): Reference[] {
+    const references: Reference[] = [];
+    const runsByStart = new Map(runs.map(run => [run.first, run]));
+    let clauseTaken = false;
+    let dropped: Reference | undefined;
+    for (let at = 0; at < words.length; at++) {
+        if (words[at].opensClause && !words[at - 1]?.possessive) clauseTaken = false;
+        if (words[at].opensSentence) dropped = undefined;
+        const run = runsByStart.get(at);
+        const found: Reference | undefined = run ? nameReference(words, run, clauseTaken, chapter) : wordReference(words, at, clauseTaken, chapter.grammar);
+        if (dropped && found?.role === 'subject') {
+            references.splice(references.lastIndexOf(dropped), 1);
+            if (found.kind === 'noun') found.lean ||= dropped.lean;
+            dropped = undefined;
+        }
+        const reference = found ?? (run ? undefined : droppedSubject(words, at, chapter.grammar));
+        if (reference) references.push(reference);
+        if (reference && !found) dropped = reference;
+        clauseTaken ||= found?.role === 'subject';
+        at = run?.last ?? at;
+    }
+    return references;
+}
+
+export function findReferences(paragraphs: Paragraph[], known: string[], grammar: Grammar): Reference[][] {
+    const knownNames = known.map(form => form.split(/\s+/).filter(word => !grammar.personWords.has(word.toLowerCase().replace('.', ''))));
+    const words = paragraphs.map(paragraph => wordsOf(paragraph, grammar));
+    const usage = usageOf(words, knownNames.flat());
+    const runs = words.map(line => findRuns(line, usage, grammar));
+    const cores = runs.flat().map(run => run.core.map(word => word.text));
+    const chapter: Chapter = {
+        grammar,
+        givenNames: new Set([...knownNames, ...cores].flatMap(name => (name.length > 1 && plainName(name, grammar).personhood >= 0 ? [name[0]] : []))),
+        decline: grammar.table.nominatives ? createDecliner(new Set(cores.flat()), new Set(knownNames.flat()), grammar) : undefined,
+    };
+    return words.map((line, index) => referencesOf(line, runs[index], chapter));
+}

@@ -1,0 +1,48 @@
+import type { LanguageTable } from '../types';
+
+export const ENGLISH: LanguageTable = {
+    titles: {
+        mr: 'mr mister monsieur m herr signor signore señor senor',
+        mrs: 'mrs missus madame mme madam frau signora señora senora mistress',
+        miss: 'miss ms mademoiselle mlle fräulein fraulein signorina señorita senorita',
+        sir: 'sir ser',
+        lord: 'lord',
+        lady: 'lady dame',
+    },
+    ranks: {
+        male: `king prince duke count earl baron marquis marquess viscount emperor sultan squire friar abbot bishop cardinal vicar rector curate parson monk priest
+            master landlord butler footman coachman policeman waiter cabman comte`,
+        female: 'queen princess duchess countess baroness marchioness marquise empress abbess nun maid housekeeper landlady waitress governess nanny comtesse',
+        either: `dr doctor professor prof captain capt colonel col major general lieutenant lt sergeant sgt corporal admiral commander inspector detective constable
+            officer agent sheriff judge senator president governor mayor chief coach nurse reverend rev elder principal director`,
+    },
+    kin: {
+        male: 'father dad daddy papa pa uncle brother grandfather grandpa granddad',
+        female: 'mother mom mum mommy mummy mamma mama ma aunt auntie aunty sister grandmother grandma grandmamma granny widow',
+        either: 'cousin',
+    },
+    people: {
+        male: 'man boy gentleman fellow lad guy husband son nephew lordship host boyfriend',
+        female: 'woman girl wife daughter niece ladyship hostess girlfriend',
+        either: 'friend companion child stranger visitor guest',
+    },
+    subjects: { male: 'he', female: 'she' },
+    possessives: { male: 'his', female: 'her' },
+    reflexives: { male: 'himself', female: 'herself' },
+    objects: { male: 'him' },
+    firstPerson: 'i me my myself',
+    speechVerbs: `said says? saying asks? (?:ask|answer|shout|whisper|mutter|murmur|exclaim|remark|return|add|call|repeat|demand|explain|insist|suggest|protest|respond|rejoin|retort|interrupt|scream|yell|growl|sigh|laugh|gasp|groan|stammer|assent|admitt?|snapp?|sobb?|roar|hiss|grunt|offer|warn|plead|comment|interject|counter|prompt|assert|falter|begg?|snarl|bark|drawl|moan|wail|blurt|order|command|correct)(?:ed|s)
+        (?:observ|continu|declar|inquir|enquir|announc|agre|resum|pursu|urg|mumbl|grumbl|chuckl|breath|mus|ventur|interpos|ejaculat|conclud|teas|promis|reassur|assur)e[ds]
+        (?:repl|cr|quer)ie[ds] told tells began begins spoke went_on goes_on put_in broke_in cut_in thought`,
+    articles: 'the a an',
+    modifiers: 'my his her our your their dear dearest darling poor old young little good sweet other elder younger',
+    prepositions: 'to of for with by from on upon about like towards toward against than without behind beside over between after before under past around',
+    placePrepositions: 'in into near at through across',
+    placeWords: `street road lane avenue square park house hall lodge court castle abbey church chapel school college university academy hotel inn tavern station bridge lake river
+        sea ocean bay island isle islands mount mountain mountains hill hills valley forest wood woods city town village county kingdom empire republic
+        place gardens garden cottage farm manor tower palace temple company society club guild sect clan day eve st saint north south east west new cape fort port`,
+    notNames: `god heaven heavens christ jesus providence almighty christmas easter bible chapter book part volume majesty highness excellency honour honor
+        monday tuesday wednesday thursday friday saturday sunday january february september october november december july oh ah ok okay`,
+    particles: 'de van von der du la le di da del bin ibn des',
+    clitics: /['’](?:s|ll|d|m|ve|re)$|-(?:san|kun|chan|sama|senpai|sensei|dono|ssi|nim|like)(?:['’]s)?$/,
+};

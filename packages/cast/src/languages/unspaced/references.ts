@@ -1,0 +1,52 @@
+import type { LanguageCode } from '@facing/contract';
+import { createNameMatcher } from '@facing/contract/names';
+
+import { speechCursor } from '../../core/quotes';
+import type { Paragraph, PersonName, Reference, Span } from '../../core/types';
+
+/** The text on each side of a reference. */
+export interface Surroundings {
+    before: string;
+    after: string;
+    spoken: boolean;
+}
+
+export type PersonWord = Pick<Reference, 'kind' | 'lean' | 'epithet'>;
+
+/** A language without capitals: its names are discovered first, and then looked for. */
+export interface Reader {
+    code: LanguageCode;
+    names: Map<string, PersonName>;
+    /** Pronouns and nouns for people. */
+    words: Map<string, PersonWord>;
+    findWords(text: string, index: number): Span[];
+    roleOf(around: Surroundings): Reference['role'];
+    /** What the words around a name say of its bearer. */
+    evidenceOf(around: Surroundings, role: Reference['role']): Pick<Reference, 'lean' | 'personhood' | 'epithet'>;
+}
+
+const REACH = 16;
+
+export function spansOf(text: string, pattern: RegExp): Span[] {
+    return Array.from(text.matchAll(pattern), found => ({ start: found.index, end: found.index + found[0].length }));
+}
+
+export function readReferences(paragraphs: Paragraph[], reader: Reader): Reference[][] {
+    const findNames = createNameMatcher(reader.names, reader.code);
+    return paragraphs.map((paragraph, index) => {
+        const { text } = paragraph;
+        const isSpoken = speechCursor(paragraph);
+        const spans: (Span & { owner?: PersonName })[] = [...findNames(text), ...reader.findWords(text, index)];
+        const references: Reference[] = [];
+        for (const { start, end, owner: name } of spans.sort((a, b) => a.start - b.start || b.end - a.end)) {
+            const previous = references.at(-1);
+            // A word right after a name is its title.
+            if (previous && (start < previous.end || (!name && previous.name && !text.slice(previous.end, start).trim()))) continue;
+            const around = { before: text.slice(Math.max(0, start - REACH), start), after: text.slice(end, end + REACH), spoken: isSpoken(start) };
+            const role = reader.roleOf(around);
+            if (name) references.push({ start, end, kind: 'name', name, role, ...reader.evidenceOf(around, role) });
+            else if (!around.spoken || role === 'address') references.push({ start, end, role, ...reader.words.get(text.slice(start, end))! });
+        }
+        return references;
+    });
+}

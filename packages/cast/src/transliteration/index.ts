@@ -1,0 +1,70 @@
+import { type LanguageCode, LANGUAGES, type Reading, REQUEST_LIMITS } from '@facing/contract';
+import { isInScriptOf } from '@facing/contract/names';
+
+import { listOf, memoize } from '../core/collections';
+import { loadProfile } from '../languages';
+import { loadRomanizer, type SpokenWord } from './romanizers';
+import { writeCyrillic, writeHangul, writeHanzi, writeKatakana } from './writers';
+
+const TITLE_ORDER = listOf('mr mrs miss sir lord lady');
+const LATIN_TITLES = 'Mr._% Mrs._% Miss_% Sir_% Lord_% Lady_%';
+const CHINESE_TITLES = '%先生 %太太 %小姐 %爵士 %勋爵 %夫人';
+
+/** How each language writes a name with a title, in `TITLE_ORDER`. */
+const TITLES: Partial<Record<LanguageCode, string>> = {
+    ru: 'мистер_% миссис_% мисс_% сэр_% лорд_% леди_%',
+    uk: 'містер_% місіс_% міс_% сер_% лорд_% леді_%',
+    ja: '%氏 %夫人 %嬢 サー・% %卿 レディ・%',
+    ko: '%_씨 %_부인 %_양 %_경 %_경 레이디_%',
+    zh: CHINESE_TITLES,
+    'zh-TW': CHINESE_TITLES,
+};
+
+const loadHanConverter = memoize(async (direction: `${'jp' | 'tw' | 'cn'} ${'jp' | 'tw' | 'cn'}`) => {
+    const [from, to] = direction.split(' ') as ('jp' | 'tw' | 'cn')[];
+    return from === to ? (text: string) => text : (await import('opencc-js')).Converter({ from, to });
+});
+const HAN_VARIANTS: Partial<Record<LanguageCode, 'jp' | 'tw' | 'cn'>> = { ja: 'jp', zh: 'cn', 'zh-TW': 'tw' };
+
+function write(words: SpokenWord[], dst: LanguageCode): string {
+    switch (LANGUAGES[dst].script) {
+        case 'latin':
+            return words.map(word => word.latin).join(' ');
+        case 'cyrillic': {
+            const russian = words.map(word => word.cyrillic ?? writeCyrillic(word.sounds)).join(' ');
+            return dst === 'uk' ? russian.replace(/[иИыэЭё]/g, letter => ({ и: 'і', И: 'І', ы: 'и', э: 'е', Э: 'Е' })[letter] ?? 'ьо') : russian;
+        }
+        case 'japanese':
+            return words.map(word => writeKatakana(word.sounds)).join('・');
+        case 'korean':
+            return words.map(word => writeHangul(word.sounds)).join(' ');
+        case 'chinese':
+            return words.map(word => writeHanzi(word.sounds)).join('·');
+    }
+}
+
+/** Gives a function that spells names of `src` for readers of `dst`. */
+export async function loadSpeller(src: LanguageCode, dst: LanguageCode, readings: Reading[]): Promise<(name: string) => string> {
+    const [from, to] = [HAN_VARIANTS[src], HAN_VARIANTS[dst]];
+    if (src === dst || (LANGUAGES[src].script === LANGUAGES[dst].script && !from)) return name => name;
+    const unchanged = (text: string): string => text;
+    const [profile, romanize, convertHan, convertWritten] = await Promise.all([
+        loadProfile(src),
+        loadRomanizer(src, readings),
+        from && to ? loadHanConverter(`${from} ${to}`) : undefined,
+        dst === 'zh-TW' ? loadHanConverter('cn tw') : unchanged,
+    ]);
+    return text => {
+        if (convertHan && /^[\p{Script=Han}々·\s]+$/u.test(text)) return convertHan(text.replace(/(.)々/gu, '$1$1'));
+        if (isInScriptOf(text, dst) || text.length > REQUEST_LIMITS.nameLength) return text;
+        const name = profile.parseName(text);
+        const pattern = name.untitled ? listOf(TITLES[dst] ?? LATIN_TITLES)[TITLE_ORDER.indexOf(name.title ?? '')] : undefined;
+        const written = write(romanize(pattern ? profile.parseName(name.untitled!) : name), dst);
+        return written ? convertWritten((pattern ?? '%').replace('%', () => written)) : text;
+    };
+}
+
+/** A name as readers of `dst` would spell it. Furigana in `readings` go before the dictionary. */
+export async function transliterate(name: string, src: LanguageCode, dst: LanguageCode, readings: Reading[] = []): Promise<string> {
+    return (await loadSpeller(src, dst, readings))(name);
+}
