@@ -22,6 +22,9 @@ const SCORE_PER_LOG_ODDS = 9;
 const SUPPORTED_LOG_ODDS = 1.5;
 /** Stands for "none of these", which keeps a word or two from ever being sure. */
 const DOUBT_NGRAMS = 2;
+/** Confidence halves over this many n-grams of a text that fits even its best language poorly, such as a misread page or a language that ELD lacks. */
+const MISFIT_NGRAMS = 30;
+const FITTING_SHARE_OF_USUAL_SCORE = 0.65;
 
 function likeliest(logOdds: Record<string, number>, ceiling = 1): Detection {
     const ranked = Object.entries(logOdds).sort((a, b) => b[1] - a[1]);
@@ -52,13 +55,17 @@ export async function loadDetector(): Promise<Detector> {
         const words = text.replace(/\S+(?::\/\/|@)\S+/g, ' ');
         const bytes = 2 * countOf(LETTERS, words) - countOf(/[a-z]/gi, words);
         const ngrams = Math.min(bytes, ELD.bytes) / ELD.bytesPerNgram;
-        const logOdds = Object.entries(eld.detect(words).getScores()).map(([code, score]) => {
+        const result = eld.detect(words);
+        const logOdds = Object.entries(result.getScores()).map(([code, score]) => {
             // ELD has one table for Malay and Indonesian.
             const lang = code === 'ms' ? 'id' : code;
             const evidence = (((ELD.scale * score) / (1 - score)) * Math.sqrt(ngrams)) / SCORE_PER_LOG_ODDS;
             return [lang, evidence + (languageOfTag(lang) ? SUPPORTED_LOG_ODDS : 0)];
         });
-        return likeliest(Object.fromEntries(logOdds), ngrams / (ngrams + DOUBT_NGRAMS));
+        // ELD's types leave out the threshold that it takes.
+        const isReliable: (threshold: number) => boolean = result.isReliable;
+        const fit = isReliable(FITTING_SHARE_OF_USUAL_SCORE) ? 1 : MISFIT_NGRAMS / (MISFIT_NGRAMS + ngrams);
+        return likeliest(Object.fromEntries(logOdds), (fit * ngrams) / (ngrams + DOUBT_NGRAMS));
     };
 }
 

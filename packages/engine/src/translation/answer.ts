@@ -46,9 +46,9 @@ export function watchForRambling(marked: string): (answerSoFar: string) => boole
 }
 
 function rambles(source: string, answer: string): boolean {
-    const isHopeless = watchForRambling(source);
+    const [allowedRepeats, lower] = [mostRepeats(source), answer.toLowerCase()];
     // A loop may also end before the answer does.
-    return isHopeless(answer) || Array.from(answer.matchAll(/\p{P}/gu)).some(({ index }) => isHopeless(answer.slice(0, index + 1)));
+    return watchForRambling(source)(answer) || Array.from(lower.matchAll(/[\s\p{P}]/gu)).some(({ index }) => endsInLoop(lower.slice(0, index), allowedRepeats));
 }
 
 const bare = (text: string): string => text.toLowerCase().replace(/[^\p{L}]/gu, '');

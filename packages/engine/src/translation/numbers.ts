@@ -1,4 +1,5 @@
-const CURRENCY = String.raw`\p{Sc}|円|元|圓|块|塊|ドル|ユーロ|ウォン|美元|欧元|日元|원|달러|(?:usd|eur|gbp|jpy|cny|rmb|krw|chf|rp|zł|kč|tl|руб(?:л\p{L}+)?|грн|euros?|dollars?|yen|yuan)(?!\p{L})`;
+const CURRENCY_CODE = String.raw`usd|eur|gbp|jpy|cny|rmb|krw|chf|rp\.?`;
+const CURRENCY = String.raw`\p{Sc}|円|元|圓|块|塊|ドル|ユーロ|ウォン|美元|欧元|日元|원|달러|(?:${CURRENCY_CODE}|zł|kč|tl|руб(?:л\p{L}+)?|грн|euros?|dollars?|yen|yuan)(?!\p{L})`;
 const DIGITS = String.raw`\d+(?:[.,']\d+|[ \u00a0\u202f]\d{3}(?!\d))*`;
 const HAN_DIGITS = '〇一二三四五六七八九';
 const SMALL_UNITS: Record<string, number> = { 十: 10, 百: 100, 千: 1e3, 백: 100, 천: 1e3 };
@@ -16,12 +17,9 @@ const SCALE_WORD_CHARS = 14;
 
 const AMOUNT = `(?:(?:${DIGITS}|[${HAN_DIGITS}十百千])(?:[${UNITS}]+(?: (?=\\d+[${UNITS}]))?)?)+`;
 const AMOUNTS = new RegExp(AMOUNT, 'gu');
-const CURRENCY_BEFORE = new RegExp(String.raw`(?:\p{Sc}|\b(?:usd|eur|chf|rp\.?)) ?$`, 'iu');
+const CURRENCY_BEFORE = new RegExp(String.raw`(?:\p{Sc}|\b(?:${CURRENCY_CODE})) ?$`, 'iu');
 const CURRENCY_AFTER = new RegExp(`^ ?(?:${CURRENCY})`, 'iu');
-const PRICE = new RegExp(
-    String.raw`(?:\b(?:usd|eur|chf|rp\.?) ?|\b[a-z]{1,2}(?=\$))|[\d${HAN_DIGITS}${UNITS}] ?(?:${CURRENCY})|\d[${UNITS}]+|[${HAN_DIGITS}${UNITS}](?=[\d${HAN_DIGITS}${UNITS}]{1,12} ?(?:${CURRENCY}))`,
-    'giu',
-);
+const PRICE_LETTERS = new RegExp(String.raw`\b(?:${CURRENCY_CODE}|[a-z]{1,2}\$)(?= ?\d)|[\d${HAN_DIGITS}${UNITS}]{1,20} ?(?:${CURRENCY})|\d[${UNITS}]+`, 'giu');
 const TRAILING_PRICE = new RegExp(String.raw`[\s.…・:]*((?:\p{Sc} ?)?\d[\d.,${UNITS}]{0,15}(?: ?(?:${CURRENCY}))?-?)$`, 'iu');
 
 /** Smaller numbers are often spelled out, or are hours and months that rightly change. */
@@ -85,7 +83,7 @@ export function changesNumbers(source: string, answer: string): boolean {
 
 /** The text without the letters that belong to its prices, as in 800円 or 12 zł. */
 export function withoutPrices(text: string): string {
-    return text.normalize('NFKC').replace(PRICE, ' ');
+    return text.normalize('NFKC').replace(PRICE_LETTERS, ' ');
 }
 
 /** A dish and the price that ends its line. */

@@ -14,6 +14,8 @@ export interface NodePacksOptions {
     models?: string;
     /** In place of the model hub. FACING_MODEL_MIRROR sets it too. */
     mirror?: string;
+    /** In place of the folder's own, or the default one. */
+    manifest?: Manifest;
     use?: TranslatorEntry['use'];
 }
 
@@ -30,9 +32,9 @@ async function readManifest(files: FileStore): Promise<Manifest> {
 }
 
 /** Missing default models come from the model hub, or from a mirror. A folder of models is only read. */
-export async function openNodePacks({ models, mirror, use }: NodePacksOptions = {}): Promise<NodePacks> {
+export async function openNodePacks({ models, mirror, use, ...given }: NodePacksOptions = {}): Promise<NodePacks> {
     const files = createNodeFiles(models ?? cacheFolder('models'));
-    const manifest = models ? await readManifest(files) : DEFAULT_MANIFEST;
+    const manifest = given.manifest ?? (models ? await readManifest(files) : DEFAULT_MANIFEST);
     const baseUrl = mirror ?? (process.env.FACING_MODEL_MIRROR || undefined);
     const refuse = async (url: string): Promise<never> => {
         throw new Fault('PACK_MISSING', `${models} lacks ${new URL(url).pathname.slice(1)}, or its size is not the manifest's.`);
