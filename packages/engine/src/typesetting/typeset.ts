@@ -1,20 +1,14 @@
 import { type Box, boxAround, cornersOf, type PageContent, type Placement, type Point, type TranslatedBlock } from '../page';
 import { readableInk } from './colour';
-import { type Fit, fitPassage, isWhole, type Passage, SMALLEST_SHARE } from './fit';
+import { type Fit, fitPassage, isWhole, type Passage } from './fit';
 import { outlineOf, turned, type TurnedBox } from './geometry';
 import { fillLine, joinPieces } from './lines';
 import { measure, splitRuns, type TextRun, typefaceFor } from './metrics';
-import { cutPieces, tidy, widestPiece } from './pieces';
+import { cutPieces, tidy } from './pieces';
 import { claim, claimsOf, type Room, roomsOf } from './room';
+import { isSquare, startingSize } from './size';
 
 const ELLIPSIS = '…';
-const SQUARE_LETTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/gu;
-const LETTER = /\p{L}/gu;
-/** A square character fills its em, so an alphabet looks as large at this share of its size. */
-const ALPHABET_TO_SQUARE = 0.82;
-const SQUARE_TO_ALPHABET = 0.95;
-/** Ordinary lettering is at most this share of the page's width; larger is a shout or a title. */
-const ORDINARY_SIZE = 1 / 42;
 const LEADING = { centred: 1.13, running: 1.18, square: 1.25 };
 /** From a line's top, in ems. */
 const BASELINE = { alphabet: 0.8, square: 0.87 };
@@ -49,23 +43,13 @@ export interface Languages {
     targetLang: string;
 }
 
-const isSquare = (text: string): boolean => (text.match(SQUARE_LETTER)?.length ?? 0) * 3 > (text.match(LETTER)?.length ?? 0);
-
 function describePassage(block: TranslatedBlock, placement: Placement, text: string, languages: Languages, rooms: Room[], pageWidth: number): Passage {
     const centred = placement.align === 'center';
     const inBalloon = block.role === 'bubble';
     const typeface = typefaceFor([languages.targetLang, languages.sourceLang], inBalloon || block.role === 'heading' || (block.role === 'caption' && centred));
     const pieces = cutPieces(text, typeface);
     const square = isSquare(text);
-    let fontSize = placement.fontSize;
-    if (square !== isSquare(block.sourceText)) fontSize *= square ? SQUARE_TO_ALPHABET : ALPHABET_TO_SQUARE;
-    if (block.vertical || inBalloon) {
-        // A shout is sized for two or three characters. It stays as loud as its words can be in that space.
-        const length = pieces.reduce((sum, piece) => sum + piece.width + piece.space, 0);
-        const { w, h } = rooms[0].box;
-        const loudest = Math.min(w / widestPiece(pieces), Math.sqrt((w * h) / (2 * length))) / SMALLEST_SHARE;
-        fontSize = Math.min(fontSize, Math.max(loudest, pageWidth * ORDINARY_SIZE));
-    }
+    const fontSize = startingSize({ block, sourceSize: placement.fontSize, square, pieces, room: rooms[0].box, pageWidth });
     const leading = LEADING[square ? 'square' : centred ? 'centred' : 'running'];
     return { pieces, typeface, fontSize, leading, centred, inBalloon, turned: block.vertical, rows: placement.angle === 0 ? (placement.balloon ?? []) : [] };
 }
@@ -120,7 +104,7 @@ export function typesetPage(page: PageContent<TranslatedBlock>, languages: Langu
         for (const outline of outlines) claims.push(claim('ink', block, outline));
 
         const covers = lines.length > 0 ? placement.covers : [];
-        const onArtwork = spills || block.role === 'caption';
+        const onArtwork = spills || (block.vertical && block.role === 'caption');
         const bounds = boxAround([...cornersOf(block.bbox), ...covers.flat(), ...outlines.flat()]);
         const ink = readableInk(placement.ink, background);
         return { order, covers, background, ink, fontSize, centred: align === 'center', halo: onArtwork ? fontSize * HALO : 0, lines, rest, bounds };

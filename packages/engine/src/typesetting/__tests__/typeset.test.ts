@@ -15,7 +15,16 @@ describe('size', () => {
     });
 
     it('sets an alphabet smaller than the square characters that it replaces', () => {
-        expect(set([balloonIn(FRAME, 'Short')])[0].fontSize).toBeCloseTo(16.4);
+        expect(set([balloonIn(FRAME, 'Short', { fontSize: 40 })])[0].fontSize).toBeCloseTo(32.8);
+    });
+
+    it('keeps small lettering at its full size in a roomy balloon', () => {
+        expect(set([balloonIn(FRAME, 'Short')])[0].fontSize).toBe(20);
+    });
+
+    it('lowers a shout until its words fit the balloon', () => {
+        const [block] = set([balloonIn({ ...FRAME, w: 150, h: 300 }, 'Absolutely not!', { fontSize: 120 })]);
+        expect(block).toMatchObject({ halo: 0, lines: [{ text: 'Absolutely' }, { text: 'not!' }] });
     });
 
     it('shrinks before it grows', () => {
@@ -49,7 +58,7 @@ describe('size', () => {
 
 describe('lines', () => {
     it('centres and balances a balloon', () => {
-        const [block] = set([balloonIn({ x: 100, y: 100, w: 200, h: 200 }, 'We should have taken the other road')]);
+        const [block] = set([balloonIn({ x: 100, y: 100, w: 200, h: 200 }, 'We should have taken the other road', { fontSize: 16 })]);
         expect(texts(block)).toEqual(['We should have', 'taken the other road']);
         for (const { box } of block.lines) expect(box.x + box.w / 2).toBeCloseTo(200);
         expect((block.lines[0].box.y + block.lines[1].box.y + block.fontSize) / 2).toBeCloseTo(200);
