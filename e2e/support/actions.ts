@@ -23,6 +23,7 @@ export async function openApp(page: Page, { tier = 'pass', path = '/' }: { tier?
     const passStart = Date.now() - (tier === 'pass' ? 0 : 30 * DAY_MS);
     const purchase = tier === 'local' || tier === 'pro' ? tier : null;
     await seedStore(page, 'preferences', { onboarded: true });
+    await seedStore(page, 'test-store', { owned: purchase });
     await seedStore(page, 'entitlement', { purchase, storeTransactionId: purchase && `test-${purchase}`, passStart, passEnd: passStart + 7 * DAY_MS });
     await page.goto(path);
 }

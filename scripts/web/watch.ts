@@ -21,7 +21,7 @@ export async function watchedSite(metroPort: number): Promise<Site> {
     // Under CI, Metro would not watch.
     const metro = launch('expo', ['start', '--localhost', '--port', String(metroPort)], {
         ...EXPO,
-        env: { ...EXPO.env, CI: '0', BROWSER: 'none', EXPO_NO_METRO_LAZY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+        env: { ...EXPO.env, CI: '0', BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' },
     });
     const metroUrl = `http://localhost:${metroPort}`;
     while (!(await fetch(`${metroUrl}/status`).catch(() => undefined))) {
