@@ -16,7 +16,6 @@ export interface Archive {
     /** Like `find`, for a part that the file cannot do without. */
     need(path: string): Entry;
     read(entry: Entry): Promise<Uint8Array>;
-    /** At least `length` bytes, unless the entry is shorter. */
     readStart(entry: Entry, length: number): Promise<Uint8Array>;
     readIfPresent(path: string): Promise<Uint8Array | null>;
 }

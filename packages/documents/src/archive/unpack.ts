@@ -2,7 +2,7 @@ import { Fault } from '@facing/contract';
 import type { ByteSource } from '@facing/engine/ports';
 import JSZip from 'jszip';
 
-import { corrupt, joinBytes } from '../bytes';
+import { corrupt } from '../bytes';
 import { damagedArchive, END, type Entry, LOCAL, RECORD, viewOf } from './directory';
 
 export const STORED = 0;
@@ -16,7 +16,7 @@ interface Streamable {
     internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
 }
 
-/** The entry's content, or at least its first `wanted` bytes. Never unpacks much more than the entry declares. */
+/** The entry's content, or only its first `wanted` bytes. Never unpacks much more than the entry declares. */
 export async function unpack(source: ByteSource, entry: Entry, wanted = entry.size): Promise<Uint8Array> {
     const header = await source.read(entry.headerOffset, LOCAL.length);
     const view = viewOf(header);
@@ -36,16 +36,16 @@ export async function unpack(source: ByteSource, entry: Entry, wanted = entry.si
 async function inflate(packed: Uint8Array, entry: Entry, wanted: number): Promise<Uint8Array> {
     const zip = await JSZip.loadAsync(archiveOfOne(packed, entry));
     const stream = (zip.files[ONLY_NAME] as unknown as Streamable).internalStream('uint8array');
-    const chunks: Uint8Array[] = [];
+    const content = new Uint8Array(Math.min(wanted, entry.size));
     let length = 0;
     await new Promise<void>((resolve, reject) => {
         stream.on('data', chunk => {
+            if (length < content.length) content.set(chunk.subarray(0, content.length - length), length);
             length += chunk.length;
             if (length > entry.size) {
                 stream.pause();
                 reject(corrupt('An entry of the archive is larger than it claims.'));
-            } else chunks.push(chunk);
-            if (wanted < entry.size && length >= wanted) {
+            } else if (wanted < entry.size && length >= wanted) {
                 stream.pause();
                 resolve();
             }
@@ -54,7 +54,7 @@ async function inflate(packed: Uint8Array, entry: Entry, wanted: number): Promis
         stream.on('end', resolve);
         stream.resume();
     });
-    return joinBytes(chunks);
+    return content;
 }
 
 /** The smallest archive that holds these deflated bytes. */

@@ -1,8 +1,10 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { Fault } from '@facing/contract';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 
-const SAMPLE_BYTES = 32 * 1024;
+const SAMPLE_BYTES = 16 * 1024;
+/** The detector's score for ten sound UTF-8 sequences to each broken one. Its letter statistics can rank Latin-1 above even faultless UTF-8. */
+const MOSTLY_VALID_UTF8 = 25;
 
 /** A byte-order mark outranks the label. */
 export function decodeText(bytes: Uint8Array, label: string | null): string {
@@ -11,9 +13,12 @@ export function decodeText(bytes: Uint8Array, label: string | null): string {
     return legacyHookDecode(bytes, encoding);
 }
 
-/** The detector is slow on a whole novel, so it gets the stretch where plain ASCII ends. */
-export function decodePlainText(bytes: Uint8Array): string {
+/** For files that people edit and save again, so that what they declare may be stale: text that is plainly UTF-8 is read so. */
+export function decodeSavedText(bytes: Uint8Array, declared?: string): string {
+    // The detector is slow on a whole novel, so it gets the stretch where plain ASCII ends.
     const start = bytes.findIndex(byte => byte > 0x7f);
     const from = start < SAMPLE_BYTES / 2 ? 0 : start;
-    return decodeText(bytes, detect(bytes.subarray(from, from + SAMPLE_BYTES)));
+    const matches = analyse(bytes.subarray(from, from + SAMPLE_BYTES));
+    const isUtf8 = matches.some(match => match.name === 'UTF-8' && match.confidence >= MOSTLY_VALID_UTF8);
+    return decodeText(bytes, isUtf8 ? 'utf-8' : (declared ?? matches[0]?.name ?? null));
 }

@@ -1,14 +1,15 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import { type Book, type ChapterStart, oneLine, type Rewriting } from '../flowing';
+import { decodeSavedText } from '../bytes';
+import { type Book, type ChapterStart, oneLine, type Rewriting, TITLE_JOINER } from '../flowing';
 import { Scanner, translateSlots, translationsByText } from '../markup';
 import {
     child,
     childrenNamed,
-    decodeXml,
     descendants,
     element,
     isElement,
+    legacyEncodingOf,
     parseXml,
     removeChildren,
     serializeXml,
@@ -43,7 +44,7 @@ export function readFb2(bytes: Uint8Array, reread: () => Promise<Uint8Array>): B
 }
 
 function scanFb2(bytes: Uint8Array): ScannedFb2 {
-    const { markup, contents } = liftBinaries(decodeXml(bytes));
+    const { markup, contents } = liftBinaries(decodeSavedText(bytes, legacyEncodingOf(bytes)));
     const file = parseXml(markup);
     const binaries = new Map<string, string>();
     for (const binary of descendants(file.root, 'binary')) {
@@ -88,12 +89,14 @@ function chaptersOf(root: XmlElement, { slots, starts }: Scanner): ChapterStart[
         return oneLine(lines.map(line => slots[starts.get(line) ?? -1]?.passage.text ?? '').join(' '));
     };
     const chapters: ChapterStart[] = [];
+    let previous = 0;
     for (const body of childrenNamed(root, 'body')) {
         for (const owner of isNotes(body) ? [body] : [body, ...descendants(body, 'section')]) {
             const chapter = { title: titleOf(owner), firstPassage: starts.get(owner) ?? 0 };
             const last = chapters.at(-1);
-            const onlyOpens = last && owner !== body && slots.slice(last.firstPassage, chapter.firstPassage).every(slot => slot.passage.role === 'heading');
-            if (onlyOpens) last.title = [last.title, chapter.title].filter(Boolean).slice(-2).join(' · ');
+            const onlyOpens = last && owner !== body && slots.slice(previous, chapter.firstPassage).every(slot => slot.passage.role === 'heading');
+            previous = chapter.firstPassage;
+            if (onlyOpens) last.title = [...last.title.split(TITLE_JOINER).slice(-2), chapter.title].filter(Boolean).join(TITLE_JOINER);
             else chapters.push(chapter);
         }
     }

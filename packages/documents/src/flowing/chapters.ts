@@ -3,6 +3,8 @@ import type { ChapterStart, Passage } from './book';
 /** More headings in a row than this are a contents list. */
 const MAX_STACKED_HEADINGS = 3;
 
+export const TITLE_JOINER = ' · ';
+
 export function oneLine(text: string): string {
     return text.replace(/\s+/g, ' ').trim();
 }
@@ -17,7 +19,7 @@ export function chaptersAtHeadings(passages: Passage[], indexes: number[]): Chap
         else stacks.push([index]);
     }
     return stacks.flatMap(stack => {
-        if (stack.length <= MAX_STACKED_HEADINGS) return { title: stack.map(titleAt).join(' · '), firstPassage: stack[0] };
+        if (stack.length <= MAX_STACKED_HEADINGS) return { title: stack.map(titleAt).join(TITLE_JOINER), firstPassage: stack[0] };
         const last = stack[stack.length - 1];
         return lastUse.get(titleAt(last).toLowerCase()) === last ? { title: titleAt(last), firstPassage: last } : [];
     });

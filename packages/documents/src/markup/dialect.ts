@@ -61,6 +61,10 @@ export interface Dialect {
     adopt(copy: XmlElement, language: string): void;
     /** Whether a pin may appear a second time, beside the translation. */
     repeats(pin: XmlElement): boolean;
+    /** A wrapper that is left out of a translation beside its source, such as a field that would count twice. */
+    staysSingle?(wrapper: XmlElement): boolean;
+    /** A pin that must come after the translation too. */
+    endsPage?(pin: XmlElement): boolean;
     /** Whether a bilingual copy gives this paragraph a twin. If not, the translation follows inside it. */
     hasTwin(container: XmlElement, ancestors: XmlElement[]): boolean;
     /** Puts a translation after its source inside one paragraph. */

@@ -1,8 +1,8 @@
 import { joinsWithoutSpace } from '../flowing';
 import type { Piece } from './pieces';
 
-/** Soft hyphens and zero-width marks would split words for the translator. */
-const INVISIBLE = /[\u00ad\u200b\u2060\ufeff]/g;
+/** Soft hyphens, zero-width marks and control characters would split words for the translator. */
+const INVISIBLE = /[\u00ad\u200b\u2060\ufeff]|[^\t\n\r -\uffff]/g;
 const LOOSE_SPACE = /[ \t\r\n]{2,}|[\t\r\n]/g;
 const MARKUP_SPACE = ' \t\r\n';
 
@@ -12,7 +12,7 @@ export interface PlacedPiece extends Piece {
 }
 
 export function isVisible({ text }: Piece): boolean {
-    return /[^\s\u00ad\u200b\u2060]/.test(text);
+    return /[^\s\p{Cc}\u00ad\u200b\u2060]/u.test(text);
 }
 
 /** The text that a reader sees in these pieces, of which the first and the last that have text are visible, and where each lies in it. */
@@ -37,6 +37,11 @@ export function joinPieces(pieces: Piece[]): { text: string; placed: PlacedPiece
         if (core) {
             append(spaceFor(gap, parts.at(-1) ?? '', core));
             gap = after;
+        }
+        // A picture or formula stands between spaces as a word does.
+        if (piece.pinKind === 'object' && gap && index < lastVisible) {
+            append(' ');
+            gap = '';
         }
         const start = length;
         append(piece.exact ? core : core.replace(LOOSE_SPACE, (space, at: number) => spaceFor(space, core[at - 1], core[at + space.length])));

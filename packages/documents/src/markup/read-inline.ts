@@ -48,7 +48,8 @@ export function readInline(nodes: XmlNode[], dialect: Dialect, { exactSpaces, is
     inline.text = text;
     inline.lead = pieces.slice(0, first);
     inline.trail = [...placed.filter(piece => piece.pinKind === 'anchor'), ...pieces.slice(end)];
-    if (/^\s/.test(pieces[first].text) && inline.lead.length > 0) inline.lead.push({ ...pieces[first], text: ' ' });
+    if (/^\s/.test(pieces[first].text) && first > 0) inline.lead.push({ ...pieces[first], text: ' ' });
+    if (/\s/.test(pieces[end - 1].text.slice(-1)) && end < pieces.length) inline.trail.unshift({ ...pieces[end - 1], text: ' ' });
 
     const runs = runsOf(
         placed.filter(piece => !piece.pin),

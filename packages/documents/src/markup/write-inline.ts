@@ -1,7 +1,7 @@
 import type { StyledText } from '@facing/contract';
 
 import { stretchesOf } from '../flowing';
-import { clone, element, isElement, visit, type XmlElement, type XmlNode } from '../xml';
+import { clone, element, isElement, removeChildren, visit, type XmlElement, type XmlNode } from '../xml';
 import type { Dialect } from './dialect';
 import { type Piece, targetName } from './pieces';
 import type { Inline } from './read-inline';
@@ -25,7 +25,8 @@ export function writeInline(source: Inline, translation: StyledText, dialect: Di
         for (const { copy, closing } of open.splice(depth)) copy.children.push(...closing);
     }
 
-    function put(path: XmlElement[], nodes: XmlNode[]): void {
+    function put(wrappers: XmlElement[], nodes: XmlNode[]): void {
+        const path = besideSource ? wrappers.filter(wrapper => !dialect.staysSingle?.(wrapper)) : wrappers;
         const differs = path.findIndex((wrapper, depth) => open[depth]?.wrapper !== wrapper || dialect.kindOf(wrapper) === 'run');
         closeDownTo(differs < 0 ? path.length : differs);
         for (const wrapper of path.slice(open.length)) {
@@ -44,6 +45,11 @@ export function writeInline(source: Inline, translation: StyledText, dialect: Di
         for (const part of (exact ? text : text.replace(/\s+/g, ' ')).split(/([\t\n])/)) {
             if (part) put(part === '\n' && dialect.breaksOutsideRuns ? [] : path, dialect.write(part));
         }
+    }
+    for (const { path, pin } of besideSource ? source.trail : []) {
+        if (!pin || !dialect.endsPage?.(pin) || path.length === 0) continue;
+        removeChildren(path[path.length - 1], node => node === pin);
+        put(path, [pin]);
     }
     closeDownTo(0);
     const lost = besideSource ? [] : source.targets.filter(target => !named.has(target));

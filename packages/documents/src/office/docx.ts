@@ -28,10 +28,10 @@ export async function scanDocx(office: OfficePackage, main: Part): Promise<Scann
     function scan(container: XmlElement, part: Part, scanner: Scanner, role?: BlockRole): void {
         const follow = (pin: XmlElement): void => {
             const key = `${pin.name} ${pin.attributes['w:id']}`;
-            const referred = unplacedNotes.get(key);
+            const referred = part === main && unplacedNotes.get(key);
+            if (!referred) return scanTextBoxes(pin, part, scanner, role);
             unplacedNotes.delete(key);
-            if (referred) scan(referred.note, referred.part, office.scanner, 'caption');
-            else scanTextBoxes(pin, part, scanner, role);
+            scan(referred.note, referred.part, office.scanner, 'caption');
         };
         scanner.scan(container, wordDialect({ part, styles, role, follow }));
     }

@@ -62,13 +62,19 @@ export class OfficePackage {
         return parts;
     }
 
-    async coreProperties(): Promise<XmlElement | undefined> {
+    roots(): XmlElement[] {
+        return [...this.files.values()].map(file => file.root);
+    }
+
+    private async coreProperties(): Promise<XmlElement | undefined> {
         const [entry] = related({ relations: await this.relationsOf('') }, 'core-properties');
         return entry && this.rootOf(entry);
     }
 
+    /** PowerPoint puts its own name into a presentation that was given no title. */
     async title(): Promise<string | null> {
-        return oneLine(textOf(child(await this.coreProperties(), 'title'))) || null;
+        const title = oneLine(textOf(child(await this.coreProperties(), 'title')));
+        return title && !title.includes('PowerPoint') ? title : null;
     }
 
     async rewrite(rewriting: Rewriting, { finish }: Scanned): Promise<Uint8Array> {

@@ -81,6 +81,8 @@ export function wordDialect({ part, styles, role, follow }: WordContext): Dialec
         write: text => [text === '\t' ? element('w:tab') : text === '\n' ? element('w:br') : element('w:t', { 'xml:space': 'preserve' }, [text])],
         adopt,
         repeats: pin => ['w:sym', 'w:ptab', 'm:oMath'].includes(pin.name) || (isField(pin) && kindOf(pin) !== 'anchor'),
+        staysSingle: wrapper => wrapper.name.startsWith('w:sdt') || (isField(wrapper) && fieldType(wrapper) !== 'HYPERLINK'),
+        endsPage: pin => pin.name === 'w:br',
         // A twin would take a list number of its own, or end the section twice.
         hasTwin: paragraph => paragraph.name === 'w:p' && !styles.property(paragraph, 'w:numPr') && !child(paragraph, 'w:pPr', 'w:sectPr'),
         // The tab keeps a justified line from being stretched before the break.

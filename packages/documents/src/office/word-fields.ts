@@ -4,6 +4,9 @@ export const FIELD = `${GROUP_PREFIX}field`;
 /** The runs that open or close a field. */
 export const FIELD_EDGE = `${GROUP_PREFIX}edge`;
 
+/** Word's own limit. */
+const MAX_NESTED_FIELDS = 20;
+
 const markOf = (node: XmlNode): string | undefined => (isElement(node) && node.name === 'w:r' ? attribute(child(node, 'w:fldChar'), 'fldCharType') : undefined);
 
 /** Word writes a field as sibling runs: begin, its code, separate, its text, end. Each that is whole in one parent becomes one group. */
@@ -28,7 +31,8 @@ function withFieldsGrouped(nodes: XmlNode[]): XmlNode[] {
         const mark = markOf(node);
         if (mark === 'begin') begins.push(grouped.length);
         grouped.push(node);
-        if (mark === 'end' && begins.length > 0) grouped.push(fieldOf(grouped.splice(begins.pop() as number)));
+        const begin = mark === 'end' ? begins.pop() : undefined;
+        if (begin !== undefined && begins.length < MAX_NESTED_FIELDS) grouped.push(fieldOf(grouped.splice(begin)));
     }
     return grouped;
 }

@@ -71,7 +71,7 @@ async function findFb2(archive: Archive): Promise<Entry | undefined> {
 
 /** EPUB and OpenDocument files both name their type in this entry. */
 async function packageFault(archive: Archive): Promise<Fault> {
-    const type = byteString((await archive.readStart(archive.need('mimetype'), HEAD_BYTES)).subarray(0, HEAD_BYTES));
+    const type = byteString(await archive.readStart(archive.need('mimetype'), HEAD_BYTES));
     return type.includes('epub')
         ? corrupt("The book's list of contents is missing.")
         : new Fault('FILE_UNSUPPORTED', 'OpenDocument files and similar packages are not supported.');

@@ -1,10 +1,12 @@
-import { isFault } from '@facing/contract';
-import { measurePicture } from '@facing/engine/imaging';
+import { MAX_PICTURE_PIXELS, measurePicture } from '@facing/engine/imaging';
 import type { Size } from '@facing/engine/page';
 import type { Imaging } from '@facing/engine/ports';
+import { imageMeta } from 'image-meta';
 
 import { checkPageIndex, type DocumentSummary, type FixedDocument, MAX_PAGES, tooManyPages } from '../model';
+import { pictureType } from './media-type';
 
+const UPRIGHT = 1;
 const HEADER_BYTES = 4_096;
 const LONG_HEADER_BYTES = 128 * 1024;
 /** The page being read and its neighbours, which a strip's recognition also needs. */
@@ -35,12 +37,8 @@ export async function pictureDocument(pages: StoredPicture[], description: Descr
 
     async function measure(index: number): Promise<Size> {
         for (const length of kept.has(index) ? [] : [HEADER_BYTES, LONG_HEADER_BYTES]) {
-            try {
-                return measurePicture(await pages[index].readStart(length));
-            } catch (error) {
-                // Metadata can push the size further into the file.
-                if (!isFault(error, 'FILE_CORRUPT')) throw error;
-            }
+            const size = sizeInHeader(await pages[index].readStart(length));
+            if (size) return size;
         }
         return measurePicture(await encodedPicture(index));
     }
@@ -62,4 +60,15 @@ export async function pictureDocument(pages: StoredPicture[], description: Descr
         picture: async index => imaging.decode(await encodedPicture(index)),
         close: async () => kept.clear(),
     };
+}
+
+/** Null if metadata pushes the size past these bytes, or if the picture needs `measurePicture` to turn or refuse it. */
+function sizeInHeader(start: Uint8Array): Size | null {
+    try {
+        const { width, height, orientation = UPRIGHT, type } = imageMeta(start);
+        const pixels = width * height;
+        return pictureType(start) && type !== 'heic' && orientation === UPRIGHT && pixels > 0 && pixels <= MAX_PICTURE_PIXELS ? { width, height } : null;
+    } catch {
+        return null;
+    }
 }

@@ -1,7 +1,7 @@
 import { Fault } from '@facing/contract';
 import type { ByteSource } from '@facing/engine/ports';
 
-import { decodePlainText, MEGABYTE, readWhole } from '../bytes';
+import { decodeSavedText, MEGABYTE, readWhole } from '../bytes';
 import { type Book, chaptersAtHeadings, type Passage } from '../flowing';
 import { liftRuby, withoutTypistNotes } from './aozora';
 import { findHeadings, isNamedHeading } from './headings';
@@ -13,11 +13,12 @@ const MAX_LINES = 500_000;
 const MAX_PARAGRAPH_LENGTH = 20_000;
 const SENTENCES = /[^]{1,1500}(?:$|[.!?]\s|[。！？])|[^]{1,1500}\s|[^]{1,1500}/gu;
 const CONTROLS = /[^\P{Cc}\t\n\r\f\u0085]/gu;
+const UNREADABLE = /[\ue000-\uf8ff\ufffd]/g;
 const BINARY_SHARE = 0.02;
 const SAMPLED_CHARACTERS = 4_096;
 
 export async function readTxt(source: ByteSource): Promise<Book> {
-    const text = decodePlainText(await readWhole(source, 'The text file', MAX_TEXT_BYTES));
+    const text = decodeSavedText(await readWhole(source, 'The text file', MAX_TEXT_BYTES));
     refuseBinary(text.slice(0, SAMPLED_CHARACTERS));
     refuseEndlessLines(text);
     const paragraphs = findParagraphs(withoutTypistNotes(text).replace(CONTROLS, ''), isNamedHeading).flatMap(cutIfEndless);
@@ -28,9 +29,12 @@ export async function readTxt(source: ByteSource): Promise<Book> {
 }
 
 function refuseBinary(sample: string): void {
-    const controls = sample.match(CONTROLS)?.length ?? 0;
-    if (controls > Math.max(1, sample.length * BINARY_SHARE)) {
-        throw new Fault('FILE_UNSUPPORTED', 'This is not a supported kind of file, or it is UTF-16 text without a byte-order mark.');
+    const strays = (sample.match(CONTROLS)?.length ?? 0) + (sample.match(UNREADABLE)?.length ?? 0);
+    if (strays > Math.max(1, sample.length * BINARY_SHARE)) {
+        throw new Fault(
+            'FILE_UNSUPPORTED',
+            'This is not a supported kind of file, or it is text in an unknown encoding, such as UTF-16 without a byte-order mark.',
+        );
     }
 }
 

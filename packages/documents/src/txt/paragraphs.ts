@@ -1,7 +1,6 @@
-import { endsSentence, joinsWithoutSpace } from '../flowing';
+import { displayWidth, endsSentence, joinsWithoutSpace } from '../flowing';
 
-const LINE_END = /\r*\n|[\r\f\u0085\u2028\u2029]/;
-const WIDE = /[\u1100-\u11ff\u2e80-\ud7af\uf900-\ufaff\uff00-\uff60]/g;
+const LINE_END = /\r{0,2}\n|[\r\f\u0085\u2028\u2029]/;
 const WRAP_COLUMNS = { min: 30, max: 140 };
 const SAMPLED_LINES = 4_000;
 /** A line that leaves less than this share of the width free was broken by wrapping. */
@@ -35,7 +34,7 @@ export function findParagraphs(text: string, isHeading: (line: string) => boolea
 }
 
 function widthOf({ text, indent }: Line): number {
-    return indent + text.length + (text.length > WRAP_COLUMNS.max ? 0 : (text.match(WIDE)?.length ?? 0));
+    return indent + (text.length > WRAP_COLUMNS.max ? text.length : displayWidth(text));
 }
 
 /** Wrapped prose has many lines of nearly one width that break in mid-sentence. Verse has them too, but starts each with a capital. */

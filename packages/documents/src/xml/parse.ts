@@ -6,11 +6,12 @@ import { byteString, corrupt, decodeText } from '../bytes';
 import { element, isElement, type XmlFile, type XmlNode } from './tree';
 
 export const MAX_XML_DEPTH = 200;
-export const MAX_XML_TAGS = 3_000_000;
+export const MAX_XML_TAGS = 2_000_000;
 /** The parser builds a text one character at a time, at some 32 bytes each. */
 export const MAX_XML_TEXT_RUN = 2_000_000;
 export const MAX_ENTITY_EXPANSION = 1_000_000;
 const DECLARATION_BYTES = 200;
+const MAX_TAG_OPENING = 1_000;
 
 const PROLOG_ITEM = /\s*(?:<\?[^]*?\?>|<!--[^]*?-->|<!DOCTYPE[^>[]*(?:\[[^]*?\]\s*)?>)/iy;
 const ENTITY_DECLARATION = /<!ENTITY\s+([\w.-]{1,64})\s+(?:"([^"]*)"|'([^']*)')/g;
@@ -40,11 +41,14 @@ function tooLarge(what: string, limit: number): Fault {
     return new Fault('FILE_TOO_LARGE', `The file's markup ${what}.`, { limit });
 }
 
-/** In the encoding that the file declares. */
-export function decodeXml(bytes: Uint8Array): string {
+/** The encoding that the declaration names, unless that is a Unicode one, which the bytes themselves show. */
+export function legacyEncodingOf(bytes: Uint8Array): string | undefined {
     const declared = /^\s*<\?xml[^>]*?encoding\s*=\s*["']([^"']+)/i.exec(byteString(bytes.subarray(0, DECLARATION_BYTES)))?.[1];
-    // A declaration that can be read byte by byte is not in UTF-16, whatever it says.
-    return decodeText(bytes, declared && !/^utf-?16/i.test(declared) ? declared : 'utf-8');
+    return declared && !/^utf/i.test(declared) ? declared : undefined;
+}
+
+export function decodeXml(bytes: Uint8Array): string {
+    return decodeText(bytes, legacyEncodingOf(bytes) ?? 'utf-8');
 }
 
 /** Comments are dropped, HTML's named characters are understood, and nothing outside the file is ever loaded. */
@@ -62,11 +66,17 @@ function checkBulk(xml: string): void {
         const found = xml.indexOf('<', at);
         const next = found < 0 ? xml.length : found;
         if (tags > MAX_XML_TAGS) throw tooLarge(`has more than ${MAX_XML_TAGS} tags in one part`, MAX_XML_TAGS);
-        if (next - at > MAX_XML_TEXT_RUN && !xml.slice(at, at + DECLARATION_BYTES * 5).includes('"data:')) {
+        if (next - at > MAX_XML_TEXT_RUN && next - endOfEmbeddedPicture(xml, at) > MAX_XML_TEXT_RUN) {
             throw tooLarge(`has a text of more than ${MAX_XML_TEXT_RUN} characters without a tag`, MAX_XML_TEXT_RUN);
         }
         at = next + 1;
     }
+}
+
+/** A picture in a `data:` address is long, but the parser steps over it. */
+function endOfEmbeddedPicture(xml: string, tagStart: number): number {
+    const opening = /^[^>]*="data:/.exec(xml.slice(tagStart, tagStart + MAX_TAG_OPENING));
+    return opening ? xml.indexOf('"', tagStart + opening[0].length) : tagStart;
 }
 
 function splitProlog(xml: string): { items: string[]; body: string } {
