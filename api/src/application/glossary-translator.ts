@@ -1,25 +1,18 @@
-import { type GlossaryTerm, type LanguageCode, LANGUAGES, type Reading, stripMarkers, type TranslateRequest } from '@facing/contract';
-import { createGlossaryMatcher, isInScriptOf, type NameMatch, spellingsOf } from '@facing/contract/names';
-import { cutIntoPieces, joinPieces, type Translator } from '@facing/engine/translation';
+import { type GlossaryTerm, type LanguageCode, type Reading, stripMarkers, type TranslateRequest } from '@facing/contract';
+import { createGlossaryMatcher, isInScriptOf, spellingsOf } from '@facing/contract/names';
+import { cutIntoPieces, type HintRequest, type Hints, joinPieces, type Translator } from '@facing/engine/translation';
 
-import { halve } from '../domain/glossary/halves';
-import { describeScene, readScenes } from '../domain/glossary/scenes';
-import { createStandInMatcher, type Name, replaceMatches, restoreSpellings, throughMarkers, withStandIns } from '../domain/glossary/stand-ins';
-import { type Brief, type Roll, steer, writeStandIns } from '../domain/glossary/steering';
+import { readScenes } from '../domain/glossary/scenes';
+import { createStandInMatcher, type Name, restoreSpellings, withStandIns } from '../domain/glossary/stand-ins';
+import { type Job, type Roll, steer, type Steering } from '../domain/glossary/steering';
+import { halve, isUnspaced, punctuateFor, replaceMatches, throughMarkers } from '../domain/glossary/text';
 import type { TranslatePassages } from './ports';
 
 export type Transliterate = (name: string, src: LanguageCode, dst: LanguageCode, readings?: Reading[]) => Promise<string>;
 
-interface Job {
-    piece: string;
-    brief: Brief;
-}
-
 const ATTEMPTS = 3;
 /** The background before each piece. It is read again for every piece, so it is a sentence or two. */
 const PRECEDING_CHARS = { spaced: 240, unspaced: 80 };
-
-const isUnspaced = (language: LanguageCode): boolean => ['japanese', 'chinese'].includes(LANGUAGES[language].script);
 
 /** The names that a request needs: the forms that it holds, and the originals of those on stage. */
 async function spellNames(used: Map<GlossaryTerm, Set<string>>, { src, dst, readings }: TranslateRequest, transliterate: Transliterate): Promise<Name[]> {
@@ -41,33 +34,34 @@ function tailOf(text: string, src: LanguageCode): string {
 
 /** Translates with the glossary's spellings and genders enforced, whatever the model does. */
 export function createGlossaryTranslator(translator: Translator, transliterate: Transliterate): TranslatePassages {
-    /** A piece that fails every try is translated in halves, and those in theirs. */
+    /** The answers hold stand-ins. A piece that fails every try is translated in halves, and those in theirs. */
     async function translateJobs(jobs: Job[], roll: Roll, src: LanguageCode, signal?: AbortSignal): Promise<(string | null)[]> {
         if (jobs.length === 0) return [];
-        const steers = new Map<string, ReturnType<typeof steer>>();
+        const steerings = jobs.map(job => steer(job, roll));
+        // Stand-ins may make a piece so long that the translator cuts it again, and each part is then held to its own names.
+        const parts = new Map<string, Steering>();
+        const hints = ({ index, piece, attempt }: HintRequest): Hints => {
+            if (piece === steerings[index].text) return steerings[index].hints(attempt);
+            const key = `${index} ${piece}`;
+            if (!parts.has(key)) parts.set(key, steer({ ...jobs[index], piece }, { ...roll, findForms: roll.findStandIns }));
+            return parts.get(key)!.hints(attempt);
+        };
         const answers = await translator.translate(
-            jobs.map(job => job.piece),
+            steerings.map(({ text }) => text),
             src,
             roll.dst,
-            {
-                signal,
-                attempts: ATTEMPTS,
-                hints: ({ index, piece, attempt }) => {
-                    const key = `${index} ${piece}`;
-                    if (!steers.has(key)) steers.set(key, steer(piece, jobs[index].brief, roll));
-                    return steers.get(key)!(attempt);
-                },
-            },
+            { signal, attempts: ATTEMPTS, hints },
         );
-        const halves = jobs.map(({ piece, brief }, index) =>
-            (answers[index] === null ? (halve(piece) ?? []) : []).map(half => ({ piece: half, brief: { ...brief, preceding: '' } })),
-        );
+
+        const halves = jobs.map(({ piece, scene }, index) => {
+            const cut = answers[index] === null ? halve(piece, roll.findForms(piece)) : null;
+            return (cut ?? []).map(half => ({ piece: half, scene, preceding: '' }));
+        });
         const halfAnswers = await translateJobs(halves.flat(), roll, src, signal);
         return answers.map((answer, index) => {
-            // A piece with nothing to translate never reached the check.
-            if (answer === jobs[index].piece) return writeStandIns(answer, roll.findInPiece(answer));
-            const parts = halfAnswers.splice(0, halves[index].length);
-            return answer ?? (parts.length === 0 || parts.includes(null) ? null : parts.join(isUnspaced(roll.dst) ? '' : ' '));
+            if (answer !== null) return answer === steerings[index].text ? punctuateFor(roll.dst, answer) : answer;
+            const both = halfAnswers.splice(0, halves[index].length);
+            return both.length === 0 || both.includes(null) ? null : both.join(isUnspaced(roll.dst) ? '' : ' ');
         });
     }
 
@@ -78,57 +72,44 @@ export function createGlossaryTranslator(translator: Translator, transliterate: 
 
         const findTerms = throughMarkers(createGlossaryMatcher(glossary, src));
         const byOriginal = new Map(glossary.map(term => [term.original, term]));
-        const passages = [...context, ...texts].map((text, index) => {
-            const matches = findTerms(text);
-            const rest = stripMarkers(replaceMatches(text, matches, () => ' '));
-            return { text, matches, rest, named: matches.map(match => match.owner), speaker: byOriginal.get(speakers[index - context.length]) };
-        });
+        const passages = [...context, ...texts].map((text, index) => ({
+            speaker: byOriginal.get(speakers[index - context.length]),
+            pieces: cutIntoPieces(text).map(piece => {
+                const matches = findTerms(piece.text);
+                return { ...piece, matches, named: matches.map(match => match.owner), rest: stripMarkers(replaceMatches(piece.text, matches, () => ' ')) };
+            }),
+        }));
         const scenes = readScenes(passages, glossary, src, dst);
 
-        const used = new Map(scenes.flatMap(scene => scene.present).map(term => [term, new Set<string>()]));
-        for (const { owner, form } of passages.flatMap(passage => passage.matches)) used.get(owner)!.add(form);
+        const used = new Map(
+            scenes
+                .flat()
+                .flatMap(scene => scene.present)
+                .map(term => [term, new Set<string>()]),
+        );
+        for (const { owner, form } of passages.flatMap(({ pieces }) => pieces.flatMap(piece => piece.matches))) used.get(owner)!.add(form);
         const names = await spellNames(used, request, transliterate);
         const byForm = new Map(names.map(name => [name.form, name]));
-        const asNames = (matches: NameMatch<GlossaryTerm>[]): NameMatch<Name>[] =>
-            matches.filter(({ form }) => byForm.has(form)).map(match => ({ ...match, owner: byForm.get(match.form)! }));
-        const findStandIns = createStandInMatcher(names, 'en');
         const roll: Roll = {
             dst,
-            findForms: text => asNames(findTerms(text)),
-            findInAnswer: createStandInMatcher(names, dst),
-            findInPiece(piece) {
-                const inflected = roll.findForms(piece).filter(match => match.inflected);
-                const standIns = findStandIns(piece).filter(({ start, end }) => !inflected.some(match => match.start < end && start < match.end));
-                return [...inflected, ...standIns].sort((a, b) => a.start - b.start);
-            },
+            findForms: text => findTerms(text).flatMap(match => (byForm.has(match.form) ? [{ ...match, owner: byForm.get(match.form)! }] : [])),
+            findStandIns: createStandInMatcher(names, dst),
+            originalOf: term => byForm.get(term.original)!,
         };
 
         let before = '';
-        const plans = passages.map(({ text, matches, named }, index) => {
-            const scene = scenes[index];
-            const nameOf = (term: GlossaryTerm): string => byForm.get(matches.find(match => match.owner === term)?.form ?? term.original)!.standIn;
-            const neutral = (named.length > 0 ? [...new Set(named)] : scene.present).filter(term => term.gender === 'neutral');
-            const about = { cast: describeScene(scene, nameOf), only: scene.only, neutralName: neutral.length === 1 ? nameOf(neutral[0]) : undefined };
-            const pieces = cutIntoPieces(writeStandIns(text, asNames(matches.filter(match => !match.inflected))));
-            const jobs = pieces.map(({ text: piece }): Job => {
+        const jobs = passages.map(({ pieces }, index) =>
+            pieces.map(({ text: piece }, at): Job => {
                 const preceding = before;
                 before = tailOf(`${before} ${stripMarkers(piece)}`, src);
-                return { piece, brief: { ...about, preceding } };
-            });
-            return { text, pieces, jobs };
-        });
-
-        const wanted = plans.slice(context.length);
-        const answers = await translateJobs(
-            wanted.flatMap(plan => plan.jobs),
-            roll,
-            src,
-            signal,
+                return { piece, scene: scenes[index][at], preceding };
+            }),
         );
-        return wanted.map(({ text, pieces }) => {
+        const answers = await translateJobs(jobs.slice(context.length).flat(), roll, src, signal);
+        return passages.slice(context.length).map(({ pieces }, index) => {
             const parts = answers.splice(0, pieces.length);
             if (parts.includes(null)) return null;
-            return parts.length === 0 ? text : restoreSpellings(joinPieces(pieces, parts as string[], isUnspaced(dst) ? '' : ' '), roll.findInAnswer);
+            return parts.length === 0 ? texts[index] : restoreSpellings(joinPieces(pieces, parts as string[], isUnspaced(dst) ? '' : ' '), roll.findStandIns);
         });
     };
 }

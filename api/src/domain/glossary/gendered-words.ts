@@ -140,3 +140,6 @@ export const ENGLISH_NON_PERSONAL = wordPattern('it its itself they them there t
 
 /** A Slavic past tense, which agrees with the subject that follows it. */
 export const AGREEING_VERB = /\p{L}+(?:[лł][аa]?|в)(?:с[яь])? $/u;
+
+/** "Him", or "her" with no noun after it. */
+export const ENGLISH_OBJECT = /^(?:him\b|her(?:\s?[^\p{L}\s]|$| (?:an?|the|to|in|on|at|for|with|from|and|up|down|away|back|again|that|\p{L}+ly)\b))/u;

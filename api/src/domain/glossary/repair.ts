@@ -1,6 +1,7 @@
 import { likeness, type NameMatch, type NameMatcher } from '@facing/contract/names';
 
-import { type Name, replaceMatches } from './stand-ins';
+import type { Name } from './stand-ins';
+import { overlapsAny, replaceMatches, type Stretch } from './text';
 
 const TITLES = String.raw`(?:(?:[Ee]l|[Ll]a|[Ll]e|[Ii]l|[OoAa]|[Dd]er?|[Dd]ie) )?(?:M(?:rs?|s|me|lle)?\.?|Miss|Sr(?:t?a)?\.?|[Ss]e(?:ñ|nh)or(?:a|ita)?|[Ss]ignor(?:a|e|ina)?|[Mm]onsieur|[Mm]adame|[Mm]ademoiselle|Herrn?|Frau|Fräulein|[Mm]eneer|[Mm]evrouw|[Pp]an(?:i|na|í)?) `;
 const TITLED = new RegExp(`^${TITLES}`);
@@ -10,9 +11,7 @@ const SENTENCE_START = /(?:^|[.!?…"“«—:]\s*)$/;
 /** A sentence's first word is capitalized anyway, so it has to be nearer to count as a name. */
 const NEAR = { inside: 0.5, first: 0.65 };
 
-interface Candidate {
-    start: number;
-    end: number;
+interface Candidate extends Stretch {
     text: string;
 }
 
@@ -23,7 +22,7 @@ function candidatesIn(answer: string, taken: NameMatch<Name>[]): Candidate[] {
             const words = [...run[0].matchAll(/\S+/g)].map(word => ({ start: run.index + word.index, end: run.index + word.index + word[0].length }));
             return words.flatMap(({ start }, at) => words.slice(at, at + 4).map(({ end }) => ({ start, end, text: answer.slice(start, end) })));
         })
-        .filter(({ start, end }) => !taken.some(name => name.start < end && start < name.end));
+        .filter(candidate => !overlapsAny(candidate, taken));
 }
 
 function nearness({ text }: Candidate, standIn: string): number {

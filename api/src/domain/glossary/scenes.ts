@@ -1,25 +1,38 @@
-import { type Gender, type GlossaryTerm, type LanguageCode, stripMarkers } from '@facing/contract';
+import { type Gender, type GlossaryTerm, type LanguageCode, LANGUAGES } from '@facing/contract';
 
 import { CUES, ENGLISH_NON_PERSONAL, type Sex, SEXES, TARGET_PRONOUNS } from './gendered-words';
 
+/** A passage in the pieces that are translated one by one. */
 export interface Passage {
-    text: string;
-    /** The characters that it names, in order. */
-    named: GlossaryTerm[];
-    /** Its words without those names, since a name may hold a gendered word (Lady Ann). */
-    rest: string;
+    pieces: {
+        /** The characters that it names, in order. */
+        named: GlossaryTerm[];
+        /** Its words without those names, since a name may hold a gendered word (Lady Ann). */
+        rest: string;
+    }[];
     speaker?: GlossaryTerm;
 }
 
 export type KnownGender = Exclude<Gender, 'unknown'>;
 
-/** Who a passage is about. */
+/** Who a piece is about. */
 export interface Scene {
     speaker?: GlossaryTerm;
-    /** Those named, the speaker, then those of the passages before, latest first. */
+    /** Those named, the speaker, then those named before, latest first. */
     present: GlossaryTerm[];
     /** The one gender that the translation's pronouns can have, if there is only one. */
     only: KnownGender | null;
+    /** Someone of another gender in the passage before, where the source may leave out a word for them. They need not have a name. */
+    bystander: GlossaryTerm | 'unnamed' | null;
+}
+
+/** What some pieces say about who is in them. */
+interface Evidence {
+    cast: Gender[];
+    namesSomeone: boolean;
+    pronouns: Sex[];
+    people: Sex[];
+    speaksOfThings: boolean;
 }
 
 /** How many passages a character stays on stage without being named. */
@@ -27,64 +40,86 @@ const STAGE_PASSAGES = 6;
 const STAGE_SIZE = 4;
 const SPEECH = /^\s*["“„«»「『—–‘']/;
 const ONLY_SPEECH = /^\s*(?:["“„«][^"“”«»]*["“”»]|「[^「]*」|『[^『]*』)\s*$/;
+const DROPS_OBJECTS = ['japanese', 'chinese', 'korean'];
 
-function sole<T>(values: T[]): T | null {
-    return new Set(values).size === 1 ? values[0] : null;
-}
+const distinct = <T>(...lists: T[][]): T[] => [...new Set(lists.flat())];
+const sole = <T>(values: T[]): T | null => (new Set(values).size === 1 ? values[0] : null);
+const textOf = ({ pieces }: Passage): string => pieces.map(piece => piece.rest).join('');
 
-function cuesIn(text: string, src: LanguageCode, kind: 'pronouns' | 'people'): Sex[] {
-    return SEXES.filter(sex => CUES[src][sex][kind].test(text));
-}
-
-/** Every gender that the passage itself gives a reason for. */
-function gendersIn({ text, named, rest, speaker }: Passage, src: LanguageCode): Gender[] {
+/** For each piece, the evidence of the passage up to its end. */
+function gatherEvidence(passage: Passage, src: LanguageCode): Evidence[] {
     // Inside their own speech, a speaker is "I".
-    const cast = [...named, ...(speaker && !ONLY_SPEECH.test(stripMarkers(text)) ? [speaker] : [])].map(term => term.gender);
-    const pronouns = cuesIn(rest, src, 'pronouns');
-    // The source has to call a neutral character something.
-    const ownPronoun = sole(cast) === 'neutral' && pronouns.length === 1;
-    return [...cast, ...(ownPronoun ? [] : pronouns), ...cuesIn(rest, src, 'people')];
-}
-
-/** The passages are in reading order. The first few are context, and get a scene too. */
-export function readScenes(passages: Passage[], glossary: GlossaryTerm[], src: LanguageCode, dst: LanguageCode): Scene[] {
-    const genders = passages.map(passage => gendersIn(passage, src));
-    const leads = glossary.filter(term => term.gender !== 'unknown').slice(0, STAGE_SIZE);
-    const alsoThings = TARGET_PRONOUNS[dst]?.alsoThings;
-
-    return passages.map((passage, index) => {
-        const { text, named, speaker } = passage;
-        const from = Math.max(0, index - STAGE_PASSAGES);
-        const onStage = [
-            ...new Set(
-                passages
-                    .slice(from, index + 1)
-                    .reverse()
-                    .flatMap(each => [...each.named, ...(each.speaker ? [each.speaker] : [])]),
+    const cast = passage.speaker && !ONLY_SPEECH.test(textOf(passage)) ? [passage.speaker.gender] : [];
+    let soFar: Evidence = { cast, namesSomeone: false, pronouns: [], people: [], speaksOfThings: src !== 'en' };
+    return passage.pieces.map(({ named, rest }) => {
+        const cued = (kind: 'pronouns' | 'people'): Sex[] =>
+            distinct(
+                soFar[kind],
+                SEXES.filter(sex => CUES[src][sex][kind].test(rest)),
+            );
+        return (soFar = {
+            cast: distinct(
+                soFar.cast,
+                named.map(term => term.gender),
             ),
-        ];
-        const present = onStage.length > 0 ? onStage.slice(0, Math.max(STAGE_SIZE, new Set(named).size + 1)) : leads;
-
-        // Narration that names nobody goes on about those before it. Speech may be about anyone.
-        const carriesOn = named.length === 0 && !speaker && !SPEECH.test(stripMarkers(text));
-        const before = carriesOn ? sole([...genders.slice(from, index).flat(), ...present.map(term => term.gender)]) : null;
-        const own = before === 'neutral' && cuesIn(passage.rest, src, 'people').length === 0 && genders[index].length < 2 ? [] : genders[index];
-        // A noun alone does not say whom a dropped subject means.
-        const isAnchored = named.length > 0 || before !== null || cuesIn(passage.rest, src, 'pronouns').length > 0;
-        const only = isAnchored ? sole(before ? [before, ...own] : own) : null;
-        const isCheckable = !alsoThings || (src === 'en' && !ENGLISH_NON_PERSONAL.test(text));
-        return { speaker, present, only: only === 'unknown' || !isCheckable ? null : only };
+            namesSomeone: soFar.namesSomeone || named.length > 0,
+            pronouns: cued('pronouns'),
+            people: cued('people'),
+            speaksOfThings: src !== 'en' || ENGLISH_NON_PERSONAL.test(rest),
+        });
     });
 }
 
-const DESCRIPTIONS: Record<KnownGender, string> = {
-    male: 'is male (he, his).',
-    female: 'is female (she, her).',
-    neutral: 'has no stated gender: use the name or neutral wording, never he or she.',
-};
+function gendersIn({ cast, pronouns, people }: Evidence): Gender[] {
+    // The source has to call a neutral character something.
+    return distinct(cast, sole(cast) === 'neutral' && pronouns.length === 1 ? [] : pronouns, people);
+}
+
+/** `carried` is the gender of everyone in the passages before, if they have one. */
+function onlyGender(evidence: Evidence, carried: Gender | null): KnownGender | null {
+    const inherited = evidence.namesSomeone ? null : carried;
+    // A noun alone does not say whom a dropped subject means.
+    if (!evidence.namesSomeone && !inherited && evidence.pronouns.length === 0) return null;
+    const only = sole(gendersIn(inherited ? { ...evidence, cast: distinct(evidence.cast, [inherited]) } : evidence));
+    return only === 'unknown' ? null : only;
+}
+
+/** A scene for each piece of each passage. The passages are in reading order. */
+export function readScenes(passages: Passage[], glossary: GlossaryTerm[], src: LanguageCode, dst: LanguageCode): Scene[][] {
+    const evidence = passages.map(passage => gatherEvidence(passage, src));
+    const genders = evidence.map(steps => steps.slice(-1).flatMap(gendersIn));
+    const casts = passages.map(({ pieces, speaker }) => distinct(pieces.flatMap(piece => piece.named).reverse(), speaker ? [speaker] : []));
+    const leads = glossary.filter(term => term.gender !== 'unknown').slice(0, STAGE_SIZE);
+
+    return passages.map((passage, index) => {
+        const { pieces, speaker } = passage;
+        const from = Math.max(0, index - STAGE_PASSAGES);
+        let stage = distinct(casts.slice(from, index).reverse().flat());
+        // Where nobody has been named for a while, the first of the glossary are the likeliest.
+        if (!evidence.slice(from, index + 1).some(steps => steps.at(-1)?.namesSomeone)) stage = distinct(stage, leads);
+        // Narration that names nobody goes on about those before it. Speech may be about anyone.
+        const isNarration = !speaker && !SPEECH.test(textOf(passage));
+        const carried = isNarration ? sole([...genders.slice(from, index).flat(), ...stage.map(term => term.gender)]) : null;
+        const whole = evidence[index].at(-1);
+
+        return pieces.map(({ named }, at): Scene => {
+            stage = distinct(named, speaker ? [speaker] : [], stage).slice(0, Math.max(STAGE_SIZE, new Set(named).size + 1));
+            // Someone who comes in later in the passage cannot be meant yet.
+            const gender = onlyGender(whole!, carried) ?? onlyGender(evidence[index][at], whole!.namesSomeone ? null : carried);
+            const only = TARGET_PRONOUNS[dst]?.alsoThings && evidence[index][at].speaksOfThings ? null : gender;
+            const hasBystander = DROPS_OBJECTS.includes(LANGUAGES[src].script) && genders[index - 1]?.some(other => other !== only);
+            return { speaker, present: stage, only, bystander: hasBystander ? (casts[index - 1].find(term => term.gender !== only) ?? 'unnamed') : null };
+        });
+    });
+}
+
+const DESCRIPTIONS: Record<KnownGender, string> = { male: 'male', female: 'female', neutral: 'gender-neutral (never he or she)' };
 
 /** The scene in words, for the model. It holds stand-ins, and nothing else that a user wrote. */
 export function describeScene({ present, speaker }: Scene, nameOf: (term: GlossaryTerm) => string): string {
-    const cast = present.flatMap(term => (term.gender === 'unknown' ? [] : [`${nameOf(term)} ${DESCRIPTIONS[term.gender]}`]));
-    return [...cast, ...(speaker ? [`The speaker is ${nameOf(speaker)}.`] : [])].join(' ');
+    const cast = present.flatMap(term => (term.gender === 'unknown' ? [] : [`${nameOf(term)}: ${DESCRIPTIONS[term.gender]}`]));
+    return [cast.length > 0 ? `Characters: ${cast.join('; ')}.` : '', speaker ? `Speaker: ${nameOf(speaker)}.` : ''].join(' ').trim();
 }
+
+/** Shows that a model copied or retold such a description. */
+export const DESCRIPTION_ECHO = /\b(?:Characters|Speaker):|(?::|\(|\bis(?: a)?) ?(?:(?:fe)?male(?! \p{L})|gender-neutral)/u;

@@ -1,73 +1,98 @@
-import { countWords, type LanguageCode } from '@facing/contract';
-import type { NameMatch, NameMatcher } from '@facing/contract/names';
+import { countWords, type GlossaryTerm, type LanguageCode } from '@facing/contract';
+import type { NameMatcher } from '@facing/contract/names';
 import type { Hints } from '@facing/engine/translation';
 
-import { findWrongPronoun, namesGrammar, pronounGrammar } from './constraints';
-import { halve } from './halves';
+import { findWrongPronoun, namesGrammar, pronounGrammar, type PronounRule } from './constraints';
 import { repairNames } from './repair';
-import type { KnownGender } from './scenes';
-import { type Name, replaceMatches } from './stand-ins';
+import { describeScene, DESCRIPTION_ECHO, type Scene } from './scenes';
+import { type Name, writeStandIns } from './stand-ins';
+import { halve, overlapsAny } from './text';
 
-/** What all the pieces of a request share. */
+/** The names of a request. */
 export interface Roll {
     dst: LanguageCode;
-    /** In a piece: stand-ins, and the inflected names that are still as the source has them. */
-    findInPiece: NameMatcher<Name>;
-    findInAnswer: NameMatcher<Name>;
     /** Names as the source writes them. */
     findForms: NameMatcher<Name>;
+    findStandIns: NameMatcher<Name>;
+    originalOf(term: GlossaryTerm): Name;
 }
 
-/** What one piece is to be told, and held to. */
-export interface Brief {
-    cast: string;
+/** A piece of the source, and what is known around it. */
+export interface Job {
+    piece: string;
+    scene: Scene;
     preceding: string;
-    only: KnownGender | null;
-    /** The stand-in that may take the place of a neutral character's pronoun. */
-    neutralName?: string;
 }
 
-export function writeStandIns(text: string, matches: NameMatch<Name>[]): string {
-    return replaceMatches(text, matches, ({ owner }) => owner.standIn);
+export interface Steering {
+    /** The piece with a stand-in for every name. */
+    text: string;
+    hints(attempt: number): Hints;
+}
+
+function pronounRuleOf({ only, present, bystander }: Scene, nameOf: (term: GlossaryTerm) => string): PronounRule | null {
+    const own = only === 'neutral' ? present.find(term => term.gender === 'neutral') : undefined;
+    const isNamed = bystander && bystander !== 'unnamed';
+    return only && { only, ownName: own && nameOf(own), objectName: isNamed ? nameOf(bystander) : undefined, freeObjects: bystander === 'unnamed' };
 }
 
 /** Gives the hints for each try at a piece. What the check of one answer finds becomes the constraint on the next. */
-export function steer(
-    piece: string,
-    { cast, preceding, only, neutralName }: Brief,
-    { dst, findInPiece, findInAnswer, findForms }: Roll,
-): (attempt: number) => Hints {
-    const mentions = findInPiece(piece);
+export function steer({ piece, scene, preceding }: Job, { dst, findForms, findStandIns, originalOf }: Roll): Steering {
+    const mentions = findForms(piece);
     const wanted = mentions.map(mention => mention.owner);
-    const firstMentions = mentions.filter(({ owner }, at) => wanted.findIndex(name => name.standIn === owner.standIn) === at);
-    const withStandIns = writeStandIns(piece, mentions);
+    const text = writeStandIns(piece, mentions);
+    const nameOf = (term: GlossaryTerm): string => (wanted.find(name => name.term === term) ?? originalOf(term)).standIn;
+    const rule = pronounRuleOf(scene, nameOf);
+    // A subject that the source leaves out may come back as a name.
+    const mayBeNamed = new Set([...wanted.map(name => name.term), scene.present[0], scene.speaker]);
+    let cast = describeScene(scene, nameOf);
     let grammar: string | undefined;
 
-    function review(raw: string): string | null {
-        const copied = findForms(raw).filter(
-            ({ owner, start, end }) => wanted.includes(owner) && !findInAnswer(raw).some(name => name.start < end && start < name.end),
+    function requireNames(): string | undefined {
+        // A missing name mostly means a missing clause. Where the piece can be cut, halves are truer than a name forced in.
+        if (halve(piece, mentions)) return undefined;
+        const firsts = mentions.filter(({ owner }, at) => wanted.findIndex(name => name.standIn === owner.standIn) === at);
+        const wordsBefore = (at: number): number => countWords(piece.slice(firsts[at - 1]?.end ?? 0, firsts[at].start));
+        return namesGrammar(
+            firsts.map(({ owner }, at) => ({ standIn: owner.standIn, wordsBefore: wordsBefore(at) })),
+            dst,
         );
-        const answer = repairNames(writeStandIns(raw, copied), withStandIns, wanted, findInAnswer);
-        const found = findInAnswer(answer);
-        if (wanted.some(({ standIn }) => !found.some(({ owner }) => owner.standIn === standIn))) {
-            // A missing name mostly means a missing clause. Where the piece can be cut, halves are truer than a name forced in.
-            const places = firstMentions.map(({ owner, start }, at) => ({
-                standIn: owner.standIn,
-                wordsBefore: countWords(piece.slice(firstMentions[at - 1]?.end ?? 0, start)),
-            }));
-            grammar = halve(piece) ? undefined : namesGrammar(places, dst);
-            return null;
-        }
-        const wrong = only && findWrongPronoun(answer, only, dst, found);
-        if (!wrong || (only === 'neutral' && !neutralName && dst !== 'en')) return answer;
-        grammar = pronounGrammar(answer, wrong, only, dst, neutralName);
-        return null;
     }
 
-    return attempt => {
-        if (attempt > 0) return { text: withStandIns, context: cast, grammar, review };
+    function review(raw: string): string | null {
+        const written = findStandIns(raw);
+        if (cast && (DESCRIPTION_ECHO.test(raw) || written.some(({ owner }) => !mayBeNamed.has(owner.term) && !text.includes(owner.standIn)))) {
+            // The background has leaked into the answer.
+            [cast, grammar] = ['', undefined];
+            return null;
+        }
+        const copied = findForms(raw).filter(match => wanted.includes(match.owner) && !overlapsAny(match, written));
+        const answer = repairNames(writeStandIns(raw, copied), text, wanted, findStandIns);
+        const found = findStandIns(answer);
+        if (wanted.some(({ standIn }) => !found.some(({ owner }) => owner.standIn === standIn))) {
+            grammar = requireNames();
+            return null;
+        }
+        const wrong = rule && findWrongPronoun(answer, rule, dst, found);
+        if (wrong && scene.bystander !== 'unnamed') mayBeNamed.add(scene.bystander ?? undefined);
+        grammar = (wrong && pronounGrammar(answer, wrong, rule, dst)) || undefined;
+        return grammar ? null : answer;
+    }
+
+    function firstHints(): Hints {
         // A case ending tells who does what, so the first try keeps it and gives the name as a term.
-        const terms = [...new Map(mentions.filter(({ inflected }) => inflected).map(({ start, end, owner }) => [piece.slice(start, end), owner.standIn]))];
-        return { terms: terms.map(([from, to]) => ({ from, to })), context: `${preceding} ${cast}`, review };
-    };
+        const inflected = new Map(mentions.filter(match => match.inflected).map(({ start, end, owner }) => [piece.slice(start, end), owner.standIn]));
+        const terms = Array.from(inflected, ([from, to]) => ({ from, to }));
+        return {
+            text: writeStandIns(
+                piece,
+                mentions.filter(match => !match.inflected),
+            ),
+            terms,
+            context: `${cast} ${preceding}`,
+            review,
+        };
+    }
+
+    return { text, hints: attempt => (attempt === 0 ? firstHints() : { text, context: cast, grammar, review }) };
 }
