@@ -24,7 +24,6 @@ const SUPPORTED_LOG_ODDS = 1.5;
 const DOUBT_NGRAMS = 2;
 /** Confidence halves over this many n-grams of a text that fits even its best language poorly, such as a misread page or a language that ELD lacks. */
 const MISFIT_NGRAMS = 30;
-const FITTING_SHARE_OF_USUAL_SCORE = 0.65;
 
 function likeliest(logOdds: Record<string, number>, ceiling = 1): Detection {
     const ranked = Object.entries(logOdds).sort((a, b) => b[1] - a[1]);
@@ -62,9 +61,8 @@ export async function loadDetector(): Promise<Detector> {
             const evidence = (((ELD.scale * score) / (1 - score)) * Math.sqrt(ngrams)) / SCORE_PER_LOG_ODDS;
             return [lang, evidence + (languageOfTag(lang) ? SUPPORTED_LOG_ODDS : 0)];
         });
-        // ELD's types leave out the threshold that it takes.
-        const isReliable: (threshold: number) => boolean = result.isReliable;
-        const fit = isReliable(FITTING_SHARE_OF_USUAL_SCORE) ? 1 : MISFIT_NGRAMS / (MISFIT_NGRAMS + ngrams);
+        // Cyrillic languages always score close together, which ELD takes for a poor fit.
+        const fit = result.isReliable() || countOf(SCRIPT_LETTERS.cyrillic, words) > 0 ? 1 : MISFIT_NGRAMS / (MISFIT_NGRAMS + ngrams);
         return likeliest(Object.fromEntries(logOdds), (fit * ngrams) / (ngrams + DOUBT_NGRAMS));
     };
 }

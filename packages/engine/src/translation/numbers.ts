@@ -16,6 +16,8 @@ const SCALE_WORDS: [RegExp, number[]][] = [
 const SCALE_WORD_CHARS = 14;
 
 const AMOUNT = `(?:(?:${DIGITS}|[${HAN_DIGITS}十百千])(?:[${UNITS}]+(?: (?=\\d+[${UNITS}]))?)?)+`;
+const SPACE_BEFORE_UNIT = /(\d) (?=[百千万萬億亿])/g;
+const DECADE = /^(?:19|20)(\d0)$/;
 const AMOUNTS = new RegExp(AMOUNT, 'gu');
 const CURRENCY_BEFORE = new RegExp(String.raw`(?:\p{Sc}|\b(?:${CURRENCY_CODE})) ?$`, 'iu');
 const CURRENCY_AFTER = new RegExp(`^ ?(?:${CURRENCY})`, 'iu');
@@ -52,10 +54,12 @@ function readEastAsian(amount: string): number {
 }
 
 function amountsIn(written: string): Amount[] {
-    const text = written.normalize('NFKC');
+    const text = written.normalize('NFKC').replace(SPACE_BEFORE_UNIT, '$1');
     return Array.from(text.matchAll(AMOUNTS), ({ 0: amount, index }) => {
         const after = text.slice(index + amount.length, index + amount.length + SCALE_WORD_CHARS);
         const plain = /\p{L}|〇/u.test(amount) ? [readEastAsian(amount)] : readDigits(amount);
+        // The 1930s are also the '30s.
+        const decade = DECADE.exec(amount)?.slice(1).map(Number) ?? [];
         const scales = SCALE_WORDS.flatMap(([word, factors]) => (word.test(after) ? factors : []));
         // A lone m or k may be a unit of measure instead.
         const factors = scales.length === 0 || /^ ?[mk]\b/i.test(after) ? [1, ...scales] : scales;
@@ -63,7 +67,7 @@ function amountsIn(written: string): Amount[] {
             CURRENCY_BEFORE.test(text.slice(Math.max(0, index - 5), index)) ||
             CURRENCY_AFTER.test(after) ||
             (/^\d+[.,]\d\d$/.test(amount) && after.trim() === '');
-        return { values: plain.flatMap(value => factors.map(factor => value * factor)), inDigits: /\d/.test(amount), isPrice };
+        return { values: [...plain.flatMap(value => factors.map(factor => value * factor)), ...(isPrice ? [] : decade)], inDigits: /\d/.test(amount), isPrice };
     });
 }
 

@@ -16,6 +16,8 @@ describe('changed numbers', () => {
         ['Цена 1 200 руб.', 'Price: 1200 rubles'],
         ['$2.5 million', '250万ドル'],
         ['$3 billion', '3 Milliarden Dollar'],
+        ['£125m', '1.25 亿英镑'],
+        ['in the 1930s', '20 世纪 30 年代'],
         ['15時に3人で', 'Three of us at 3 p.m.'],
         ['1000年前', 'A thousand years ago'],
         ['一緒に行こう', "Let's go at 5"],
