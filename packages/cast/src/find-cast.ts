@@ -1,6 +1,7 @@
 import { type FoundName, type GlossaryTerm, type LanguageCode, type Reading, REQUEST_LIMITS } from '@facing/contract';
 import { formsOf } from '@facing/contract/names';
 
+import { mergeByReplies } from './core/addresses';
 import { PERSON } from './core/evidence';
 import { addEvidence, collectForms } from './core/forms';
 import { groupForms } from './core/grouping';
@@ -37,8 +38,10 @@ export interface Cast {
     speakers: string[];
 }
 
-/** In a text longer than this, somebody who is named once and says nothing is a passer-by. */
+/** In a text up to this length, everybody named gets a row. */
 const SHORT_TEXT = 3_000;
+/** In a longer one it takes this much: narration counts twice for each mention, speech once, and having a line once. */
+const PASSER_BY = 3;
 
 /** Finds the characters of a chapter, their genders, and who speaks each paragraph. */
 export async function findCast({ texts, src, dst, known = [], context = [], readings = [], dismissed = [] }: CastRequest): Promise<Cast> {
@@ -50,7 +53,7 @@ export async function findCast({ texts, src, dst, known = [], context = [], read
 
     const unwanted = new Set(dismissed);
     const forms = collectForms(passages, tags).filter(({ names: [{ text }] }) => !unwanted.has(text) && text.length <= REQUEST_LIMITS.nameLength);
-    const candidates = groupForms(forms, known, profile);
+    const candidates = mergeByReplies(groupForms(forms, known, profile), tags, profile);
     const narrator = findNarrator(passages, tags, candidates);
     if (narrator) narrator.epithets = new Set([NARRATOR, ...narrator.epithets]);
     const characters = candidates.filter(character => character.personhood >= PERSON.enough || character === narrator);
@@ -69,10 +72,11 @@ export async function findCast({ texts, src, dst, known = [], context = [], read
         if (!lines.has(character)) lines.set(character, line);
     }
 
-    const fewestMentions = texts.reduce((length, text) => length + text.length, 0) > SHORT_TEXT ? 2 : 1;
+    const isShort = texts.reduce((length, text) => length + text.length, 0) <= SHORT_TEXT;
     const cast = characters.filter(character => {
         character.mentions = character.mentions.filter(({ passage }) => passage >= context.length);
-        return lines.has(character) || character.mentions.length >= (character.term || character === narrator ? 1 : fewestMentions);
+        if (isShort || character.term || character === narrator) return lines.has(character) || character.mentions.length > 0;
+        return character.mentions.reduce((weight, { part }) => weight + (part.spoken ? 1 : 2), lines.has(character) ? 1 : 0) >= PASSER_BY;
     });
     const originals = new Map<Character | undefined, string>(cast.map(character => [character, originalOf(character)]));
     return {

@@ -22,6 +22,16 @@ function pronounLean(part: Part, at: number, following: Part | undefined): Lean 
     return Math.sign(next.lean ?? 0) * PRONOUN_WEIGHT[next.role] * (alone ? 1 : CROWDED) * (subject ? 1 : 0.5) * GENDER.hint;
 }
 
+/** The noun in "his wife Ann" or in "Ann, the housekeeper,". */
+function appositionOf(text: string, references: Reference[], at: number): Reference | undefined {
+    const [before, name, ...later] = [references[at - 1], ...references.slice(at, at + 3)];
+    if (before?.kind === 'noun' && text.slice(before.end, name.start) === ' ') return before;
+    const after = later.find(reference => reference.kind === 'noun');
+    return after && /^, (?:\p{Ll}{1,5} )?$/u.test(text.slice(name.end, after.start)) && /[,.;]/.test(text[after.end] ?? '') && after.role !== 'address'
+        ? after
+        : undefined;
+}
+
 /** One provisional character for each way in which a name is written, with the evidence of its mentions. */
 export function collectForms(passages: Passage[], tags: (Tag | undefined)[]): Character[] {
     const speaking = new Set<Reference>(tags.flatMap(tag => (tag?.kind === 'speech' ? [tag.reference] : [])));
@@ -44,6 +54,9 @@ export function collectForms(passages: Passage[], tags: (Tag | undefined)[]): Ch
                 form.personhood += (reference.personhood ?? 0) + (speaking.has(reference) ? PERSON.likely : 0);
                 if (reference.epithet) form.epithets.add(reference.epithet);
                 addEvidence(form, reference.lean);
+                const noun = appositionOf(passages[passage].text, part.references, at);
+                if (noun?.epithet) form.epithets.add(noun.epithet);
+                addEvidence(form, (noun?.lean ?? 0) * GENDER.likely);
                 const following = part.spoken ? undefined : parts.slice(place + 1, place + 3).find(other => !other.spoken);
                 if (reference.role !== 'address') addEvidence(form, pronounLean(part, at, following) * (part.spoken ? 0.6 : 1));
             }),

@@ -1,73 +1,24 @@
-import type { GlossaryTerm } from '@facing/contract';
+import { type GlossaryTerm, REQUEST_LIMITS } from '@facing/contract';
 import { formsOf } from '@facing/contract/names';
 
 import { maxBy, pushTo } from './collections';
-import { differ, NOBLE, PERSON } from './evidence';
-import { probableSex, provenSex } from './gender';
+import { PERSON } from './evidence';
+import { fitOf } from './fit';
 import type { Character, PersonName, Profile } from './types';
 
 /** No more namesakes than this are compared, which keeps grouping linear. */
 const NAMESAKES = 24;
-/** Titles that a family's daughters and sons do not bear. */
-const MARRIED = new Set(['mrs', 'lady']);
+/** "The Colonel" is Colonel Hale if the chapter names him at least this often in proportion. */
+const RANK_HOLDER_SHARE = 0.3;
+
+/** A surname that is used alone less often than this is no further member of a known family. */
+const FEWEST_OF_SURNAME = 3;
 
 const wordsOf = ({ given, middle, family, lone }: PersonName): string[] => [given, middle, family, lone].filter(word => word !== undefined);
-const narrated = ({ mentions }: Character): number => mentions.filter(({ part }) => !part.spoken).length;
 
-/** "Ann told Annie" names two people. */
-function meetInOneSentence(a: Character, b: Character): boolean {
-    const sentences = new Set(a.mentions.filter(({ part }) => !part.spoken).map(({ part }) => part));
-    return b.mentions.some(({ part }) => sentences.has(part));
-}
-
-/** A narrator keeps to one way of calling a person. */
-function narratedSideBySide(a: Character, b: Character): boolean {
-    return Math.min(narrated(a), narrated(b)) >= 3;
-}
-
-/** How well a form fits a character, or 0 when it is somebody else's. */
-function fitOf(form: Character, character: Character, profile: Profile): number {
-    const [name] = form.names;
-    const { names } = character;
-    const roots = (given: string): string[] => [given, ...(profile.variantsOf?.(given) ?? [])];
-    const akin = (a?: string, b?: string): boolean =>
-        a !== undefined && b !== undefined && (roots(a).includes(b) || roots(b).includes(a) || sharesOnlyRoot(a, b));
-    const sharesOnlyRoot = (a: string, b: string): boolean => roots(a).length === 2 && roots(b).includes(roots(a)[1]);
-    const clashes = (part: 'middle' | 'family' | 'title'): boolean =>
-        names.some(other => differ(other[part], name[part])) && !names.some(other => other[part] === name[part]);
-
-    if (differ(provenSex(form), provenSex(character)) || clashes('middle') || clashes('family') || clashes('title')) return 0;
-    const givens = names.filter(other => other.given);
-    if (name.given && givens.length && !givens.some(other => akin(other.given, name.given))) return 0;
-
-    const first = name.given ?? name.lone;
-    const sameFamily = names.some(other => name.family !== undefined && (other.family ?? other.lone) === name.family);
-    // A narrator never drops the title of Sir Hugh, so plain Hugh is somebody else.
-    const [noble, amongNobles] = [NOBLE.has(name.title ?? ''), names.some(other => NOBLE.has(other.title ?? ''))];
-    if (noble !== amongNobles && first && !sameFamily && (noble ? character.term || narrated(character) : narrated(form))) return 0;
-    if (first && names.some(other => (other.given ?? other.lone) === first)) return sameFamily ? 5 : 4;
-    if (names.some(other => akin(other.given ?? other.lone, first))) return meetInOneSentence(form, character) || narratedSideBySide(form, character) ? 0 : 3;
-    if (name.title && sameFamily && names.some(other => other.title === name.title) && !name.given)
-        return name.title !== 'mrs' && narratedSideBySide(form, character) ? 0 : 4;
-    if (name.middle && !name.given && names.some(other => other.middle === name.middle)) return 1;
-
-    // What is left is a surname in common, and relatives share those.
-    const bare = name.lone ?? (name.given || name.title ? undefined : name.family);
-    if (bare) {
-        if (!names.some(other => other.family === bare) || differ(probableSex(form), probableSex(character))) return 0;
-        if (probableSex(character) !== 'female') return 2;
-        return probableSex(form) === 'female' || !names.some(other => other.title) ? 1 : 0;
-    }
-    if (!sameFamily || differ(probableSex(form), probableSex(character)) || meetInOneSentence(form, character)) return 0;
-    const titles = [name, ...names].flatMap(other => other.title ?? []);
-    if (titles.some(title => MARRIED.has(title)) && !(name.title && names.some(other => other.title === name.title))) return 0;
-    const [one, other] = [probableSex(form), probableSex(character)];
-    if (titles.length && (one === 'female') !== (other === 'female')) return 0;
-    return titles.length && givens.length + Number(Boolean(name.given)) > 0 && narratedSideBySide(form, character) ? 0 : 2;
-}
-
-function absorb(character: Character, form: Character): void {
-    if (!character.names.some(name => name.text === form.names[0].text)) character.names.push(form.names[0]);
+export function absorb(character: Character, form: Character): void {
+    for (const name of form.names)
+        if (character.names.length <= REQUEST_LIMITS.aliases && !character.names.some(({ text }) => text === name.text)) character.names.push(name);
     for (const mention of form.mentions) character.mentions.push(mention);
     for (const epithet of form.epithets) character.epithets.add(epithet);
     character.personhood += Math.max(0, form.personhood);
@@ -111,12 +62,16 @@ export function groupForms(forms: Character[], known: GlossaryTerm[], profile: P
 
     for (const form of unlisted.sort((a, b) => rankOf(b) - rankOf(a) || b.mentions.length - a.mentions.length)) {
         const [name] = form.names;
-        if (name.role && byWord.get(name.role)?.some(holder => holder.epithets.has(name.role!))) continue;
+        const holdsRole = ({ epithets, mentions }: Character): boolean =>
+            epithets.has(name.role!) && mentions.length >= RANK_HOLDER_SHARE * form.mentions.length;
+        if (name.role && byWord.get(name.role)?.some(holdsRole)) continue;
         const namesakes = new Set(keysOf(name).flatMap(key => byWord.get(key) ?? []));
         const fits = [...namesakes].map(character => ({ character, fit: fitOf(form, character, profile) })).filter(({ fit }) => fit > 0);
         const owner = maxBy(fits, ({ character, fit }) => fit - 1 / (2 + character.mentions.length))?.character;
+        const isStraySurname =
+            form.mentions.length < FEWEST_OF_SURNAME && [...namesakes].some(({ names }) => name.lone && names.some(({ family }) => family === name.lone));
         if (owner) absorb(owner, form);
-        else if (form.personhood >= PERSON.likely) characters.push(form);
+        else if (form.personhood >= PERSON.likely && !isStraySurname) characters.push(form);
         else continue;
         index(owner ?? form, name);
     }

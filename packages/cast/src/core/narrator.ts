@@ -5,24 +5,25 @@ import type { Character, Passage } from './types';
 /** The epithet under which a glossary remembers who tells the story. */
 export const NARRATOR = 'I';
 
-const SCORE = { remembered: 4, addressedInReply: 2, addressed: 0.5, narrated: -1.5, enough: 2 } as const;
-/** Fewer than this may be a letter or a thought in a story told in the third person. */
-const FIRST_PERSON_WORDS = 8;
+const SCORE = { remembered: 6, addressedInReply: 2, addressed: 0.5, narrated: -1, acts: -3, enough: 2 } as const;
+/** A line this little longer than a name is a cry, and may be any foreign word. */
+const CRY = 4;
 
 /** Who tells a first-person story: somebody whom others address when "I" speaks, and whom the narration does not name. */
 export function findNarrator(passages: Passage[], tags: (Tag | undefined)[], characters: Character[]): Character | undefined {
     const speaksAt = (index: number): boolean => tags[index]?.reference.kind === 'narrator';
     const words = passages.flatMap(({ parts }) => parts.flatMap(part => (part.spoken ? [] : part.references.filter(({ kind }) => kind === 'narrator'))));
     if (!words.length) return undefined;
-    const firstPerson = words.length >= FIRST_PERSON_WORDS || tags.some((_, index) => speaksAt(index));
+    // Letters and thoughts say "I" too, so it takes a speech tag to choose a narrator anew.
+    const firstPerson = tags.some((_, index) => speaksAt(index));
 
     const scores = new Map<Character, number>();
     for (const character of characters) {
         if (character.epithets.has(NARRATOR)) addTo(scores, character, SCORE.remembered);
         for (const { reference, passage, part } of character.mentions) {
-            if (!part.spoken) addTo(scores, character, reference.role === 'subject' ? SCORE.narrated * 2 : SCORE.narrated);
-            else if (reference.role !== 'address' || !firstPerson) continue;
-            else if (speaksAt(passage)) addTo(scores, character, SCORE.narrated * 2);
+            if (!part.spoken) addTo(scores, character, reference.role === 'subject' ? SCORE.acts : SCORE.narrated);
+            else if (reference.role !== 'address' || !firstPerson || part.text.length <= reference.end - reference.start + CRY) continue;
+            else if (speaksAt(passage)) addTo(scores, character, SCORE.acts);
             else addTo(scores, character, speaksAt(passage - 1) || speaksAt(passage + 1) ? SCORE.addressedInReply : SCORE.addressed);
         }
     }

@@ -36,7 +36,9 @@ function exampleOf({ mentions }: Character, passages: Passage[]): string {
 export function rowOf(character: Character, passages: Passage[], line: string, spell: (form: string) => string): FoundName {
     const original = originalOf(character);
     const spelled = (form: string): string => spell(form).slice(0, REQUEST_LIMITS.nameLength).trim() || form;
-    const aliases = [...new Set(character.names.map(name => name.text))].filter(text => text !== original).slice(0, REQUEST_LIMITS.aliases);
+    const aliases = [...new Set(character.names.flatMap(name => [name.text, name.implies ?? name.text]))]
+        .filter(text => text !== original)
+        .slice(0, REQUEST_LIMITS.aliases);
     return {
         original,
         gender: provenSex(character) ?? 'unknown',

@@ -1,5 +1,7 @@
+import { differ } from './evidence';
 import type { Actor } from './stage';
 import type { Turn } from './turns';
+import type { Sex } from './types';
 
 /** One reading of a conversation so far. */
 interface Reading {
@@ -8,21 +10,23 @@ interface Reading {
     partner?: Actor;
     /** The speaker called the partner by name. */
     called: boolean;
+    partnerSex?: Sex;
     score: number;
     previous?: Reading;
 }
 
-const SCORE = { goesOn: 7, speaksTwice: -3.5, speaksAgain: 0.6, replies: 2.4, repliesWhenCalled: 3.4, callsLastSpeaker: 1.8 } as const;
+const SCORE = { goesOn: 7, speaksTwice: -3.5, speaksAgain: 0.6, replies: 2.4, repliesWhenCalled: 3.4, callsLastSpeaker: 1.8, wrongAddress: -1.5 } as const;
 /** Narration between two lines loosens turn-taking by this much a sentence. */
 const LOOSENS = 0.25;
 const READINGS_KEPT = 24;
 
-function scoreOfFollowing({ speaker, partner, called }: Reading, actor: Actor, { gap, continues, addressee }: Turn): number {
+function scoreOfFollowing({ speaker, partner, called, partnerSex }: Reading, actor: Actor, { gap, continues, addressee, addresseeSex }: Turn): number {
     if (continues) return actor === speaker ? SCORE.goesOn : 0;
     const hold = 1 / (1 + gap * LOOSENS);
     if (actor === speaker) return gap ? SCORE.speaksAgain * hold : SCORE.speaksTwice;
     const replies = actor === partner ? (called ? SCORE.repliesWhenCalled : SCORE.replies) : 0;
-    return (replies * (gap ? 0.6 : 1) + (addressee && addressee === speaker ? SCORE.callsLastSpeaker : 0)) * hold;
+    const misaddressed = Number(differ(partnerSex, actor.sex)) + Number(differ(addresseeSex, speaker?.sex));
+    return (replies * (gap ? 0.6 : 1) + misaddressed * SCORE.wrongAddress + (addressee && addressee === speaker ? SCORE.callsLastSpeaker : 0)) * hold;
 }
 
 /** The likeliest speaker of every turn, judged over the whole conversation, so that a later tag settles the lines before it too. */
@@ -36,7 +40,7 @@ export function decodeSpeakers(turns: Turn[]): Actor[] {
                 const partner = turn.addressee ?? (previous.speaker === speaker ? previous.partner : previous.speaker);
                 const score = previous.score + own + scoreOfFollowing(previous, speaker, turn);
                 if (score > (byPartner.get(partner)?.score ?? -Infinity))
-                    byPartner.set(partner, { speaker, partner, called: turn.addressee !== undefined, score, previous });
+                    byPartner.set(partner, { speaker, partner, called: turn.addressee !== undefined, partnerSex: turn.addresseeSex, score, previous });
             }
             next.push(...byPartner.values());
         }

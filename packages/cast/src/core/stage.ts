@@ -1,6 +1,7 @@
 import { addTo, maxBy, pushTo } from './collections';
 import { differ, sexOf } from './evidence';
 import { probableSex } from './gender';
+import type { Presence } from './scene';
 import type { Character, Passage, Reference, Sex } from './types';
 
 /** Anybody who may speak: a character, an unnamed narrator, or a stranger such as "the driver". */
@@ -13,22 +14,26 @@ export interface Stage {
     narrator: Actor;
     /** Names are certain; pronouns and nouns are guesses. */
     actorOf: Map<Reference, Actor>;
-    /** For each passage, how strongly it suggests that each actor is in the scene. */
-    presence: Map<Actor, number>[];
+    presence: Presence;
+    /** For each passage, whom its speech names without addressing them. */
+    talkedAbout: Presence;
 }
 
-const PRESENCE = { subject: 1, narrated: 0.5, addressed: 1.5, spokenOf: 0.03, guessed: 0.3 } as const;
+const PRESENCE = { subject: 1, narrated: 0.4, addressed: 1.5, spokenOf: 0.02, guessed: 0.3 } as const;
 /** How many of the people last named a pronoun may go back to. */
 const IN_FOCUS = 6;
 const FOCUS_FADES = 0.6;
+const FOCUS_OF_OBJECT = 0.25;
 
 /** Works out whom each reference stands for, and who is present where. */
 export function setStage(passages: Passage[], characters: Character[], storyteller: Character | undefined): Stage {
     const actorOf = new Map<Reference, Actor>();
     const byEpithet = new Map<string, Actor[]>();
+    const leading = new Map<Sex | undefined, Actor>();
     let narrator: Actor = {};
     for (const character of characters) {
         const actor = { character, sex: probableSex(character) };
+        if (character.mentions.length > (leading.get(actor.sex)?.character?.mentions.length ?? 0)) leading.set(actor.sex, actor);
         if (character === storyteller) narrator = actor;
         for (const { reference } of character.mentions) actorOf.set(reference, actor);
         for (const epithet of character.epithets) if ((byEpithet.get(epithet)?.length ?? 0) < IN_FOCUS) pushTo(byEpithet, epithet, actor);
@@ -39,6 +44,7 @@ export function setStage(passages: Passage[], characters: Character[], storytell
         const sex = sexOf(reference.lean);
         const epithet = reference.name?.role ?? reference.epithet;
         if (reference.kind === 'narrator') return spoken ? undefined : narrator;
+        if (reference.leads && !spoken) return leading.get(sex);
         if (epithet) {
             const holders = (byEpithet.get(epithet) ?? []).filter(actor => spoken || actor !== narrator);
             if (holders.length || spoken) return maxBy(holders, actor => (focus.get(actor) ?? 0) + (actor.character?.mentions.length ?? 0) / 100);
@@ -50,7 +56,8 @@ export function setStage(passages: Passage[], characters: Character[], storytell
         return maxBy(fitting, actor => focus.get(actor)! * (actor.sex ? 1 : 0.5));
     };
 
-    const presence = passages.map(({ parts }) => {
+    const talkedAbout: Presence = passages.map(() => new Map());
+    const presence = passages.map(({ parts }, index) => {
         const present = new Map<Actor, number>();
         for (const { references, spoken } of parts) {
             if (!spoken) {
@@ -61,14 +68,16 @@ export function setStage(passages: Passage[], characters: Character[], storytell
                 const actor = actorOf.get(reference) ?? guess(reference, spoken);
                 if (!actor) continue;
                 actorOf.set(reference, actor);
+                if (spoken && reference.role !== 'address') talkedAbout[index].set(actor, 1);
                 const inNarration = reference.role === 'subject' ? PRESENCE.subject : PRESENCE.narrated;
                 const inSpeech = reference.role === 'address' ? PRESENCE.addressed : PRESENCE.spokenOf;
                 const certainty = reference.kind === 'pronoun' || !(actor.character || actor === narrator) ? PRESENCE.guessed : 1;
                 addTo(present, actor, (spoken ? inSpeech : inNarration) * certainty);
-                if (!spoken && actor !== narrator && (focus.has(actor) || focus.size < 2 * IN_FOCUS)) addTo(focus, actor, inNarration);
+                if (!spoken && actor !== narrator && (focus.has(actor) || focus.size < 2 * IN_FOCUS))
+                    addTo(focus, actor, reference.role === 'subject' ? 1 : FOCUS_OF_OBJECT);
             }
         }
         return present;
     });
-    return { narrator, actorOf, presence };
+    return { narrator, actorOf, presence, talkedAbout };
 }

@@ -5,12 +5,16 @@ import type { Part, Passage, Profile, Reference } from './types';
 export interface Tag {
     reference: Reference;
     kind: 'speech' | 'action';
+    /** It says that somebody goes on speaking. */
+    resumes?: boolean;
 }
 
 const LEADS_IN = /[:：,，、—–-]$|\p{L}$/u;
 const INTRODUCES = /[:：]$/;
 const CARRIES_ON = /^[\s,—–―-]*\p{Ll}/u;
 const AWAITS_TAG = /,\s*\S?$/;
+const CLAUSE_BREAK = /[,;，、] ?(?:and |but |а |и |но )?$/;
+const RESUMES = /\b(?:continu|went on|added|resumed|pursued)|продолж|прибавил|добавил|続け|付け加え|又[道说說]|接[着著]|继续|繼續|덧붙|말을 이/;
 /** How far into a tag its speaker is looked for when no subject is marked. */
 const TAG_REACH = 30;
 
@@ -21,12 +25,12 @@ export function firstSubject(part: Part | undefined): Reference | undefined {
 }
 
 /** In "Ann waited until he had gone, and said:" the main clause has the speaker; in "Ann left, and Tom said:" the last one. */
-function leadingSubject(part: Part, profile: Profile): Reference | undefined {
+export function leadingSubject(part: Part, profile: Profile): Reference | undefined {
     const subjects = part.references.filter(isSubject);
     const last = subjects.at(-1);
     if (!last || subjects.length === 1) return last;
-    const rest = part.text.slice(Math.max(0, last.start - part.start));
-    return profile.tagsLead || profile.reportsSpeech(rest.split(/[,，、;]/)[0]) ? last : subjects[0];
+    const [before, rest] = [part.text.slice(0, last.start - part.start), part.text.slice(last.start - part.start)];
+    return profile.tagsLead || CLAUSE_BREAK.test(before.slice(-TAG_REACH)) || profile.reportsSpeech(rest.split(/[,，、;]/)[0]) ? last : subjects[0];
 }
 
 function trailingSubject(part: Part): Reference | undefined {
@@ -36,8 +40,11 @@ function trailingSubject(part: Part): Reference | undefined {
 }
 
 function tagsOfQuote(quote: Part, before: Part | undefined, after: Part | undefined, profile: Profile): Tag[] {
-    const tag = (reference: Reference | undefined, kind: Tag['kind']): Tag[] => (reference ? [{ reference, kind }] : []);
-    const leads = before && LEADS_IN.test(before.text) ? tag(leadingSubject(before, profile), 'speech') : [];
+    const tag = (reference: Reference | undefined, kind: Tag['kind']): Tag[] =>
+        reference ? [{ reference, kind, resumes: RESUMES.test((after ?? before)!.text.slice(0, 2 * TAG_REACH)) }] : [];
+    // In a long sentence, who acts is not always who speaks.
+    const leadKind = before && !profile.tagsLead && before.references.filter(isSubject).length > 1 ? 'action' : 'speech';
+    const leads = before && LEADS_IN.test(before.text) ? tag(leadingSubject(before, profile), leadKind) : [];
     if (before && INTRODUCES.test(before.text) && (leads.length || profile.tagsLead)) return leads;
     if (!after || (profile.tagsLead && INTRODUCES.test(after.text))) return [...leads, ...tag(firstSubject(before), 'action')];
     const attached = CARRIES_ON.test(after.text) || AWAITS_TAG.test(quote.text) || profile.quotative?.test(after.text) || profile.reportsSpeech(after.text);
@@ -55,7 +62,7 @@ export function findTags(passages: Passage[], profile: Profile): (Tag | undefine
         if (!quotes.length) return undefined;
         const [previous, next] = [narration(passages[index - 1]?.parts.at(-1)), narration(passages[index + 1]?.parts[0])];
         const leadIn = previous && /[:：,，、—–-]$/.test(previous.text) ? previous : undefined;
-        const followUp = next && (profile.quotative?.test(next.text) || CARRIES_ON.test(next.text)) ? next : undefined;
+        const followUp = next && (profile.quotative?.test(next.text) || (CARRIES_ON.test(next.text) && AWAITS_TAG.test(parts.at(-1)!.text))) ? next : undefined;
         const tags = parts.flatMap((part, at) =>
             part.spoken ? tagsOfQuote(part, at ? narration(parts[at - 1]) : leadIn, at + 1 < parts.length ? narration(parts[at + 1]) : followUp, profile) : [],
         );

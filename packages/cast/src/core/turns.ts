@@ -1,14 +1,17 @@
 import { addTo, topKeys } from './collections';
 import { differ, sexOf } from './evidence';
+import { CANDIDATES, sceneFinder } from './scene';
 import type { Actor, Stage } from './stage';
-import { firstSubject, type Tag } from './tags';
-import type { Passage, Profile, Reference } from './types';
+import { firstSubject, leadingSubject, type Tag } from './tags';
+import type { Passage, Profile, Reference, Sex } from './types';
 
 /** A paragraph with speech, and what speaks for each actor saying it before turn-taking is considered. */
 export interface Turn {
     passage: number;
     scores: Map<Actor, number>;
     addressee?: Actor;
+    /** From a word such as "sir". */
+    addresseeSex?: Sex;
     /** Sentences of narration since the last turn. */
     gap: number;
     /** The last turn's speaker goes on. */
@@ -18,97 +21,104 @@ export interface Turn {
 const SCORE = {
     namedInTag: 14,
     namedInAction: 4.5,
-    pronounInTag: 1.8,
-    wrongSex: -6,
-    fitsTitle: 2,
+    strangerInTag: 3.5,
+    pronounInTag: 1.5,
+    rightSex: 1.2,
+    wrongSex: -5,
+    fitsTitle: 2.5,
     notNarrator: -8,
     introduced: 1.6,
     reportedAfter: 2.5,
     addressed: -7,
     spokenOf: -2.5,
-    stranger: -1,
+    nobodyKnown: -1,
 } as const;
-const SCENE = { before: 30, after: 10, fadesBefore: 0.86, fadesAfter: 0.7, floor: 0.03, weight: 0.8, speaking: 2 } as const;
-const CANDIDATES = 8;
-const RESUMES = /\b(?:continu|went on|added|resumed|pursued)|продолж|прибавил|добавил|続け|付け加え|又[道说說]|接[着著]|继续|繼續|덧붙|말을 이/;
+const SCENE = { floor: 0.03, weight: 0.9, speaking: 2, talkedAbout: 0.4 } as const;
+/** An action beside a line says less than a speech tag. */
+const ACTION_SHARE = 0.7;
+/** A line with more sentences than this beside it no longer runs straight into its neighbour. */
+const LONGEST_BEAT = 2;
 
-/** How much each actor is around a passage, by who is mentioned and who speaks nearby. */
-function sceneAround(index: number, presence: [Actor, number][][]): Map<Actor, number> {
-    const scene = new Map<Actor, number>();
-    for (let at = Math.max(0, index - SCENE.before); at < Math.min(presence.length, index + SCENE.after); at++) {
-        const fade = at <= index ? SCENE.fadesBefore ** (index - at) : SCENE.fadesAfter ** (at - index);
-        for (const [actor, weight] of presence[at]) addTo(scene, actor, weight * fade);
-    }
-    return scene;
-}
-
-const isCertain = ({ kind, epithet }: Reference): boolean => kind === 'name' || kind === 'narrator' || epithet !== undefined;
+const isCertain = ({ kind }: Reference): boolean => kind === 'name' || kind === 'narrator';
+const spokenReferences = ({ parts }: Passage): Reference[] => parts.flatMap(part => (part.spoken ? part.references : []));
 
 function scoreOfTag({ kind, reference }: Tag, actor: Actor, stage: Stage): number {
     const meant = stage.actorOf.get(reference);
-    if (meant && isCertain(reference)) {
-        if (meant !== actor) return 0;
-        return kind === 'speech' && (actor.character || actor === stage.narrator) ? SCORE.namedInTag : SCORE.namedInAction;
+    const isStranger = meant !== undefined && !meant.character && meant !== stage.narrator;
+    if (meant && !isStranger && (isCertain(reference) || reference.epithet || reference.leads)) {
+        return meant !== actor ? 0 : kind === 'speech' && isCertain(reference) ? SCORE.namedInTag : SCORE.namedInAction;
     }
+    const sex = sexOf(reference.lean);
     const fitsTitle = reference.title !== undefined && actor.character?.names.some(name => name.title === reference.title);
     const score =
         (actor === stage.narrator ? SCORE.notNarrator : 0) +
-        (differ(actor.sex, sexOf(reference.lean)) ? SCORE.wrongSex : 0) +
-        (meant === actor ? SCORE.pronounInTag : 0) +
+        (!sex || !actor.sex ? 0 : actor.sex === sex ? SCORE.rightSex : SCORE.wrongSex) +
+        (meant !== actor ? 0 : reference.kind === 'pronoun' ? SCORE.pronounInTag : SCORE.strangerInTag) +
         (fitsTitle ? SCORE.fitsTitle : 0);
-    return kind === 'speech' ? score : score * 0.7;
+    return kind === 'speech' ? score : score * ACTION_SHARE;
 }
 
-/** Clues in the line itself and in the narration around it. */
-function cluesAround(passages: Passage[], index: number, stage: Stage, profile: Profile): Pick<Turn, 'scores' | 'addressee'> {
-    const scores = new Map<Actor, number>();
-    let addressee: Actor | undefined;
-    for (const reference of passages[index].parts.flatMap(part => (part.spoken ? part.references : []))) {
+/** Whom a line addresses or speaks of is not who says it. */
+function cluesInLine(passage: Passage, stage: Stage): Pick<Turn, 'scores' | 'addressee' | 'addresseeSex'> {
+    const clues: Pick<Turn, 'scores' | 'addressee' | 'addresseeSex'> = { scores: new Map() };
+    for (const reference of spokenReferences(passage)) {
         const actor = stage.actorOf.get(reference);
-        if (!actor) continue;
-        if (reference.role === 'address') addressee = actor;
-        scores.set(actor, Math.min(scores.get(actor) ?? 0, reference.role === 'address' ? SCORE.addressed : SCORE.spokenOf));
+        const addresses = reference.role === 'address';
+        if (addresses && !actor) clues.addresseeSex ??= sexOf(reference.lean ?? reference.name?.lean);
+        if (addresses && actor) clues.addressee = actor;
+        if (actor) clues.scores.set(actor, Math.min(clues.scores.get(actor) ?? 0, addresses ? SCORE.addressed : SCORE.spokenOf));
     }
-    const credit = (reference: Reference | undefined, score: number): void => {
-        const actor = reference && stage.actorOf.get(reference);
-        if (actor) addTo(scores, actor, score);
-    };
-    const [previous, next] = [passages[index - 1], passages[index + 1]];
-    if (previous && !previous.quotes.length) credit(previous.parts.slice(-3).map(firstSubject).findLast(Boolean), SCORE.introduced);
+    return clues;
+}
+
+/** Who acts in the narration on either side of a line. */
+function cluesAround(previous: Passage | undefined, next: Passage | undefined, profile: Profile): [Reference | undefined, number][] {
+    const narration = previous?.parts.slice(-3).slice(previous.quotes.length ? -1 : 0) ?? [];
+    const last = previous?.parts.at(-2)?.spoken ? undefined : narration.findLast(firstSubject);
+    const introduces = last && (profile.reaction?.test(last.text) ? -1 : previous!.quotes.length ? 0.5 : 1);
     // Japanese and Korean put the tag in a paragraph of its own.
-    if (profile.quotative && next?.parts.length && !next.quotes.length && profile.reportsSpeech(next.parts[0].text))
-        credit(firstSubject(next.parts[0]), SCORE.reportedAfter);
-    return { scores, addressee };
+    const report = profile.quotative && next && !next.quotes.length ? next.parts[0] : undefined;
+    return [
+        [last && leadingSubject(last, profile), SCORE.introduced * (introduces ?? 0)],
+        [report && profile.reportsSpeech(report.text) ? firstSubject(report) : undefined, SCORE.reportedAfter],
+    ];
 }
 
 export function findTurns(passages: Passage[], tags: (Tag | undefined)[], stage: Stage, profile: Profile): Turn[] {
     const presence = stage.presence.map((present, index) => {
         const tag = tags[index];
-        const speaker = tag?.kind === 'speech' && isCertain(tag.reference) ? stage.actorOf.get(tag.reference) : undefined;
-        if (speaker) addTo(present, speaker, SCENE.speaking);
-        return topKeys(present, CANDIDATES).map((actor): [Actor, number] => [actor, Math.min(present.get(actor)!, 2 * SCENE.speaking)]);
+        const speaker = tag?.kind === 'speech' && tag.reference.kind !== 'pronoun' ? stage.actorOf.get(tag.reference) : undefined;
+        return speaker?.character || speaker === stage.narrator ? new Map(present).set(speaker, (present.get(speaker) ?? 0) + SCENE.speaking) : present;
     });
-    const stranger: Actor = {};
-    const turns: Turn[] = [];
-    let gap = 0;
-    passages.forEach(({ quotes, parts }, index) => {
-        if (!quotes.length) return void (gap += parts.length);
+    const [sceneAround, gossipAround] = [sceneFinder(presence), sceneFinder(stage.talkedAbout)];
+    const nobodyKnown: Actor = {};
+
+    const turnOf = (passage: Passage, index: number, gap: number): Turn => {
         const tag = tags[index];
-        const scene = sceneAround(index, presence);
-        const { scores: clues, addressee } = cluesAround(passages, index, stage, profile);
-        const voice = sexOf(parts.reduce((lean, part) => lean + (part.spoken ? (profile.voiceOf?.(part.text) ?? 0) : 0), 0));
+        const [scene, gossip] = [sceneAround(index), gossipAround(index)];
+        const { scores: clues, ...addressed } = cluesInLine(passage, stage);
+        for (const [reference, score] of cluesAround(passages[index - 1], passages[index + 1], profile)) {
+            const actor = reference && stage.actorOf.get(reference);
+            if (actor) addTo(clues, actor, score);
+        }
+        const voice = sexOf(passage.parts.reduce((lean, part) => lean + (part.spoken ? (profile.voiceOf?.(part.text) ?? 0) : 0), 0));
         const tagged = tag && stage.actorOf.get(tag.reference);
         const scores = new Map<Actor, number>();
-        for (const actor of [...topKeys(scene, CANDIDATES), ...(tagged ? [tagged] : []), stranger]) {
-            const around = SCENE.weight * Math.log(SCENE.floor + (scene.get(actor) ?? 0)) + (actor === stranger ? SCORE.stranger : 0);
-            scores.set(
-                actor,
-                around + (clues.get(actor) ?? 0) + (tag ? scoreOfTag(tag, actor, stage) : 0) + (differ(voice, actor.sex) ? SCORE.wrongSex / 2 : 0),
-            );
+        for (const actor of [...topKeys(scene, CANDIDATES), ...(tagged ? [tagged] : []), nobodyKnown]) {
+            // Those whom others talk about are mostly away.
+            const around = SCENE.weight * Math.log(SCENE.floor + (scene.get(actor) ?? 0)) - SCENE.talkedAbout * Math.log1p(gossip.get(actor) ?? 0);
+            const doubts = (actor === nobodyKnown ? SCORE.nobodyKnown : 0) + (differ(voice, actor.sex) ? SCORE.wrongSex / 2 : 0);
+            scores.set(actor, around + doubts + (clues.get(actor) ?? 0) + (tag ? scoreOfTag(tag, actor, stage) : 0));
         }
-        const resumes = parts.some(part => !part.spoken && tag?.kind === 'speech' && part.references.includes(tag.reference) && RESUMES.test(part.text));
-        turns.push({ passage: index, scores, addressee, gap: resumes ? Math.max(gap, 1) : gap, continues: gap === 0 && Boolean(passages[index - 1]?.runsOn) });
-        gap = parts.length - 1 - parts.findLastIndex(part => part.spoken) > 2 ? 1 : 0;
-    });
+        return { passage: index, scores, ...addressed, gap: tag?.resumes ? Math.max(gap, 1) : gap, continues: !gap && Boolean(passages[index - 1]?.runsOn) };
+    };
+
+    const turns: Turn[] = [];
+    let gap = 0;
+    for (const [index, passage] of passages.entries()) {
+        const { quotes, parts } = passage;
+        if (quotes.length) turns.push(turnOf(passage, index, gap + Math.max(0, parts.findIndex(part => part.spoken) - LONGEST_BEAT)));
+        gap = quotes.length ? Number(parts.length - 1 - parts.findLastIndex(part => part.spoken) > LONGEST_BEAT) : gap + parts.length;
+    }
     return turns;
 }

@@ -22,6 +22,8 @@ export interface PersonName {
     lone?: string;
     /** Tells people of one surname apart, such as `mrs`. */
     title?: string;
+    /** Another form that this one implies: Mrs. Ann Hale is also Mrs. Hale. */
+    implies?: string;
     /** `text` without its title. */
     untitled?: string;
     /** A role that serves as a name, such as the Queen. */
@@ -42,6 +44,8 @@ export interface Reference extends Span {
     personhood?: number;
     /** A rank or trade: one that stands with a name, or a noun that may be a stranger's. */
     epithet?: string;
+    /** "Our hero". */
+    leads?: boolean;
     /** The title that the person behind a noun probably bears: `mrs` for "her mother". */
     title?: string;
 }
@@ -83,6 +87,8 @@ export interface Profile {
     reportsSpeech(sentence: string): boolean;
     /** Opens a sentence that belongs to the quotation before it, even across a paragraph break. */
     quotative?: RegExp;
+    /** Narration which says that somebody does not speak, or has spoken already. */
+    reaction?: RegExp;
     /** A speech tag inside a line of dialogue that no mark sets off. */
     incise?: RegExp;
     /** Speech tags stand before their quotation, so a sentence after one is never its tag unless it ends there. */

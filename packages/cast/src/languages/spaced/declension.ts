@@ -36,7 +36,7 @@ export function createDecliner(surfaces: Set<string>, known: Set<string>, gramma
         const bases = new Set([surface]);
         for (let cut = 1; cut <= Math.min(LONGEST_ENDING, surface.length - 1); cut++) {
             for (const base of endings.map(ending => surface.slice(0, -cut) + ending)) {
-                if (inflectionsOf(base.toLowerCase(), grammar.code).includes(surface.toLowerCase())) bases.add(base);
+                if (!/ь[йьа]$/.test(base) && inflectionsOf(base.toLowerCase(), grammar.code).includes(surface.toLowerCase())) bases.add(base);
             }
         }
         return [...bases];

@@ -28,9 +28,13 @@ export interface Grammar extends SpacedLanguage {
     agreementOf(lower: string): Lean;
 }
 
+/** The share of a gendered word's weight that a rank has when few women hold it. */
+const MOSTLY = 0.15;
 const TITLE_LEANS = { mr: MALE, sir: MALE, lord: MALE, mrs: FEMALE, miss: FEMALE, lady: FEMALE };
 
-const leansOf = (lists: LanguageTable['kin'] = {}): [string, Lean][] => [...tableOf([MALE, lists.male], [FEMALE, lists.female], [0, lists.either])];
+const leansOf = (lists: LanguageTable['kin'] = {}): [string, Lean][] => [
+    ...tableOf([MALE, lists.male], [FEMALE, lists.female], [MOSTLY * MALE, lists.mostlyMale], [0, lists.either]),
+];
 
 function personWordsOf({ table, code }: SpacedLanguage): Map<string, PersonWord> {
     const ofKind = (kind: PersonWord['kind'], lists: LanguageTable['kin']): PersonWord[] => leansOf(lists).map(([lemma, lean]) => ({ lemma, kind, lean }));

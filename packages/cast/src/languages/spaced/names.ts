@@ -13,13 +13,12 @@ function unitsOf(words: string[], grammar: Grammar): { units: string[]; surnameA
 function partsOf(words: string[], grammar: Grammar): Pick<PersonName, 'given' | 'middle' | 'family' | 'lone'> {
     const { units, surnameAt } = unitsOf(words, grammar);
     const partOf = (word: string): string | undefined => grammar.lexicon.lookUp(word).part;
+    // Speech shortens Иванович to Иваныч.
+    const patronymic = (word: string): string => word.replace(/(?:[ое]в)?[иы]ч$/, 'ич');
+    if (words.length === 1 && partOf(words[0]) === 'middle') return { lone: words[0], middle: patronymic(words[0]) };
     if (units.length < 2) return surnameAt === 0 || units.length < words.length ? { family: units[0] } : { lone: units[0] };
     const middleAt = units.findIndex((word, at) => at > 0 && partOf(word) === 'middle');
-    if (middleAt > 0) {
-        // Speech shortens Иванович to Иваныч.
-        const middle = units[middleAt].replace(/(?:[ое]в)?[иы]ч$/, 'ич');
-        return { given: units[middleAt - 1], middle, family: units[middleAt + 1] ?? units[middleAt - 2] };
-    }
+    if (middleAt > 0) return { given: units[middleAt - 1], middle: patronymic(units[middleAt]), family: units[middleAt + 1] ?? units[middleAt - 2] };
     const [first, last] = [units[0], units.at(-1)!];
     return grammar.table.surnames && partOf(first) === 'family' && partOf(last) === 'given' ? { given: last, family: first } : { given: first, family: last };
 }
@@ -33,8 +32,11 @@ export function plainName(words: string[], grammar: Grammar): PersonName {
     const lean = maxBy(telling, entry => Math.abs(entry.lean))?.lean ?? 0;
     const [head] = entries;
     const full = entries.length > 1 && (head.part === 'given' || parts.middle !== undefined);
-    const isPlace = words.length > 1 && [words[0], words.at(-1)!].some(word => grammar.placeWords.has(word.toLowerCase())) && !(full && !head.common);
-    const personhood = isPlace ? PERSON.never : full ? PERSON.enough : Math.min(...entries.map(entry => entry.personhood), PERSON.enough);
+    const isPlace = words.length > 1 && [words[0], words.at(-1)!].some(word => grammar.placeWords.has(word.toLowerCase()));
+    const ofWords =
+        entries.length > 1 && entries.every(entry => entry.common) ? PERSON.unlikely : Math.min(...entries.map(entry => entry.personhood), PERSON.enough);
+    // Ann Hall may be a person, if the text treats her as one.
+    const personhood = isPlace ? (full ? -PERSON.hint : PERSON.never) : full ? PERSON.enough : ofWords;
     return { text: words.join(' '), ...parts, lean, personhood };
 }
 
@@ -47,20 +49,22 @@ export function titledName(written: string, words: string[], grammar: Grammar, i
     const name = plainName(words, grammar);
     const text = grammar.table.titlesTrail ? `${name.text} ${written}` : `${written} ${name.text}`;
     const titled = { ...name, title, untitled: name.text, lean: sex * GENDER.certain, personhood: PERSON.enough };
-    if (Math.abs(name.lean) >= GENDER.certain && name.lean * sex > 0) return { ...name, personhood: PERSON.enough };
+    // A surname that shows its gender needs no title.
+    if (grammar.table.surnames && name.lean * sex >= GENDER.likely) return { ...name, personhood: PERSON.enough };
     if (name.lone) {
         if (!isGiven(name.lone, title!)) return { ...titled, text, lone: undefined, family: name.lone };
         return NOBLE.has(title!) ? { ...titled, text, lone: undefined, given: name.lone } : { ...name, personhood: PERSON.enough };
     }
     // Mrs. John Hale is not John.
-    if (name.given && name.lean * sex <= -GENDER.likely) return { ...titled, text, given: undefined, family: name.text };
-    return name.given && !NOBLE.has(title!) ? titled : { ...titled, text };
+    if (name.given && title === 'mrs' && name.lean > 0) return { ...titled, text, given: undefined, family: name.text };
+    if (!name.given || NOBLE.has(title!)) return { ...titled, text };
+    return title === 'mrs' && name.family && !grammar.table.titlesTrail ? { ...titled, implies: `${written} ${name.family}` } : titled;
 }
 
 /** A rank or a kinship word that serves as a name. It needs speech tags to count as one. */
 export function roleName(text: string, grammar: Grammar): PersonName {
     const { lemma, lean } = grammar.personWords.get(text.toLowerCase())!;
-    return { text, role: lemma, lean: lean * GENDER.enough, personhood: PERSON.unlikely };
+    return { text, role: lemma, lean: lean * GENDER.enough, personhood: -PERSON.enough };
 }
 
 export function isListedGiven(word: string, title: string, grammar: Grammar): boolean {

@@ -21,6 +21,7 @@ export function spacedProfile(language: SpacedLanguage): Profile {
         parseName: text => parseName(text, grammar),
         reportsSpeech: sentence => speechVerb.test(sentence.slice(0, 60)),
         incise: table.hasIncises ? new RegExp(`(?<=[,!?…] )(?=\\p{Ll})${speechVerb.source}[^,.;:!?—–»]{0,80}[,.;:]?`, 'u') : undefined,
+        reaction: table.reaction,
         variantsOf: language.lexicon.variantsOf,
         voiceOf: table.agreement && voiceReader(grammar),
     };

@@ -1,4 +1,4 @@
-import { capitalize, tableOf } from '../../core/collections';
+import { capitalize, setOf, tableOf } from '../../core/collections';
 import { GENDER, PERSON } from '../../core/evidence';
 import type { Paragraph, Reference } from '../../core/types';
 import { createDecliner, type Decliner } from './declension';
@@ -16,15 +16,17 @@ interface Chapter {
     decline?: Decliner;
 }
 
-const USE = { address: 1.2, possessor: 0.6, acts: 0.6, inPlace: -1.5, afterArticle: -0.4, afterArticleAsNoun: -3, agreement: 1.5 } as const;
+const USE = { address: 1.2, acts: 0.6, inPlace: -1.5, afterArticle: -0.4, afterArticleAsNoun: -3, agreement: 1.5 } as const;
 const LIKELY_TITLE = tableOf(['mrs', 'mother wife aunt mamma mama'], ['mr', 'father husband uncle papa'], ['lady', 'ladyship'], ['lord', 'lordship']);
+
+const HEROES = setOf('hero heroine герой героиня');
 
 function personhoodOfUse(words: Word[], run: Run, role: Reference['role'], grammar: Grammar): number {
     const previous = words[run.first].opensClause ? undefined : words[run.first - 1];
-    if (run.titles.length) return run.core.length ? PERSON.likely : 0;
+    if (run.titles.length) return run.core.length ? PERSON.likely : !words[run.first].spoken && role !== 'other' ? USE.acts : 0;
     if (previous && grammar.articles.has(previous.lower)) return grammar.table.capitalizesNouns ? USE.afterArticleAsNoun : USE.afterArticle;
     if (role === 'address') return words[run.first].opensSentence ? USE.address / 2 : USE.address;
-    if (role === 'possessor') return USE.possessor;
+    if (role === 'possessor') return USE.acts;
     if (previous && grammar.placePrepositions.has(previous.lower)) return USE.inPlace;
     const follower = followerOf(words, run.last);
     const acts = follower !== undefined && (grammar.lexicon.isVerb?.(follower.lower) ?? !grammar.table.capitalizesNouns);
@@ -40,7 +42,9 @@ function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar,
     const usualRole = roleOf(words, first, last, clauseTaken, grammar);
     if (!core.length) {
         const { kind, lemma } = ranks.at(-1)!;
-        return kind === 'title' && words[first].spoken ? undefined : { ...span, kind: 'name', role: usualRole, name: roleName(capitalize(lemma), grammar) };
+        const use = { ...span, role: usualRole, lean: Math.trunc(sex) };
+        if (kind === 'title') return { ...use, kind: 'noun' };
+        return { ...use, kind: 'name', name: roleName(capitalize(lemma), grammar), personhood: personhoodOfUse(words, run, usualRole, grammar) };
     }
 
     const governor = governorOf(words, first, grammar)?.lower ?? '';
@@ -58,8 +62,10 @@ function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar,
     const isGiven = (word: string, kind: string): boolean =>
         isListedGiven(word, kind, grammar) || (givenNames.has(word) && grammar.lexicon.lookUp(word).lean * sex >= 0);
     const name = titleText ? titledName(titleText, base.words, grammar, isGiven) : plainName(base.words, grammar);
+    // Houses and ships act too, so that alone makes no person of ordinary words.
+    const use = personhoodOfUse(words, run, role, grammar);
     const lean = sex * (GENDER.enough + GENDER.hint) + (role === 'subject' ? verb * USE.agreement : 0);
-    return { ...span, kind: 'name', role, name, lean, epithet, personhood: personhoodOfUse(words, run, role, grammar) };
+    return { ...span, kind: 'name', role, name, lean, epithet, personhood: name.personhood < 0 && use === USE.acts ? 0 : use };
 }
 
 function wordReference(words: Word[], at: number, clauseTaken: boolean, grammar: Grammar): Reference | undefined {
@@ -81,7 +87,7 @@ function wordReference(words: Word[], at: number, clauseTaken: boolean, grammar:
     const role = listed && listed.lemma !== word.lower ? 'other' : roleOf(words, at, at, clauseTaken, grammar);
     if (word.spoken && role !== 'address') return undefined;
     const epithet = !listed || listed.kind === 'rank' ? (listed?.lemma ?? word.lower) : undefined;
-    return { ...span, kind: 'noun', role, lean, epithet, title: LIKELY_TITLE.get(word.lower) };
+    return { ...span, kind: 'noun', role, lean: Math.trunc(lean), epithet, title: LIKELY_TITLE.get(word.lower), leads: HEROES.has(word.lower) };
 }
 
 /** In a language that drops subjects, the verb of a speech tag still shows a gender. */

@@ -66,7 +66,12 @@ export function findRuns(words: Word[], usage: Usage, grammar: Grammar): Run[] {
         const run: Run = { first, last: first, titles: [], core: [] };
         let at = first;
         const inRun = (): boolean => at === first || follows(at);
-        while (inRun() && run.titles.length < LONGEST_NAME && isTitle(words[at], grammar) && (words[at].capital || lowerCaseTitles || words[at + 1]?.capital))
+        while (
+            inRun() &&
+            run.titles.length < LONGEST_NAME &&
+            isTitle(words[at], grammar) &&
+            (words[at].capital || lowerCaseTitles || grammar.personWords.get(words[at].lower)!.kind !== 'rank')
+        )
             run.titles.push(words[at++]);
         while (inRun() && run.core.length < LONGEST_NAME) {
             const word = words[at];
@@ -75,6 +80,8 @@ export function findRuns(words: Word[], usage: Usage, grammar: Grammar): Run[] {
                 if (grammar.table.titlesTrail) run.titles.push(words[at++]);
                 if (grammar.table.titlesTrail || words[at + 1].capital) break;
             }
+            const isNoun = !run.titles.length && !run.core.length && grammar.personWords.has(word.lower);
+            if (isNoun) break;
             if (!isParticle && !isName(at) && !(run.titles.length && word.capital && !run.core.length && grammar.notNames.has(word.lower))) break;
             run.core.push(words[at++]);
         }

@@ -6,6 +6,7 @@ import type { Lean, Profile, Span } from '../../core/types';
 interface ByGender {
     male?: string;
     female?: string;
+    mostlyMale?: string;
     either?: string;
 }
 
@@ -29,6 +30,7 @@ export interface LanguageTable {
     firstPerson: string;
     /** A regular expression's source for whole words. */
     speechVerbs: string;
+    reaction?: RegExp;
     articles?: string;
     /** Words that may come between a verb or a comma and the name: "said poor Tom", "yes, my dear Tom". */
     modifiers: string;

@@ -3,7 +3,7 @@ import type { LanguageTable } from '../types';
 export const ENGLISH: LanguageTable = {
     titles: {
         mr: 'mr mister monsieur m herr signor signore señor senor',
-        mrs: 'mrs missus madame mme madam frau signora señora senora mistress',
+        mrs: `mrs missus madame mme madam ma'am ma’am frau signora señora senora mistress`,
         miss: 'miss ms mademoiselle mlle fräulein fraulein signorina señorita senorita',
         sir: 'sir ser',
         lord: 'lord',
@@ -13,8 +13,8 @@ export const ENGLISH: LanguageTable = {
         male: `king prince duke count earl baron marquis marquess viscount emperor sultan squire friar abbot bishop cardinal vicar rector curate parson monk priest
             master landlord butler footman coachman policeman waiter cabman comte`,
         female: 'queen princess duchess countess baroness marchioness marquise empress abbess nun maid housekeeper landlady waitress governess nanny comtesse',
-        either: `dr doctor professor prof captain capt colonel col major general lieutenant lt sergeant sgt corporal admiral commander inspector detective constable
-            officer agent sheriff judge senator president governor mayor chief coach nurse reverend rev elder principal director`,
+        mostlyMale: 'captain capt colonel col major general lieutenant lt sergeant sgt corporal admiral constable sheriff reverend rev',
+        either: 'dr doctor professor prof commander inspector detective officer agent judge senator president governor mayor chief coach nurse elder principal director',
     },
     kin: {
         male: 'father dad daddy papa pa uncle brother grandfather grandpa granddad',
@@ -22,8 +22,8 @@ export const ENGLISH: LanguageTable = {
         either: 'cousin',
     },
     people: {
-        male: 'man boy gentleman fellow lad guy husband son nephew lordship host boyfriend',
-        female: 'woman girl wife daughter niece ladyship hostess girlfriend',
+        male: 'man boy gentleman fellow lad guy husband son nephew lordship host boyfriend hero',
+        female: 'woman girl wife daughter niece ladyship hostess girlfriend heroine lass',
         either: 'friend companion child stranger visitor guest',
     },
     subjects: { male: 'he', female: 'she' },
@@ -34,6 +34,8 @@ export const ENGLISH: LanguageTable = {
     speechVerbs: `said says? saying asks? (?:ask|answer|shout|whisper|mutter|murmur|exclaim|remark|return|add|call|repeat|demand|explain|insist|suggest|protest|respond|rejoin|retort|interrupt|scream|yell|growl|sigh|laugh|gasp|groan|stammer|assent|admitt?|snapp?|sobb?|roar|hiss|grunt|offer|warn|plead|comment|interject|counter|prompt|assert|falter|begg?|snarl|bark|drawl|moan|wail|blurt|order|command|correct)(?:ed|s)
         (?:observ|continu|declar|inquir|enquir|announc|agre|resum|pursu|urg|mumbl|grumbl|chuckl|breath|mus|ventur|interpos|ejaculat|conclud|teas|promis|reassur|assur)e[ds]
         (?:repl|cr|quer)ie[ds] told tells began begins spoke went_on goes_on put_in broke_in cut_in thought`,
+    reaction:
+        /\b(?:no (?:answer|reply)|(?:not|n['’]t) (?:answer|reply|speak|respond)|silent|said nothing|(?:replied|answered|said|assured \w+) that|bowed|assented)\b/,
     articles: 'the a an',
     modifiers: 'my his her our your their dear dearest darling poor old young little good sweet other elder younger',
     prepositions: 'to of for with by from on upon about like towards toward against than without behind beside over between after before under past around',

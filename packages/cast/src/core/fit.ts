@@ -1,0 +1,93 @@
+import { differ, GENDER, NOBLE } from './evidence';
+import { probableSex, provenSex } from './gender';
+import type { Character, PersonName, Profile } from './types';
+
+/** How surely a form names a character, by what the two have in common. */
+const FIT = { none: 0, patronymic: 1, womansSurname: 1, surname: 2, nickname: 3, given: 4, titledSurname: 4, fullName: 5 } as const;
+/** Titles that a family's daughters and sons do not bear. */
+const MARRIED = new Set(['mrs', 'lady']);
+const NARRATED_OFTEN = 3;
+/** With one patronymic, given names that begin alike are spellings of each other. */
+const SAME_BEGINNING = 4;
+
+const narrated = ({ mentions }: Character): number => mentions.filter(({ part }) => !part.spoken).length;
+const firstNameOf = (name: PersonName): string | undefined => name.given ?? name.lone;
+
+/** "Ann told Annie" names two people. */
+function meetInOneSentence(a: Character, b: Character): boolean {
+    const sentences = new Set(a.mentions.filter(({ part }) => !part.spoken).map(({ part }) => part));
+    return b.mentions.some(({ part }) => sentences.has(part));
+}
+
+/** A narrator keeps to one way of calling a person. Of several sisters only the eldest is Miss Hale, so there one use is enough. */
+function narratedApart(form: Character, character: Character, titles: string[]): boolean {
+    if (titles.includes('miss')) return narrated(form) > 0 && narrated(character) > 0;
+    return Math.min(narrated(form), narrated(character)) >= NARRATED_OFTEN;
+}
+
+function areAkin(a: PersonName, b: PersonName, profile: Profile): boolean {
+    const [one, other] = [firstNameOf(a), firstNameOf(b)];
+    if (one === undefined || other === undefined) return false;
+    if (one === other || (a.middle && a.middle === b.middle && one.slice(0, SAME_BEGINNING) === other.slice(0, SAME_BEGINNING))) return true;
+    const [ofOne, ofOther] = [profile.variantsOf?.(one) ?? [], profile.variantsOf?.(other) ?? []];
+    return ofOne.includes(other) || ofOther.includes(one) || (ofOne.length === 1 && ofOther.includes(ofOne[0]));
+}
+
+function contradicts(form: Character, character: Character, profile: Profile): boolean {
+    const [name] = form.names;
+    const { names } = character;
+    const clashes = (part: 'middle' | 'family' | 'title'): boolean =>
+        names.some(other => differ(other[part], name[part])) && !names.some(other => other[part] === name[part]);
+    const otherGiven = name.given !== undefined && names.some(other => other.given) && !names.some(other => other.given && areAkin(other, name, profile));
+    return otherGiven || differ(provenSex(form), provenSex(character)) || clashes('middle') || clashes('family') || clashes('title');
+}
+
+/** A bare surname mostly means the man of the family. */
+function fitOfBareSurname(form: Character, character: Character): number {
+    if (probableSex(character) !== 'female') return FIT.surname;
+    return probableSex(form) === 'female' || !character.names.some(name => name.title) ? FIT.womansSurname : FIT.none;
+}
+
+/** Relatives share a surname, so it ties two forms together only when nothing sets them apart. */
+function fitOfSurname(form: Character, character: Character): number {
+    const [name] = form.names;
+    const titles = [name, ...character.names].flatMap(other => other.title ?? []);
+    const sameTitle = name.title !== undefined && character.names.some(other => other.title === name.title);
+    if (sameTitle && name.title === 'mrs') return FIT.titledSurname;
+    const hasGiven = [name, ...character.names].some(other => other.given);
+    if (meetInOneSentence(form, character) || (titles.length && hasGiven && narratedApart(form, character, titles))) return FIT.none;
+    if (sameTitle) return FIT.titledSurname;
+    if (titles.some(title => MARRIED.has(title))) return FIT.none;
+    return titles.length && (probableSex(form) === 'female') !== (probableSex(character) === 'female') ? FIT.none : FIT.surname;
+}
+
+/** Whether the names of `called` could be the given names of a character who is known without one. */
+export function couldAnswerTo(character: Character, called: Character, profile: Profile): boolean {
+    const hasGiven = character.names.some(name => name.given || (name.lone && Math.abs(name.lean) === GENDER.enough));
+    return (
+        !hasGiven && !called.names.some(name => name.family) && !differ(probableSex(called), probableSex(character)) && !contradicts(called, character, profile)
+    );
+}
+
+/** How well a form fits a character, or 0 when it is somebody else's. */
+export function fitOf(form: Character, character: Character, profile: Profile): number {
+    const [name] = form.names;
+    const { names } = character;
+    if (contradicts(form, character, profile)) return FIT.none;
+    const first = firstNameOf(name);
+    const sameFamily = name.family !== undefined && names.some(other => (other.family ?? other.lone) === name.family);
+
+    // A narrator never drops the title of Sir Hugh, so plain Hugh is somebody else.
+    const noble = NOBLE.has(name.title ?? '');
+    const plainIsNarrated = noble ? character.term !== undefined || narrated(character) > 0 : narrated(form) > 0;
+    const byGivenName = first !== undefined && names.some(other => areAkin(other, name, profile));
+    if (byGivenName && !sameFamily && noble !== names.some(other => NOBLE.has(other.title ?? '')) && plainIsNarrated) return FIT.none;
+    if (first && names.some(other => firstNameOf(other) === first)) return sameFamily ? FIT.fullName : FIT.given;
+    if (byGivenName) return meetInOneSentence(form, character) || narratedApart(form, character, []) ? FIT.none : FIT.nickname;
+    if (name.middle && !name.given && names.some(other => other.middle === name.middle)) return FIT.patronymic;
+
+    if (differ(probableSex(form), probableSex(character))) return FIT.none;
+    const bare = name.lone ?? (name.given || name.title ? undefined : name.family);
+    if (bare) return names.some(other => other.family === bare) ? fitOfBareSurname(form, character) : FIT.none;
+    return sameFamily ? fitOfSurname(form, character) : FIT.none;
+}
