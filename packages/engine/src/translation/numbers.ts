@@ -13,7 +13,7 @@ const SCALE_WORDS: [RegExp, number[]][] = [
     [/^ ?(?:mill?iar|miljard|milyar|mil millones|mrd|mld|млрд|миллиард|мільярд|bn\b|bilh)/i, [1e9]],
     [/^ ?(?:bill?i?[oó]n|trill?i|трлн|триллион)/i, [1e9, 1e12]],
 ];
-const SCALE_WORD_CHARS = 14;
+const SCALE_WORD_CHARS = 24;
 
 const AMOUNT = `(?:(?:${DIGITS}|[${HAN_DIGITS}十百千])(?:[${UNITS}]+(?: (?=\\d+[${UNITS}]))?)?)+`;
 const SPACE_BEFORE_UNIT = /(\d) (?=[百千万萬億亿])/g;
@@ -22,7 +22,18 @@ const AMOUNTS = new RegExp(AMOUNT, 'gu');
 const CURRENCY_BEFORE = new RegExp(String.raw`(?:\p{Sc}|\b(?:${CURRENCY_CODE})) ?$`, 'iu');
 const CURRENCY_AFTER = new RegExp(`^ ?(?:${CURRENCY})`, 'iu');
 const PRICE_LETTERS = new RegExp(String.raw`\b(?:${CURRENCY_CODE}|[a-z]{1,2}\$)(?= ?\d)|[\d${HAN_DIGITS}${UNITS}]{1,20} ?(?:${CURRENCY})|\d[${UNITS}]+`, 'giu');
-const TRAILING_PRICE = new RegExp(String.raw`[\s.…・:]*((?:\p{Sc} ?)?\d[\d.,${UNITS}]{0,15}(?: ?(?:${CURRENCY}))?-?)$`, 'iu');
+const TRAILING_PRICE = new RegExp(String.raw`[\s.…・:]*((?:\p{Sc} ?)?[\d${HAN_DIGITS}十百千][\d.,${HAN_DIGITS}${UNITS}]{0,15}(?: ?(?:${CURRENCY}))?-?)$`, 'iu');
+
+/** The ways to name one currency. ¥ is both yen and yuan, and a bare 元 or 块 may be any. */
+const CURRENCY_NAMES = [
+    /€|\beur(?:os?)?\b|[еє]вро|ユーロ|[欧歐]元|유로/i,
+    /\$|\busd\b|\bd[oó]ll?[aá]r|долл?ар|ドル|美[元金]|달러/i,
+    /£|\bgbp\b|\bpounds?\b|\bpfund|\blibras?\b|\blivres?\b|фунт|ポンド|英[镑鎊]|파운드/i,
+    /¥|\b(?:jpy|cny|rmb|yen|yuan)\b|иен|юан|円|日[元圓]|人民[元币幣]|\d ?(?:엔|위안)/i,
+    /₩|\bkrw\b|\d won\b|ウォン|[韩韓]元|[\d만천억] ?원/i,
+    /₽|\bro?uble|\brubel|руб|ルーブル|[卢盧]布|루블/i,
+];
+const ANY_CURRENCY = /(?<![欧歐美日韩韓民])元|[块塊]/;
 
 /** Smaller numbers are often spelled out, or are hours and months that rightly change. */
 const FIRST_GUARDED_NUMBER = 100;
@@ -65,7 +76,7 @@ function amountsIn(written: string): Amount[] {
         const factors = scales.length === 0 || /^ ?[mk]\b/i.test(after) ? [1, ...scales] : scales;
         const isPrice =
             CURRENCY_BEFORE.test(text.slice(Math.max(0, index - 5), index)) ||
-            CURRENCY_AFTER.test(after) ||
+            CURRENCY_AFTER.test(after.replace(scales.length > 0 ? /^ ?\S+/ : /^/, '')) ||
             (/^\d+[.,]\d\d$/.test(amount) && after.trim() === '');
         return { values: [...plain.flatMap(value => factors.map(factor => value * factor)), ...(isPrice ? [] : decade)], inDigits: /\d/.test(amount), isPrice };
     });
@@ -75,11 +86,17 @@ function isAmong(amount: Amount, others: Amount[]): boolean {
     return others.some(({ values }) => values.some(other => amount.values.some(value => Math.abs(value - other) <= value * 1e-9)));
 }
 
-/** A price in digits must come back with its value. Other sizeable numbers may be spelled out, but not swapped for a different one. */
+function swapsCurrency(...texts: [source: string, answer: string]): boolean {
+    const [given, returned] = texts.map(text => CURRENCY_NAMES.filter(name => name.test(text.normalize('NFKC'))));
+    return given.some(name => !returned.includes(name)) && returned.some(name => !given.includes(name)) && !ANY_CURRENCY.test(texts[0]);
+}
+
+/** A price in digits must come back with its value, and in no other currency. Other sizeable numbers may be spelled out, but not swapped for a different one. */
 export function changesNumbers(source: string, answer: string): boolean {
     const [given, returned] = [amountsIn(source), amountsIn(answer)];
     const lost = given.filter(amount => !isAmong(amount, returned));
     if (lost.some(({ isPrice, inDigits }) => isPrice && inDigits)) return true;
+    if (given.some(({ isPrice }) => isPrice) && swapsCurrency(source, answer)) return true;
     const invented = returned.filter(amount => amount.inDigits && !isAmong(amount, given));
     if (given.length === 0) return invented.some(({ isPrice }) => isPrice) && !new RegExp(CURRENCY, 'iu').test(source);
     return invented.length > 0 && lost.some(({ isPrice, values }) => isPrice || values[0] >= FIRST_GUARDED_NUMBER);

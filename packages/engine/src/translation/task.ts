@@ -34,7 +34,7 @@ export function createTask(piece: string, hintsFor: (attempt: number) => Hints |
         const hints = hintsFor(attempt) ?? {};
         const whole = normalizeSource(hints.text ?? piece, pair.src);
         const source = withMarkers ? whole : stripMarkers(whole);
-        const [text, price] = (flaws.has('changed number') && splitOffPrice(source)) || [source, ''];
+        const [text, price] = (flaws.size > 0 && splitOffPrice(source)) || [source, ''];
         // A lone sound effect tends to come back as the translated context.
         const question = prompt(text, flaws.has('rambles') ? { ...hints, context: undefined } : hints);
         const key = question.prefix + question.rest + (hints.grammar ?? '');

@@ -18,6 +18,7 @@ describe('changed numbers', () => {
         ['$3 billion', '3 Milliarden Dollar'],
         ['£125m', '1.25 亿英镑'],
         ['in the 1930s', '20 世纪 30 年代'],
+        ['80元', 'NT$80'],
         ['15時に3人で', 'Three of us at 3 p.m.'],
         ['1000年前', 'A thousand years ago'],
         ['一緒に行こう', "Let's go at 5"],
@@ -32,6 +33,8 @@ describe('changed numbers', () => {
         ['Suppe 4,50 €', 'Soup €450'],
         ['Pizza 12,50', 'Pizza 12.05'],
         ['$2.5 million', '2,5 Dollar'],
+        ['Sie kostet 1,2 Millionen Euro.', 'It costs 1.2 million dollars.'],
+        ['800円', '$800'],
         ['Gebaut 1887', 'Built in 1878'],
         ['餃子', 'Dumplings $5'],
     ])('refuses %s as %s', (source, answer) => expect(changesNumbers(source, answer)).toBe(true));
