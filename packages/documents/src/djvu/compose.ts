@@ -63,9 +63,13 @@ function paintMask(page: Pixels, { width, height, reduction }: PageInfo, { stamp
     const covered = new Uint8Array(page.width * page.height);
     const drawnColumns = Int32Array.from({ length: width }, (_, x) => x / reduction);
     const inkColumns = Int32Array.from({ length: width }, (_, x) => x / (foreground?.coarseness ?? 1));
-    const shares = Int32Array.from({ length: reduction * reduction }, (_, done) => Math.round(256 / (reduction * reduction - done)));
+    // Where a drawn pixel is one stored pixel, ink goes straight onto the page.
+    const meanInk = reduction === 1 ? target : new Int32Array(target.length);
+    const shares = Int32Array.from({ length: reduction * reduction }, (_, done) => Math.round(256 / (done + 1)));
 
-    stamps.forEach(({ shape, left, bottom }, index) => {
+    // From the top stamp down, since a pixel is painted only once.
+    for (let index = stamps.length - 1; index >= 0; index--) {
+        const { shape, left, bottom } = stamps[index];
         const colour = wordOf(stampColours[index] ?? 0);
         const right = Math.min(left + shape.width, width);
         for (let y = Math.max(bottom, 0); y < Math.min(bottom + shape.height, height); y++) {
@@ -73,18 +77,16 @@ function paintMask(page: Pixels, { width, height, reduction }: PageInfo, { stamp
             const row = (page.height - 1 - Math.floor(y / reduction)) * page.width;
             const inkRow = foreground ? (foreground.height - 1 - Math.floor(y / foreground.coarseness)) * foreground.width : 0;
             for (let x = Math.max(left, 0); x < right; x++) {
-                if (!shape.bits[from + x]) continue;
-                const [stored, drawn] = [y * width + x, row + drawnColumns[x]];
-                const ink = inks ? inks[inkRow + inkColumns[x]] : colour;
-                if (reduction === 1) target[drawn] = ink;
-                else if (!(painted[stored >> 3] & (1 << (stored & 7)))) {
-                    painted[stored >> 3] |= 1 << (stored & 7);
-                    // Taking 1/n, then 1/(n - 1) and so on of what is left gives each stored pixel an equal part.
-                    target[drawn] = mix(target[drawn], ink, shares[covered[drawn]++]);
-                }
+                const stored = y * width + x;
+                if (!shape.bits[from + x] || painted[stored >> 3] & (1 << (stored & 7))) continue;
+                painted[stored >> 3] |= 1 << (stored & 7);
+                const drawn = row + drawnColumns[x];
+                meanInk[drawn] = mix(meanInk[drawn], inks ? inks[inkRow + inkColumns[x]] : colour, shares[covered[drawn]++]);
             }
         }
-    });
+    }
+    if (reduction === 1) return;
+    for (let at = 0; at < covered.length; at++) if (covered[at]) target[at] = mix(target[at], meanInk[at], Math.round((256 * covered[at]) / shares.length));
 }
 
 function turned(page: Pixels, turns: number): Pixels {

@@ -1,13 +1,14 @@
 import { Fault } from '@facing/contract';
 import type { ByteSource } from '@facing/engine/ports';
 
+import { checkSize, MEGABYTE } from '../bytes/source';
 import { ByteReader, damaged } from './bytes';
 import { inflateBzz } from './bzz';
 
 const MAGIC = 'AT&T';
 const CHUNK_HEADER_BYTES = 8;
 const FORM_HEADER_BYTES = 12;
-const MAX_CHUNK_BYTES = 64 * 1024 * 1024;
+const MAX_CHUNK_BYTES = 64 * MEGABYTE;
 const BUNDLED = 0x80;
 const [HAS_NAME, HAS_TITLE, KIND_BITS, PAGE_KIND] = [0x80, 0x40, 0x3f, 1];
 
@@ -66,7 +67,7 @@ async function readChunk(source: ByteSource, offset: number, id: string): Promis
     if (header.text(4) !== id) return null;
     const length = header.uint(4);
     if (offset + CHUNK_HEADER_BYTES + length > source.size) throw damaged('it is cut short');
-    if (length > MAX_CHUNK_BYTES) throw new Fault('FILE_TOO_LARGE', 'A page of this DjVu file is too large.', { limit: MAX_CHUNK_BYTES });
+    checkSize('A page of the DjVu file', length, MAX_CHUNK_BYTES);
     return source.read(offset + CHUNK_HEADER_BYTES, length);
 }
 

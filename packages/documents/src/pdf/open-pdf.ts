@@ -3,6 +3,7 @@ import type { PageContent } from '@facing/engine/page';
 import type { ByteSource, Pixels } from '@facing/engine/ports';
 import type { PDFPageProxy } from 'pdfjs-dist';
 
+import { checkSize, MEGABYTE } from '../bytes/source';
 import { checkPageIndex, type FixedDocument } from '../model';
 import { asFixedDocument, createTurns, keepingLastPage, type PagedFile, readTextLayer } from '../paged';
 import { drawPage, sizeOf } from './draw';
@@ -13,7 +14,9 @@ import { readTextContent, runsOf } from './text-runs';
 
 // pdf.js keeps the bytes, fonts and objects of every page that it has seen. Loading the file afresh now and then keeps memory flat.
 const DRAWINGS_IN_A_SESSION = 50;
-const BYTES_IN_A_SESSION = 32 * 1024 * 1024;
+const BYTES_IN_A_SESSION = 32 * MEGABYTE;
+/** pdf.js reserves one array of the file's size, though it fills only what it reads. */
+const MAX_BYTES = 2000 * MEGABYTE;
 
 export async function openPdf(source: ByteSource, password: string | undefined, platform: PdfPlatform): Promise<FixedDocument> {
     return { ...asFixedDocument(await openPdfPages(source, password, platform), platform.imaging), original: { source, password } };
@@ -21,6 +24,7 @@ export async function openPdf(source: ByteSource, password: string | undefined, 
 
 export async function openPdfPages(source: ByteSource, password: string | undefined, runtime: PdfRuntime): Promise<PagedFile> {
     if (source.size === 0) throw new Fault('FILE_EMPTY', 'The file is empty.');
+    checkSize('The PDF', source.size, MAX_BYTES);
     const inTurn = createTurns();
     let session: PdfSession | undefined = startSession(source, password, runtime);
     let drawings = 0;

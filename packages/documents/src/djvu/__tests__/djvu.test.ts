@@ -8,6 +8,7 @@ import { damagedCopies, runTool } from '../../paged/__tests__/tools';
 import { lines, rectangle } from '../../pdf/__tests__/make-pdf';
 import { openDjvu, openDjvuPages } from '..';
 import { inflateBzz } from '../bzz';
+import { composePage } from '../compose';
 import { assembled, bilevel, bundled, chunkOf, distanceFromReference, edited, painted, photo, printed, referenceText } from './make-djvu';
 
 const ROWS = ['The ferry leaves the old har-', 'bour at dawn and reaches the', 'island before the café opens.'];
@@ -82,6 +83,19 @@ describe('a page looks as in ddjvu', () => {
         expect(await (await open(file)).pageSize(0)).toEqual({ width: 1500, height: 2000 });
         expect(await distanceOf(file)).toBeLessThan(0.01);
     });
+});
+
+test.each([1, 2])('a later shape lies over an earlier one, at a reduction of %i', reduction => {
+    const stamp = { shape: { width: 2, height: 2, stride: 2, origin: 0, bits: Uint8Array.of(1, 1, 1, 1) }, left: 0, bottom: 0 };
+    const parts = { background: null, foreground: null, stamps: [stamp, stamp], stampColours: [0xff0000, 0x0000ff] };
+    expect([...composePage({ width: 2, height: 2, turns: 0, reduction }, parts).data.subarray(0, 4)]).toEqual([0, 0, 255, 255]);
+});
+
+test('a reduced pixel is the mean of the inks and paper in it', () => {
+    const shape = { width: 1, height: 2, stride: 1, origin: 0, bits: Uint8Array.of(1, 1) };
+    const parts = { background: null, foreground: null, stamps: [0, 1].map(left => ({ shape, left, bottom: 0 })), stampColours: [0xc80000, 0x0000c8] };
+    const [red, green, blue] = composePage({ width: 2, height: 2, turns: 0, reduction: 2 }, parts).data;
+    expect([red, green, blue].map(level => Math.round(level / 10))).toEqual([10, 0, 10]);
 });
 
 describe('hidden text', () => {
