@@ -45,7 +45,7 @@ describe('pictures and comics', () => {
         expect(bytesRead()).toBeLessThan(source.size / 5);
         read.mockClear();
         (await comic.picture(7)).release();
-        expect(await comic.encodedPicture!(7)).toEqual(pages[1]);
+        expect(Buffer.compare(await comic.encodedPicture!(7), pages[1])).toBe(0);
         expect(bytesRead()).toBeLessThan(pages[1].length * 1.1);
     });
 

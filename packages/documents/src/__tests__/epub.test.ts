@@ -124,11 +124,13 @@ describe('rewriting an EPUB', () => {
     });
 
     it('sets a vertical book in rows, in its new language, with translated contents', async () => {
-        const css = 'html { -epub-writing-mode: vertical-rl; writing-mode: tb-rl }';
+        const css = 'html { -epub-writing-mode: vertical-rl; writing-mode: tb-rl } p { margin-left: 9em; padding: 1em 0 }';
         const book = await buildEpub({ language: 'ja', css, rightToLeftPages: true, chapters: [{ title: '朝', body: '<p>雨。</p>' }] });
         const files = await unzipText(await exported(book, 'epub', { targetLang: 'en', translate: text => (text === '朝' ? 'Morning' : 'Rain.') }));
         expect(Object.keys(files)[0]).toBe('mimetype');
-        expect(files['OPS/style.css']).toBe('html { -epub-writing-mode: horizontal-tb; writing-mode: horizontal-tb }');
+        expect(files['OPS/style.css']).toBe(
+            'html { -epub-writing-mode: horizontal-tb; writing-mode: horizontal-tb } p { margin-bottom: 9em; padding: 0 1em 0 1em }',
+        );
         expect(files['OPS/package.opf']).toMatch(/<dc:language>en<.*page-progression-direction="ltr"/s);
         expect(files['OPS/nav.xhtml']).toContain('>Morning</a>');
         expect(files['OPS/chapter-1.xhtml']).not.toContain('"ja"');

@@ -120,7 +120,7 @@ describe('paragraphs', () => {
 
     it('rejoins wrapped Japanese without spaces', async () => {
         const text = JAPANESE[1].repeat(3);
-        expect(await textsOf(`　${text}`.replace(/.{25}/g, '$&\n').concat('\n').repeat(2))).toEqual([text, text]);
+        expect(await textsOf(`\u3000${text}`.replace(/.{25}/g, '$&\n').concat('\n').repeat(2))).toEqual([text, text]);
     });
 
     it('leaves verse and lists in their lines', async () => {

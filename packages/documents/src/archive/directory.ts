@@ -3,9 +3,9 @@ import type { ByteSource } from '@facing/engine/ports';
 
 import { checkSize, corrupt, decodeText, MEGABYTE } from '../bytes';
 
-export const MAX_ENTRIES = 20_000;
-export const MAX_UNPACKED_BYTES = 4_096 * MEGABYTE;
-export const MAX_FOLDER_DEPTH = 32;
+const MAX_ENTRIES = 20_000;
+const MAX_UNPACKED_BYTES = 4_096 * MEGABYTE;
+const MAX_FOLDER_DEPTH = 32;
 const MAX_DIRECTORY_BYTES = 16 * MEGABYTE;
 
 /** Signatures and fixed lengths from PKWARE's APPNOTE, section 4.3. */

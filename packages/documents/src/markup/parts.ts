@@ -3,7 +3,7 @@ import { checkSize, MEGABYTE } from '../bytes';
 import { decodeXml, parseXml, type XmlFile } from '../xml';
 
 /** The markup of one book, over all its parts. */
-export const MAX_MARKUP_BYTES = 64 * MEGABYTE;
+const MAX_MARKUP_BYTES = 64 * MEGABYTE;
 
 export function checkMarkupSize(bytes: number): void {
     checkSize("The file's text", bytes, MAX_MARKUP_BYTES);

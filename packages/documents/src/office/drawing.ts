@@ -20,7 +20,7 @@ export function isOn(value: string | undefined): boolean {
 }
 
 /** DrawingML text: slides, tables on them, SmartArt and charts. */
-export function drawingDialect(role: BlockRole): Dialect {
+function drawingDialect(role: BlockRole): Dialect {
     return {
         mixedContent: false,
         kindOf: node => KINDS.get(localName(node)) ?? 'object',

@@ -5,11 +5,11 @@ import { XMLParser } from 'fast-xml-parser';
 import { byteString, corrupt, decodeText } from '../bytes';
 import { element, isElement, type XmlFile, type XmlNode } from './tree';
 
-export const MAX_XML_DEPTH = 200;
-export const MAX_XML_TAGS = 2_000_000;
+const MAX_XML_DEPTH = 200;
+const MAX_XML_TAGS = 2_000_000;
 /** The parser builds a text one character at a time, at some 32 bytes each. */
-export const MAX_XML_TEXT_RUN = 2_000_000;
-export const MAX_ENTITY_EXPANSION = 1_000_000;
+const MAX_XML_TEXT_RUN = 2_000_000;
+const MAX_ENTITY_EXPANSION = 1_000_000;
 const DECLARATION_BYTES = 200;
 const MAX_TAG_OPENING = 1_000;
 
