@@ -1,9 +1,10 @@
 import { countWords } from '@facing/contract';
-import { type Box, centreOf, cornersOf, growBox, overlapX, type TextBlock, turnPoint, unionOf } from '@facing/engine/page';
+import { type Box, centreOf, cornersOf, growBox, overlapX, overlapY, type TextBlock, turnPoint, unionOf } from '@facing/engine/page';
 
 import { keptRunsOf } from './formulas';
-import { isMarker, joinLines } from './line-text';
+import { isMarker, textOfLines } from './line-text';
 import { type Line, lineOf } from './lines';
+import type { Paper } from './paper';
 import { endsSentence, type Paragraph } from './paragraphs';
 import { bottomOf, commonest, lastOf, rightOf, type Run, turnBox } from './runs';
 
@@ -13,8 +14,7 @@ const HEADING_SIZE = 1.15;
 const MOST_WORDS_IN_A_HEADING = 20;
 
 export interface PageContext {
-    /** Of the flow. */
-    angle: number;
+    paper: Paper;
     page: Box;
     bodySize: number;
     paragraphs: Paragraph[];
@@ -36,13 +36,17 @@ export function placeBlock(passage: Paragraph[], context: PageContext): PlacedBl
     const { size } = passage[0];
     const byLength = <Key>(keyOf: (run: Run) => Key): Key => commonest(runs, keyOf, run => run.text.length);
     const vertical = byLength(run => run.vertical);
-    const onPage = (box: Box): Box => turnBox(box, context.angle);
+    const onPage = (box: Box): Box => turnBox(box, context.paper.angle);
 
     const rubies = runs.flatMap(run => run.ruby ?? []);
     const readings = rubies.filter(({ base }) => base).map(({ base, reading }) => ({ base, reading }));
     const lettering = [...lines.flatMap(line => stretchesOf(line, kept).map(stretch => unionOf(stretch.map(run => run.box)))), ...rubies.map(ruby => ruby.box)];
     const sourceText = textOf(lines, passage[0].breaks, context.text);
     const standsOut = size >= HEADING_SIZE * context.bodySize || (lines.every(line => line.bold) && !/[.。]$/.test(sourceText));
+
+    const centred = !vertical && isCentred(passage[0], context);
+    const frames =
+        lines.length === 1 && kept.size === 0 && !vertical ? [withRoomBeside(lines[0], centred, context)] : parts.flatMap(part => framesOf(part, kept));
 
     return {
         kept: [...kept, ...marker].map(run => onPage(run.box)),
@@ -53,11 +57,11 @@ export function placeBlock(passage: Paragraph[], context: PageContext): PlacedBl
             sourceText,
             ...(readings.length > 0 && { readings }),
             placement: {
-                frames: parts.flatMap(part => framesOf(part, kept)).map(frame => turnedAboutCentre(frame, context.angle, vertical)),
+                frames: frames.map(frame => turnedAboutCentre(frame, context.paper.angle, vertical)),
                 covers: lettering.map(box => cornersOf(onPage(growBox(box, COVER_MARGIN * size, (COVER_MARGIN * size) / 2)))),
-                angle: (context.angle + (vertical ? 270 : 0)) % 360,
+                angle: (context.paper.angle + (vertical ? 270 : 0)) % 360,
                 fontSize: size,
-                align: !vertical && isCentred(passage[0], context) ? 'center' : 'start',
+                align: centred ? 'center' : 'start',
                 background: hexOf(byLength(run => run.colours.background)),
                 ink: hexOf(byLength(run => run.colours.ink)),
             },
@@ -80,7 +84,7 @@ function textOf(lines: Line[], breaks: Set<Line>, pageText: string): string {
         lastOf(verses).push(line.text);
         if (breaks.has(line) && !endsSentence(line.text)) verses.push([]);
     }
-    return verses.map(verse => joinLines(verse, pageText)).join(' ');
+    return verses.map(verse => textOfLines(verse, pageText)).join(' ');
 }
 
 /** A bullet or number that hangs before its paragraph stays where it is. */
@@ -126,6 +130,20 @@ function framesOf(lines: Line[], kept: Set<Run>): Box[] {
     close(bottomOf(column));
     const roomy = frames.filter(frame => frame.w >= NARROWEST_FRAME * lines[0].size);
     return roomy.length > 0 ? roomy : frames;
+}
+
+/** A lone line may use the blank paper beside it, as far as its column goes, so that a longer translation need not shrink. */
+function withRoomBeside({ box, size, runs }: Line, centred: boolean, { paper, paragraphs }: PageContext): Box {
+    const inColumn = paragraphs.filter(other => overlapX(other.box, box) > 0);
+    const [nearest] = inColumn.filter(other => other.lines.length > 1).sort((a, b) => overlapY(b.box, box) - overlapY(a.box, box));
+    const column = unionOf([box, ...(nearest ? [nearest] : inColumn).map(other => other.box)]);
+    const gap = size / 2;
+    const inkIn = (from: number, to: number): Box | null => paper.inkIn({ ...box, x: from, w: to - from }, runs[0].colours.background);
+    const after = inkIn(rightOf(box) + gap / 2, rightOf(column));
+    const roomAfter = Math.max(0, (after ? after.x - gap : rightOf(column)) - rightOf(box));
+    if (!centred) return { ...box, w: box.w + roomAfter };
+    const before = inkIn(column.x, box.x - gap / 2);
+    return growBox(box, Math.min(roomAfter, Math.max(0, box.x - (before ? rightOf(before) + gap : column.x))), 0);
 }
 
 /** A single line is centred when it shares its middle, and not its start, with the page or a wider neighbour. */

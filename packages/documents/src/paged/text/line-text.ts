@@ -1,3 +1,5 @@
+import { joinLines } from '@facing/engine/recognition/text';
+
 import { countOf, rightOf, type Run, UNSPACED } from './runs';
 
 const WORD_GAP = 0.17;
@@ -48,18 +50,12 @@ function asScript({ text, math }: Run, rise: number): string {
     return math && /^\p{L}/u.test(text) ? `${rise > 0 ? '^' : '_'}${text}` : text;
 }
 
-const BROKEN_WORD = /([\p{L}-]*\p{L})[-‐\u00ad¬]$/u;
-
-/** Joins a paragraph's lines. A hyphen at a line's end goes, unless the word has others or the page has it hyphenated elsewhere. */
-export function joinLines(lines: string[], pageText: string): string {
+/** Joins a paragraph's lines. A hyphen at a line's end stays if the rest of the word has another, or the page has the word hyphenated elsewhere. */
+export function textOfLines(lines: string[], pageText: string): string {
     return lines.reduce((text, line) => {
-        const [, head] = BROKEN_WORD.exec(text.slice(-60)) ?? [];
-        const [tail] = /^[\p{L}-]+/u.exec(line) ?? [];
-        if (head && tail) {
-            const isSplit = /^\p{Ll}/u.test(tail) || /\p{Lu}{2}-\p{Lu}{2}/u.test(`${head}-${tail}`);
-            const isCompound = `${head}${tail.slice(0, -1)}`.includes('-') || pageText.includes(`${head}-${tail}`.toLowerCase());
-            return isSplit && !isCompound ? text.slice(0, -1) + line : text + line;
-        }
-        return UNSPACED.test(text.slice(-1) + line[0]) || /\S[-–—/]$/.test(text.slice(-2)) ? text + line : `${text} ${line}`;
+        const [head] = /\p{L}+-$/u.exec(text.slice(-60)) ?? [];
+        const [tail, more] = /^\p{L}+(-\p{L})?/u.exec(line) ?? [];
+        const isCompound = head && tail && (more || pageText.includes((head + tail).toLowerCase()));
+        return isCompound || /[^\s\p{L}]-$|\S[–—/]$/u.test(text.slice(-2)) ? text + line : joinLines([text, line]);
     });
 }

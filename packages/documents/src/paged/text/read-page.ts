@@ -97,7 +97,7 @@ function layOut({ paper }: Flow, lines: Line[], { figures, tolerance, text, body
 
     const all = paragraphsOf(lines, paper, tolerance);
     const paragraphs = all.filter(isPassage);
-    const context = { angle, page, bodySize, paragraphs, text };
+    const context = { paper, page, bodySize, paragraphs, text };
     return {
         placed: passagesOf(inReadingOrder(paragraphs, page), tolerance).map(passage => placeBlock(passage, context)),
         untouched: all.filter(paragraph => !isPassage(paragraph)).map(({ box }) => turnBox(box, angle)),

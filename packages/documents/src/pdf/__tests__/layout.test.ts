@@ -83,6 +83,12 @@ describe('paragraphs', () => {
         expect(isLeftAlone(page, { x: 60, y: 394, w: 11, h: 6 })).toBe(true);
     });
 
+    test('of one line may use the rest of their column, up to any ink', async () => {
+        const page = await read([text('Fares', 60, 70, mono), ...lines(FERRY, 60, 100, mono), text('Notes', 60, 170, mono), rectangle(150, 155, 1, 25)]);
+        const rights = page.blocks.map(({ placement }) => Math.round(((placement!.frames[0].x + placement!.frames[0].w) * PAGE.width) / page.width));
+        expect(rights).toEqual([rights[1], 306, 145]);
+    });
+
     test('keep the hyphen of a compound', async () => {
         const page = await read(lines(['A well-kept boat is a well-', 'kept secret, and an up-to-', 'date chart is another one.'], 60, 100, mono));
         expect(textsOf(page)).toEqual(['A well-kept boat is a well-kept secret, and an up-to-date chart is another one.']);
