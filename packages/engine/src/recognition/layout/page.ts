@@ -1,5 +1,3 @@
-import { hasLetters } from '@facing/contract';
-
 import { type BlockRole, type Box, overlapY, type TextBlock, unionOf } from '../../page';
 import type { Picture } from '../../ports';
 import { boxInFrame } from '../frames';
@@ -7,60 +5,71 @@ import type { Job } from '../job';
 import { trace } from '../knob';
 import type { TextLine } from '../lines/read-line';
 import { bestOf, quantile, sum } from '../numbers';
-import { placePassage, regionOf, type Setting, tiltOf } from '../placement/placement';
-import { isPrice, joinLines } from '../text/passages';
+import { placementOf } from '../placement/placement';
+import { type Survey, surveyPassage } from '../placement/survey';
+import { isPrice } from '../text/passages';
+import { menuOf } from './menus';
 import { orderInPanel, orderOnPage } from './order';
 import { groupByPanel } from './panels';
-import { type Passage, pricedLines, splitStack } from './passages';
+import { regionOf, splitStack } from './passages';
 import { stackLines } from './stacks';
 
 const HEADING_SIZE = 1.3;
-/** Past this many blocks a picture is no comic page, and is not searched for panels. */
-const MAX_BALLOONS_A_PAGE = 60;
+/** Past this many blocks to a page's height, a picture is no comic. */
+const MAX_BALLOONS_A_PAGE = 50;
+const PAGE_ASPECT = 1.5;
+const COMIC_SHARE = 0.4;
 
-type Draft = Passage & Setting & { text: string };
+const lengthOf = (passage: Survey): number => passage.text.length;
+const shareOf = (passages: Survey[], test: (passage: Survey) => boolean): number => sum(passages.filter(test).map(lengthOf)) / sum(passages.map(lengthOf));
 
-const lengthOf = (draft: Draft): number => draft.text.length;
-const shareOf = (drafts: Draft[], test: (draft: Draft) => boolean): number => sum(drafts.filter(test).map(lengthOf)) / sum(drafts.map(lengthOf));
-
-async function inComicOrder(picture: Picture, drafts: Draft[], rightToLeft: boolean): Promise<Draft[]> {
-    const items = drafts.map(draft => ({ draft, box: boxInFrame(regionOf(draft), 0), running: false }));
-    const panels = await groupByPanel(
-        picture,
-        items.map(item => item.box),
-        rightToLeft,
-    );
-    return panels
-        .flatMap(panel =>
-            orderInPanel(
-                panel.map(index => items[index]),
-                rightToLeft,
-            ),
-        )
-        .map(item => item.draft);
+function looksLikeComic(picture: Picture, passages: Survey[]): boolean {
+    const pages = Math.max(1, picture.height / picture.width / PAGE_ASPECT);
+    const isSpoken = (passage: Survey): boolean => (passage.vertical ? passage.setting === 'lettering' : passage.inBalloon);
+    return passages.length <= MAX_BALLOONS_A_PAGE * pages && shareOf(passages, isSpoken) >= COMIC_SHARE;
 }
 
-/** In the frame of the page's main direction, so that a skewed, sideways or vertical page is read like any other. A price follows its dish. */
-function inPageOrder(drafts: Draft[]): Draft[] {
-    const angle = quantile(drafts, 0.5, draft => draft.angle, lengthOf);
-    const items = drafts.map(draft => ({ drafts: [draft], box: boxInFrame(regionOf(draft), angle), running: draft.setting === 'running' }));
-    const names = items.filter(item => !isPrice(item.drafts[0].text));
+/** A scrap of artwork, an icon or part of a drawn sound effect, which the recognizer took for a letter or two. */
+function isStray({ text, lines, inBalloon, em }: Survey, isComic: boolean, bodyEm: number): boolean {
+    const letters = text.replace(/[^\p{L}\p{N}]|ー/gu, '').length;
+    const isClear = lines.every(line => line.strokes.length > 0 && line.legibility > 0.9);
+    if (!isComic) return letters === 0 || (letters < 3 && !isClear && !isPrice(text) && lines[0].legibility < 0.97);
+    if (inBalloon && (em < 2 * bodyEm || letters > 2)) return letters === 0 && !/[!?…]/.test(text);
+    return !/\p{L}/u.test(text) || letters < 2 || (letters < 4 && lines.some(line => line.legibility < 0.93));
+}
+
+async function inComicOrder(picture: Picture, passages: Survey[], rightToLeft: boolean): Promise<Survey[]> {
+    const items = passages.map(passage => ({ passage, box: boxInFrame(regionOf(passage), 0) }));
+    const panels = await groupByPanel(picture, items, rightToLeft);
+    return panels.flatMap(panel => orderInPanel(panel, rightToLeft)).map(item => item.passage);
+}
+
+/** In the frame of the page's tilt, so that a skewed or sideways page is read like any other. A price follows its dish. */
+function inPageOrder(passages: Survey[]): Survey[] {
+    const tilt = quantile(passages, 0.5, passage => passage.tilt, lengthOf);
+    const items = passages.map(passage => ({
+        passages: [passage],
+        box: boxInFrame(regionOf(passage), tilt),
+        vertical: passage.vertical,
+        running: passage.setting === 'running',
+    }));
+    const names = items.filter(item => !isPrice(item.passages[0].text));
     const loose = items
         .filter(item => !names.includes(item))
         .sort((a, b) => a.box.x - b.box.x)
         .filter(price => {
             const before = names.filter(({ box }) => box.x < price.box.x && overlapY(box, price.box) > 0.3 * price.box.h);
-            if (before.length > 0) bestOf(before, ({ box }) => box.x + box.w).drafts.push(...price.drafts);
+            if (before.length > 0) bestOf(before, ({ box }) => box.x + overlapY(box, price.box)).passages.push(...price.passages);
             return before.length === 0;
         });
-    return orderOnPage([...names, ...loose]).flatMap(item => item.drafts);
+    return orderOnPage([...names, ...loose]).flatMap(item => item.passages);
 }
 
-function roleOf(draft: Draft, isComic: boolean, bodyEm: number): BlockRole {
-    if (isComic) return draft.enclosure ?? 'caption';
-    if (draft.em > HEADING_SIZE * bodyEm && draft.lines.length <= 3) return 'heading';
-    if (draft.setting === 'lettering') return 'caption';
-    return draft.vertical ? 'column' : 'paragraph';
+function roleOf(passage: Survey, isComic: boolean, bodyEm: number): BlockRole {
+    if (isComic) return passage.inBalloon ? 'bubble' : 'caption';
+    if (passage.em > HEADING_SIZE * bodyEm && passage.lines.length <= 3) return 'heading';
+    if (passage.setting === 'lettering') return 'caption';
+    return passage.vertical ? 'column' : 'paragraph';
 }
 
 function within(picture: Picture, { x, y, w, h }: Box): Box {
@@ -70,55 +79,25 @@ function within(picture: Picture, { x, y, w, h }: Box): Box {
 
 /** Groups a page's lines into blocks, in reading order, each with the place for its translation. */
 export async function layOutPage(picture: Picture, lines: TextLine[], isJapanese: boolean, job: Job): Promise<TextBlock[]> {
-    const priced = pricedLines(lines);
-    const passages = (await stackLines(picture, lines, job)).flatMap(stack => splitStack(stack, priced));
-    const place = async (passage: Passage): Promise<Draft> => ({
-        ...passage,
-        ...(await placePassage(
-            picture,
-            passage,
-            passages.filter(other => other !== passage),
-        )),
-        text: joinLines(passage.lines.map(line => line.text)),
-    });
-    const placed = await job.each(passages, place, 'placing');
-    const pages = Math.max(1, picture.height / picture.width / 1.5);
-    const isComic =
-        priced.size === 0 &&
-        placed.length <= MAX_BALLOONS_A_PAGE * pages &&
-        shareOf(placed, draft => draft.enclosure === 'bubble' || (draft.vertical && draft.setting === 'lettering')) >= 0.4;
-    const isVertical = shareOf(placed, draft => draft.vertical) > 0.5;
-    const isStray = (draft: Draft): boolean => {
-        trace(
-            'block',
-            draft.text,
-            draft.enclosure,
-            draft.setting,
-            draft.centred,
-            tiltOf(draft).toFixed(0),
-            draft.em.toFixed(0),
-            draft.lines.map(line => line.legibility.toFixed(2) + '/' + line.strokes.length).join(),
-        );
-        const onArt = draft.lines.every(line => line.strokes.length === 0);
-        const letters = draft.text.replace(/[^\p{L}\p{N}]/gu, '').length;
-        const doubt = Math.min(...draft.lines.map(line => line.legibility));
-        if (isComic && draft.enclosure === null) return !hasLetters(draft.text) || letters < 2 || (letters < 4 && (onArt || doubt < 0.9));
-        return letters === 0 ? draft.enclosure !== 'bubble' : letters === 1 && (onArt || doubt < 0.9) && draft.enclosure !== 'bubble';
-    };
-    const drafts = placed.filter(draft => !isStray(draft));
+    const menu = menuOf(lines);
+    const passages = (await stackLines(picture, lines, job)).flatMap(stack => splitStack(stack, menu));
+    const surveys = await job.each(passages, passage => surveyPassage(picture, passage, passages), 'placing');
+    const isComic = menu === null && looksLikeComic(picture, surveys);
+    const bodyEm = quantile(surveys, 0.5, passage => passage.em, lengthOf);
+    for (const s of surveys)
+        trace('block', s.text, isComic, s.enclosed, s.inBalloon, s.setting, s.centred, s.em.toFixed(0), isStray(s, isComic, bodyEm) ? 'STRAY' : '');
+    const kept = surveys.filter(passage => !isStray(passage, isComic, bodyEm));
     await job.pause();
-    const ordered = isComic ? await inComicOrder(picture, drafts, isVertical || isJapanese) : inPageOrder(drafts);
-    const bodyEm = quantile(drafts, 0.5, draft => draft.em, lengthOf);
-    return ordered.map((draft, order) => {
-        const readings = draft.lines.flatMap(line => line.readings);
-        const bbox = within(picture, unionOf(draft.lines.map(line => boxInFrame(line.region, 0))));
+    const ordered = isComic ? await inComicOrder(picture, kept, isJapanese || shareOf(kept, passage => passage.vertical) > 0.5) : inPageOrder(kept);
+    return ordered.map((passage, order) => {
+        const readings = passage.lines.flatMap(line => line.readings);
         return {
-            bbox,
-            vertical: draft.vertical,
-            role: roleOf(draft, isComic, bodyEm),
+            bbox: within(picture, unionOf(passage.lines.map(line => boxInFrame(line.region, 0)))),
+            vertical: passage.vertical,
+            role: roleOf(passage, isComic, bodyEm),
             order,
-            sourceText: draft.text,
-            placement: draft.placement,
+            sourceText: passage.text,
+            placement: placementOf(passage, isComic),
             ...(readings.length > 0 ? { readings } : {}),
         };
     });

@@ -107,17 +107,18 @@ function cutPanels<Item extends { box: Box }>(view: View, [topLeft, topRight, bo
     return rightToLeft ? [...right, ...left] : [...left, ...right];
 }
 
-/** The indexes of `boxes`, panel by panel in reading order. */
-export async function groupByPanel(picture: Picture, boxes: Box[], rightToLeft: boolean): Promise<number[][]> {
+/** The items, panel by panel in reading order. */
+export async function groupByPanel<Item extends { box: Box }>(picture: Picture, items: Item[], rightToLeft: boolean): Promise<Item[][]> {
+    if (items.length < 2) return [items];
     const scale = Math.min(VIEW_WIDTH / Math.min(picture.width, picture.height), MAX_VIEW_HEIGHT / Math.max(picture.width, picture.height));
     const [width, height] = [picture.width, picture.height].map(side => clamp(Math.round(side * scale), 1, MAX_VIEW_HEIGHT));
     const view = await picture.sample(wholeRegion(picture), { width, height });
-    const items = boxes.map(({ x, y, w, h }, index) => ({ index, box: { x: x * scale, y: y * scale, w: w * scale, h: h * scale } }));
+    const inView = items.map(item => ({ item, box: { x: item.box.x * scale, y: item.box.y * scale, w: item.box.w * scale, h: item.box.h * scale } }));
     const page: Quad = [
         { x: 0, y: 0 },
         { x: width, y: 0 },
         { x: width, y: height },
         { x: 0, y: height },
     ];
-    return cutPanels(view, page, items, rightToLeft).map(panel => panel.map(({ index }) => index));
+    return cutPanels(view, page, inView, rightToLeft).map(panel => panel.map(({ item }) => item));
 }

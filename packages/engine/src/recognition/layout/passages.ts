@@ -1,15 +1,18 @@
-import { type Box, centreOf, overlapX, overlapY, unionOf } from '../../page';
+import { type Box, centreOf, unionOf } from '../../page';
+import type { Region } from '../../ports';
 import { colourDistance } from '../colours';
-import { lineBox } from '../frames';
+import { lineBox, regionFromFrame } from '../frames';
 import { knob } from '../knob';
 import type { TextLine } from '../lines/read-line';
 import { angleBetween, bestOf, quantile } from '../numbers';
 import { SQUARE_LETTER, UNSPACED, widthInEms } from '../text/characters';
-import { ENDS_MID_SENTENCE, ENDS_SENTENCE, HAS_PUNCTUATION, isPrice, STARTS_ITEM } from '../text/passages';
+import { ENDS_MID_SENTENCE, ENDS_SENTENCE, HAS_PUNCTUATION, joinLines, STARTS_ITEM } from '../text/passages';
+import type { Menu } from './menus';
 
 /** The lines of one block. */
 export interface Passage {
     lines: TextLine[];
+    text: string;
     /** The direction of its lines. */
     angle: number;
     /** In the frame of that direction. */
@@ -29,25 +32,14 @@ interface Row extends Box {
 
 /** From this many ems on, lines of equal length mean wrapped text. */
 const RUNNING_WIDTH = { horizontal: 11, vertical: 13 };
-const MAX_PRICE_DISTANCE = 30;
+/** A line this much larger than its neighbours is a title or a shout, and is set in its own size. */
+const DISPLAY_SIZE = knob('display', 1.24);
 
 const endOf = (box: Box): number => box.x + box.w;
 const pitchOf = (a: Box, b: Box): number => centreOf(b).y - centreOf(a).y;
 const offCentre = (a: Box, b: Box): number => Math.abs(centreOf(a).x - centreOf(b).x);
 
-/** The lines that have a price next along their row. Lone numbers are no prices: a menu has several. */
-export function pricedLines(lines: TextLine[]): Set<TextLine> {
-    const prices = lines.filter(line => isPrice(line.text));
-    const owners = prices.flatMap(price => {
-        const placed = lines.map(line => ({ line, box: lineBox(line.region, line.region.angle), tag: lineBox(price.region, line.region.angle) }));
-        const before = placed.filter(
-            ({ line, box, tag }) =>
-                line !== price && box.x < tag.x && overlapY(box, tag) > 0.3 * Math.min(box.h, tag.h) && -overlapX(box, tag) < MAX_PRICE_DISTANCE * line.em,
-        );
-        return before.length > 0 ? [bestOf(before, ({ box, tag }) => overlapX(box, tag)).line] : [];
-    });
-    return new Set(owners.length >= 3 ? [...prices, ...owners] : []);
-}
+export const regionOf = ({ box, angle }: Passage): Region => regionFromFrame(box, angle);
 
 function isCentred(rows: Box[]): boolean {
     const pairs = rows.slice(1).map((row, index) => [rows[index], row]);
@@ -69,7 +61,7 @@ function wraps(rows: Row[], index: number): boolean {
     const firstWord = UNSPACED.test(b.line.text[0]) ? 1 : widthInEms(b.line.text.split(' ')[0]);
     const isFull = endOf(a) + firstWord + 1 > Math.max(...near.map(endOf));
     const isIndented = b.x - a.x > 0.6 && (!c || b.x - c.x > 0.6);
-    if (ENDS_SENTENCE.test(a.line.text)) return isFull && !isIndented && (a.x - b.x < 0.6 || index === 1 || a.x - rows[index - 2].x > 0.6 || !c);
+    if (ENDS_SENTENCE.test(a.line.text)) return isFull && (!isIndented || STARTS_ITEM.test(a.line.text));
     const goesOn = ENDS_MID_SENTENCE.test(a.line.text) || (/^\p{Ll}/u.test(b.line.text) && /\p{Ll}.* .*\p{L}$/u.test(a.line.text) && a.w > 0.6 * b.w);
     return (
         goesOn ||
@@ -88,19 +80,28 @@ function isList(rows: Row[], centred: boolean): boolean {
     return !goesOn && !isShouted && punctuated < rows.length / 6;
 }
 
-function breaksBefore(rows: Row[], vertical: boolean, running: boolean): (index: number) => boolean {
+function breaksBefore(rows: Row[], vertical: boolean, running: boolean, isMenu: boolean): (index: number) => boolean {
     const centred = isCentred(rows);
     const list = !vertical && !running && isList(rows, centred);
     const pitches = rows.slice(1).map((row, index) => pitchOf(rows[index], row));
     const usualPitch = quantile(pitches, 0.3, pitch => pitch);
+    const bodyEm = quantile(rows, 0.4, row => row.line.em);
+    const isDisplay = ({ line }: Row): boolean => line.em > DISPLAY_SIZE * bodyEm && /\p{L}.*\p{L}/u.test(line.text);
     return index => {
         const [a, b] = [rows[index - 1], rows[index]];
         if (list || a.priced || b.priced || STARTS_ITEM.test(b.line.text)) return true;
-        if (pitchOf(a, b) > usualPitch * knob('pitch', 1.3) + (b.line.furigana.length > 0 ? 0.5 : 0.1)) return true;
-        if (!vertical && colourDistance(a.line.ink, b.line.ink) > 220) return true;
+        if (isMenu && !ENDS_MID_SENTENCE.test(a.line.text) && !/^\p{Ll}/u.test(b.line.text) && !(running && a.w > 2 * RUNNING_WIDTH.horizontal)) return true;
+        // Furigana pushes a balloon's columns apart.
+        const sharesTop = vertical && !running && Math.abs(a.x - b.x) < 0.5;
+        if (pitchOf(a, b) > usualPitch * knob('pitch', 1.3) + 0.1 && !sharesTop) return true;
+        if (!vertical && (colourDistance(a.line.ink, b.line.ink) > 220 || (!running && isDisplay(a) !== isDisplay(b)))) return true;
         if (running) return !wraps(rows, index);
         // The lobes of a joined balloon are each set by themselves.
-        return Math.abs(a.x - b.x) > knob('shift', 1.25) && offCentre(a, b) > (vertical ? 0.4 : 1.3) && (vertical || Math.abs(endOf(a) - endOf(b)) > 0.5);
+        return (
+            Math.abs(a.x - b.x) > knob('shift', 1.25) &&
+            offCentre(a, b) > (vertical ? 0.4 : 1.3) &&
+            (vertical || centred || Math.abs(endOf(a) - endOf(b)) > 0.5)
+        );
     };
 }
 
@@ -112,20 +113,27 @@ function measure(lines: TextLine[]): Pick<Passage, 'angle' | 'em' | 'vertical'> 
 }
 
 /** Cuts a stack of lines into paragraphs, balloons or the items of a list. */
-export function splitStack(stack: TextLine[], priced: Set<TextLine>): Passage[] {
+export function splitStack(stack: TextLine[], menu: Menu | null): Passage[] {
     const { angle, em, vertical } = measure(stack);
     const rows = stack.map(line => {
         const { x, y, w, h } = lineBox(line.region, angle);
-        return { x: x / em, y: y / em, w: w / em, h: h / em, line, priced: priced.has(line) };
+        return { x: x / em, y: y / em, w: w / em, h: h / em, line, priced: menu?.priced.has(line) ?? false };
     });
     const running = isRunning(rows, vertical);
-    const breaks = breaksBefore(rows, vertical, running);
+    const breaks = breaksBefore(rows, vertical, running, menu?.fillsPage ?? false);
     const groups: Row[][] = [];
     rows.forEach((row, index) => (index === 0 || breaks(index) ? groups.push([row]) : groups[groups.length - 1].push(row)));
     return groups.map(group => {
         const lines = group.map(row => row.line);
         const own = measure(lines);
         const box = unionOf(lines.map(line => lineBox(line.region, own.angle)));
-        return { ...own, lines, box, setting: running ? 'running' : 'lettering', centred: isCentred(group.length > 1 ? group : rows) };
+        return {
+            ...own,
+            lines,
+            text: joinLines(lines.map(line => line.text)),
+            box,
+            setting: running ? 'running' : 'lettering',
+            centred: isCentred(group.length > 1 ? group : rows),
+        };
     });
 }

@@ -1,3 +1,5 @@
+import type { LanguageCode } from '@facing/contract';
+
 import { regionOfBox } from '../../imaging';
 import type { Size } from '../../page';
 import type { Picture, Region } from '../../ports';
@@ -5,10 +7,11 @@ import type { Job } from '../job';
 import { knob, trace } from '../knob';
 import { type Detector, DETECTOR_STEP, type TextMap } from '../models/detector';
 import { clamp, quantile, sum } from '../numbers';
+import { followBend, type Sighting } from './bend';
 import { blobArea, enclose, findBlobs } from './blobs';
 
-/** Enough for the lettering of comics, signs and screens. */
-const FIRST_SHORT_SIDE = knob('side', 480);
+/** Enough for the lettering of comics, signs and screens. Japanese is larger in print than alphabets are. */
+const FIRST_SHORT_SIDE = { japanese: knob('side', 480), other: knob('side2', 704) };
 const FIRST_MAX_SCALE = 1.25;
 const MAX_SCALE = 2;
 const MAX_CLOSE_SHORT_SIDE = 1600;
@@ -19,8 +22,8 @@ const TILE_MARGIN = 2 * DETECTOR_STEP;
 const MIN_STRENGTH = knob('strength', 0.45);
 const MIN_AREA = 8;
 /** Lines thinner than this, in the detector's pixels, run together or get lost. */
-const TOO_THIN = knob('thin', 11.5);
-const COMFORTABLE = knob('comf', 16);
+const TOO_THIN = knob('thin', 13);
+const COMFORTABLE = knob('comf', 18);
 const MARGINS = { ends: knob('me', 1.2), besideRow: knob('mr', 1.15), besideColumn: knob('mc', 0.65) };
 
 interface Stretch {
@@ -62,7 +65,7 @@ async function mapPicture(picture: Picture, { width, height }: Size, detector: D
     return map;
 }
 
-async function sight(picture: Picture, scale: number, detector: Detector, job: Job): Promise<Region[]> {
+async function sight(picture: Picture, scale: number, detector: Detector, job: Job): Promise<Sighting[]> {
     const [width, height] = [picture.width, picture.height].map(side => Math.max(1, Math.round((side * scale) / DETECTOR_STEP)) * DETECTOR_STEP);
     const map = await mapPicture(picture, { width, height }, detector, job);
     return findBlobs(map).flatMap(blob => {
@@ -70,7 +73,8 @@ async function sight(picture: Picture, scale: number, detector: Detector, job: J
         if (area < MIN_AREA) return [];
         let total = 0;
         for (const { y, start, end } of blob) for (let at = y * width + start; at < y * width + end; at++) total += map.strength[at];
-        const core = enclose(blob, { x: picture.width / width, y: picture.height / height });
+        const pixel = { x: picture.width / width, y: picture.height / height };
+        const core = followBend(blob, enclose(blob, pixel), pixel, area * pixel.x * pixel.y);
         // The detector marks a shrunken line. This undoes the shrinking.
         const margin = (core.width * core.height) / (core.width + core.height);
         const [sideways, upwards] = core.height > core.width * 1.2 ? [MARGINS.besideColumn, MARGINS.ends] : [MARGINS.ends, MARGINS.besideRow];
@@ -83,12 +87,12 @@ export const lengthOf = (region: Region): number => Math.max(region.width, regio
 export const thicknessOf = (region: Region): number => Math.min(region.width, region.height);
 
 /** Looks at the picture small, which is quick, and again closer if its print turns out fine. The regions are turned by 45 degrees at most. */
-export async function sightLines(picture: Picture, detector: Detector, job: Job): Promise<Region[]> {
+export async function sightLines(picture: Picture, detector: Detector, language: LanguageCode | null, job: Job): Promise<Sighting[]> {
     const shortSide = Math.min(picture.width, picture.height);
     const closest = Math.min(MAX_SCALE, MAX_CLOSE_SHORT_SIDE / shortSide, Math.sqrt(MAX_MAP_PIXELS / (picture.width * picture.height)));
-    const scale = Math.min(FIRST_MAX_SCALE, FIRST_SHORT_SIDE / shortSide, closest);
+    const scale = Math.min(FIRST_MAX_SCALE, FIRST_SHORT_SIDE[language === 'ja' ? 'japanese' : 'other'] / shortSide, closest);
     let found = await sight(picture, scale, detector, job);
-    const finest = quantile(found, 0.25, thicknessOf, lengthOf) * scale;
+    const finest = quantile(found, 0.25, region => thicknessOf(region) * (region.height > region.width ? 1.2 : 1), lengthOf) * scale;
     trace('first', found.length, 'finest', finest.toFixed(1), 'chars', sum(found.map(one => lengthOf(one) / thicknessOf(one))).toFixed(0));
     if (finest < TOO_THIN) {
         const closer = clamp((scale * COMFORTABLE) / (finest || COMFORTABLE / 2), scale, closest);

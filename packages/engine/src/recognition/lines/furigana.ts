@@ -5,7 +5,8 @@ import type { Job } from '../job';
 import type { Reader } from '../models/reader';
 import { angleBetween, bestOf } from '../numbers';
 import { HAN } from '../text/characters';
-import type { Lettering, Stroke } from './ink';
+import type { Lettering } from './ink';
+import type { Stroke } from './ink-window';
 import { CAREFUL, readLine, textOf, type TextLine } from './read-line';
 
 /** Of the size of the text that it explains. */

@@ -1,13 +1,15 @@
 import type { Reading } from '@facing/contract';
 
+import type { Point } from '../../page';
 import type { Picture, Region } from '../../ports';
 import { lineBox } from '../frames';
 import { knob } from '../knob';
 import type { Glyph, Reader, Transcript } from '../models/reader';
 import { angleBetween, clamp, sum } from '../numbers';
-import { heightInEms, SQUARE_LETTER, widthInEms } from '../text/characters';
-import { repairColumn } from './column-marks';
+import { HAN, heightInEms, SQUARE_LETTER, widthInEms } from '../text/characters';
+import { cellsOf } from './cells';
 import type { Lettering } from './ink';
+import { repairColumn, repairRow } from './repair';
 
 export interface TextLine extends Lettering {
     text: string;
@@ -18,6 +20,7 @@ export interface TextLine extends Lettering {
     /** From 0 to 1: how sure the recognizer is, and how much of the line's length its text accounts for. */
     legibility: number;
     vertical: boolean;
+    bend?: Point[];
     furigana: Region[];
     readings: Reading[];
 }
@@ -31,7 +34,11 @@ export interface StripShape {
 
 /** The recognizer's cost is the strip's area. A tight, low strip reads clean print as well as a full one does. */
 export const QUICK: StripShape = { height: knob('H', 36), stretch: knob('W', 28), margin: knob('py', 0.14) };
-export const CAREFUL: StripShape = { height: 48, stretch: knob('W2', 38), margin: knob('py2', 0.3) };
+/** Narrow letters need more room than square characters. */
+export const QUICK_FOR_ALPHABETS: StripShape = { height: knob('H3', 36), stretch: knob('W3', 38), margin: 0.14 };
+export const CAREFUL: StripShape = { height: 48, stretch: knob('W2', 42), margin: knob('py2', 0.3) };
+/** How much of its em a column's ink is wide. */
+const COLUMN_FILL = { kanji: knob('emk', 0.95), kana: knob('emn', 0.86) };
 const END_MARGIN = knob('px', 0.3);
 const STEP_WIDTH = 8;
 const MAX_STRIP_WIDTH = 4000;
@@ -52,6 +59,8 @@ export const textOf = (glyphs: Glyph[]): string =>
         .map(({ char }) => char)
         .join('')
         .replace(/\s+/g, ' ')
+        .replace(/\.{2,}|\.*…[.…]*\.|\.+…/g, '…')
+        .replace(/(?<=\p{L})’(?=\p{L})/gu, "'")
         .trim();
 
 /** The length along the line that has ink, so that wide letter spacing does not count as lost text. */
@@ -64,19 +73,23 @@ function inkedLength({ strokes, region }: Lettering): number {
     return length || region.width;
 }
 
+function repaired(transcript: Transcript, { strokes, region }: Lettering, vertical: boolean, em: number): Glyph[] {
+    if (strokes.length === 0 || (vertical && /\p{Script=Hangul}|[a-z]{3}/iu.test(textOf(transcript.glyphs)))) return transcript.glyphs;
+    const scaled = (glyphs: Glyph[], factor: number): Glyph[] => glyphs.map(glyph => ({ ...glyph, at: glyph.at * factor }));
+    const inEms = { glyphs: scaled(transcript.glyphs, 1 / em), runnersUp: scaled(transcript.runnersUp, 1 / em) };
+    return scaled((vertical ? repairColumn : repairRow)(inEms, cellsOf(strokes, lineBox(region, region.angle), em)), em);
+}
+
 export async function readLine(picture: Picture, reader: Reader, lettering: Lettering, seen: Region, shape: StripShape): Promise<TextLine> {
     // A line of dots or low letters is thinner than its type.
     const thickness = Math.max(lettering.region.height, 0.58 * seen.height);
     const transcript = await transcribe(picture, reader, { ...lettering.region, height: thickness }, shape);
     const read = textOf(transcript.glyphs);
     const vertical = Math.abs(angleBetween(90, seen.angle)) <= 45 && (SQUARE_LETTER.test(read) || !/[\p{L}\p{N}]{2}/u.test(read));
-    const canRepair = vertical && lettering.strokes.length > 0 && !/\p{Script=Hangul}|[a-z]{3}/iu.test(read);
-    const glyphs = canRepair
-        ? repairColumn(transcript, lettering.strokes, lineBox(lettering.region, seen.angle), thickness / knob('emr', 0.95))
-        : transcript.glyphs;
+    const glyphs = repaired(transcript, lettering, vertical, thickness / (vertical ? COLUMN_FILL[HAN.test(read) ? 'kanji' : 'kana'] : heightInEms(read)));
     const text = textOf(glyphs);
     const inked = glyphs.filter(({ char }) => char !== ' ');
-    const fullEm = thickness / (vertical ? 0.92 : heightInEms(text));
+    const fullEm = thickness / (vertical ? COLUMN_FILL[HAN.test(text) ? 'kanji' : 'kana'] : heightInEms(text));
     // A curved or tilted line is thicker than its type, which its length gives away.
     const em = text.length > 3 ? Math.min(fullEm, (1.3 * lettering.region.width) / widthInEms(text)) : fullEm;
     const fill = (widthInEms(text.replace(/ /g, '')) * fullEm) / inkedLength(lettering);

@@ -5,9 +5,10 @@ import type { Job } from '../job';
 import { knob, trace } from '../knob';
 import type { Reader } from '../models/reader';
 import { bestOf, sum } from '../numbers';
+import { type Sighting, straightened } from './bend';
 import { directLines, slenderness } from './directions';
 import { measureInk } from './ink';
-import { CAREFUL, QUICK, readLine, type StripShape, type TextLine } from './read-line';
+import { CAREFUL, QUICK, QUICK_FOR_ALPHABETS, readLine, type StripShape, type TextLine } from './read-line';
 
 const SURE = knob('sure', 0.9);
 export const LEGIBLE = knob('legible', 0.7);
@@ -30,21 +31,30 @@ interface Attempt {
 const weightOf = (line: TextLine): number => slenderness(line.region);
 
 /** Every line of the page, legible or not. */
-export async function readPage(picture: Picture, sightings: Region[], choices: ReaderChoice[], job: Job): Promise<{ lines: TextLine[]; reader: Reader }> {
+export async function readPage(
+    picture: Picture,
+    sightings: Sighting[],
+    choices: ReaderChoice[],
+    hasSquareScript: boolean,
+    job: Job,
+): Promise<{ lines: TextLine[]; reader: Reader }> {
     // Longest first, so that the threads finish together.
     const seen = directLines(sightings).sort((a, b) => slenderness(b) - slenderness(a));
     const bounds = seen.map(region => boxInFrame(region, 0));
 
-    async function read(reader: Reader, region: Region, turn: number, shape: StripShape): Promise<TextLine> {
+    async function read(reader: Reader, region: Sighting, turn: number, shape?: StripShape): Promise<TextLine> {
         const turned = redirect(region, turn);
         const near = growBox(bounds[seen.indexOf(region)], 4 * turned.height);
         const others = seen.filter((other, index) => other !== region && sharedArea(near, bounds[index]) > 0).map(other => boxInFrame(other, turned.angle));
-        return readLine(picture, reader, await measureInk(picture, turned, others), turned, shape);
+        const bend = turn === 0 ? region.bend : region.bend?.map(({ x, y }) => ({ x: -x, y: -y })).reverse();
+        const view = bend ? straightened(picture, bend) : picture;
+        const quick = hasSquareScript ? QUICK : QUICK_FOR_ALPHABETS;
+        return { ...(await readLine(view, reader, await measureInk(view, turned, others), turned, shape ?? quick)), bend };
     }
 
     async function attempt(reader: Reader, turn: number): Promise<Attempt> {
         const sample = seen.slice(0, SAMPLE_LINES);
-        const lines = await job.each(sample, region => read(reader, region, turn, QUICK));
+        const lines = await job.each(sample, region => read(reader, region, turn));
         const score = sum(lines.map(line => line.legibility * weightOf(line))) / sum(lines.map(weightOf));
         trace('attempt', turn, score.toFixed(2));
         return { reader, turn, score, lines: new Map(sample.map((region, index) => [region, lines[index]])) };
@@ -67,13 +77,12 @@ export async function readPage(picture: Picture, sightings: Region[], choices: R
     const { reader, turn, lines: sampled } = await chooseAttempt();
 
     async function readWell(region: Region): Promise<TextLine> {
-        const tries = [sampled.get(region) ?? (await read(reader, region, turn, QUICK))];
+        const tries = [sampled.get(region) ?? (await read(reader, region, turn))];
         const isDoubtful = (bar: number): boolean => tries.every(line => line.legibility < bar);
         const isPrint = tries[0].strokes.length > 0 || slenderness(region) > 2.5;
         if (isDoubtful(SURE) && (isPrint || !isDoubtful(0.5))) tries.push(await read(reader, region, turn, CAREFUL));
-        if (isDoubtful(LEGIBLE) && isPrint && slenderness(region) < 2.2)
-            tries.push(await read(reader, region, region.angle > 45 ? turn - 90 : turn + 90, QUICK));
-        if (isDoubtful(LEGIBLE) && isPrint && slenderness(region) > 3 && region.angle > 45) tries.push(await read(reader, region, turn + 180, QUICK));
+        if (isDoubtful(LEGIBLE) && isPrint && slenderness(region) < 2.2) tries.push(await read(reader, region, region.angle > 45 ? turn - 90 : turn + 90));
+        if (isDoubtful(LEGIBLE) && isPrint && slenderness(region) > 3 && region.angle > 45) tries.push(await read(reader, region, turn + 180));
         trace(
             'line',
             Math.round(region.centre.x),

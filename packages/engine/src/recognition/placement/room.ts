@@ -14,10 +14,8 @@ const SAME_GROUND = { least: 36, shareOfContrast: 0.14 };
 export interface Room {
     /** The free run through the block's middle, row by row from the top. */
     rows: Box[];
-    /** The share of those rows that end at something on both sides. */
+    /** The share of the rows beside the text that end at something on both sides. */
     enclosure: number;
-    /** It ends above and below too. */
-    capped: boolean;
     /** How much its width changes towards its ends, from 0 for a box to 1. */
     roundness: number;
 }
@@ -33,6 +31,12 @@ export interface RoomQuery {
     own: Box[];
     others: Box[];
     page: Box;
+}
+
+interface Span {
+    y: number;
+    left: number;
+    right: number;
 }
 
 export async function surveyRoom(picture: Picture, { box, angle, em, background, ink, own, others, page }: RoomQuery): Promise<Room> {
@@ -58,24 +62,27 @@ export async function surveyRoom(picture: Picture, { box, angle, em, background,
             : claims[at] === FREE;
 
     const middle = { x: Math.floor((centreOf(box).x - area.x) * scale), y: Math.floor((centreOf(box).y - area.y) * scale) };
-    const runAt = (y: number): { y: number; left: number; right: number } | null => {
-        if (y < 0 || y >= height || (y !== middle.y && !isFree(y * width + middle.x))) return null;
+    const isBesideText = (y: number): boolean => Math.abs(y - middle.y) < (box.h / 2) * scale;
+    const runAt = (y: number, inner?: Span): Span | null => {
+        if (y < 0 || y >= height || (inner && !isFree(y * width + middle.x))) return null;
+        // A balloon narrows away from its text. Ground that widens there is the page's margin, or a neighbour.
+        const limit = inner && !isBesideText(y) ? inner : { left: 0, right: width };
         let [left, right] = [middle.x, middle.x + 1];
-        while (left > 0 && isFree(y * width + left - 1)) left--;
-        while (right < width && isFree(y * width + right)) right++;
+        while (left > limit.left && isFree(y * width + left - 1)) left--;
+        while (right < limit.right && isFree(y * width + right)) right++;
         return { y, left, right };
     };
-    const runs = [];
-    for (let run = runAt(middle.y); run; run = runAt(run.y - 1)) runs.unshift(run);
-    for (let run = runAt(middle.y + 1); run; run = runAt(run.y + 1)) runs.push(run);
+    const runs: Span[] = [];
+    for (let run = runAt(middle.y); run; run = runAt(run.y - 1, run)) runs.unshift(run);
+    for (let run = runAt(middle.y + 1, runs[runs.length - 1]); run; run = runAt(run.y + 1, run)) runs.push(run);
 
+    const level = runs.filter(({ y }) => y === middle.y || isBesideText(y));
     const widths = runs.map(({ left, right }) => right - left);
     const widthAt = (share: number): number => widths[Math.floor(share * (widths.length - 1))];
     return {
         rows: runs.map(({ y, left, right }) => ({ x: area.x + left / scale, y: area.y + y / scale, w: (right - left) / scale, h: 1 / scale })),
-        enclosure: runs.filter(({ left, right }) => left > 0 && right < width).length / runs.length,
-        capped: runs[0].y > 0 || runs[runs.length - 1].y < height - 1,
-        roundness: 1 - Math.min(1, widthAt(0.06) / widthAt(0.5), widthAt(0.94) / widthAt(0.5)),
+        enclosure: level.filter(({ left, right }) => left > 0 && right < width).length / level.length,
+        roundness: 1 - Math.min(1, widthAt(0.04) / widthAt(0.5), widthAt(0.96) / widthAt(0.5)),
     };
 }
 
