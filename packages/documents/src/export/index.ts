@@ -4,9 +4,7 @@ import type { ExportJob, OpenDocument } from '../model';
 import { exportContents, exportFormats } from './formats';
 import { writeEpub } from './new-epub';
 import { exportedPages } from './passages';
-import { exportPdf } from './pdf';
 import { writeMarkdown, writeTxt } from './plain';
-import { exportPng } from './png';
 import type { ExportTools } from './sheets';
 
 export * from './formats';
@@ -29,7 +27,11 @@ export async function exportDocument(opened: OpenDocument, job: ExportJob, tools
 async function write(opened: OpenDocument, job: ExportJob, tools: ExportTools): Promise<Uint8Array> {
     if (job.format === 'txt') return writeTxt(await exportedPages(opened, job));
     if (job.format === 'md') return writeMarkdown(await exportedPages(opened, job));
-    if (opened.layout === 'fixed') return (job.format === 'png' ? exportPng : exportPdf)(opened, job, tools);
+    if (opened.layout === 'fixed') {
+        // The PDF and font libraries are large, so they load only when they are needed.
+        const writer = job.format === 'png' ? (await import('./png')).exportPng : (await import('./pdf')).exportPdf;
+        return writer(opened, job, tools);
+    }
     if (opened.rewrite && job.format === opened.summary.kind) return opened.rewrite(job);
     return writeEpub(opened, await exportedPages(opened, job), job);
 }
