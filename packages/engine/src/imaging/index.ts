@@ -1,3 +1,2 @@
 export * from './measure';
 export * from './regions';
-export * from './skia-imaging';

@@ -6,7 +6,7 @@ import type { Job } from './job';
 import { trace } from './knob';
 import { splitPrice, unstackDishes } from './layout/menus';
 import { layOutPage } from './layout/page';
-import { joinRows, withoutIcon } from './layout/rows';
+import { joinRows, splitBridge, withoutIcon } from './layout/rows';
 import { sightLines } from './lines/cores';
 import { slenderness } from './lines/directions';
 import { separateFurigana } from './lines/furigana';
@@ -54,10 +54,11 @@ export async function recognizePage(
     const isJapanese = language ? language === 'ja' : looksJapanese(found);
     const lines = isJapanese ? await separateFurigana(picture, reader, found, job) : found;
     if (language === null && isInForeignScript(lines)) throw new Fault('LANGUAGE_UNKNOWN', 'The picture has text that no installed language pack reads.');
-    const legible = lines
-        .filter(line => line.legibility >= LEGIBLE)
+    const legible = lines.filter(line => line.legibility >= LEGIBLE);
+    const pieces = legible
+        .flatMap(line => splitBridge(line, legible))
         .map(withoutIcon)
         .flatMap(splitPrice);
-    const rows = joinRows(unstackDishes(legible)).map(line => (isJapanese ? { ...line, text: polishJapanese(line.text) } : line));
+    const rows = joinRows(unstackDishes(pieces)).map(line => (isJapanese ? { ...line, text: polishJapanese(line.text) } : line));
     return layOutPage(picture, rows, isJapanese, job);
 }

@@ -51,7 +51,9 @@ async function openSession(model: string | Uint8Array, workerCount: number, thre
 export function createNodeVision({ threads }: { threads: number }): VisionRuntime {
     return {
         threads,
-        open(model, options) {
+        async open(model, options) {
+            // Node unloads an addon with the last worker that used it, and this one cannot be loaded twice.
+            await import('onnxruntime-node');
             const workerCount = options?.sideBySide ? Math.min(threads, MAX_WORKERS) : 1;
             return openSession(model, workerCount, Math.floor(threads / workerCount));
         },

@@ -7,7 +7,7 @@ import type { TextLine } from '../lines/read-line';
 import { bestOf, quantile, sum } from '../numbers';
 import { placementOf } from '../placement/placement';
 import { type Survey, surveyPassage } from '../placement/survey';
-import { isPrice } from '../text/passages';
+import { ENDS_SENTENCE, isPrice } from '../text/passages';
 import { menuOf } from './menus';
 import { orderInPanel, orderOnPage } from './order';
 import { groupByPanel } from './panels';
@@ -25,17 +25,20 @@ const shareOf = (passages: Survey[], test: (passage: Survey) => boolean): number
 
 function looksLikeComic(picture: Picture, passages: Survey[]): boolean {
     const pages = Math.max(1, picture.height / picture.width / PAGE_ASPECT);
-    const isSpoken = (passage: Survey): boolean => (passage.vertical ? passage.setting === 'lettering' : passage.inBalloon);
+    const isSpoken = (passage: Survey): boolean =>
+        passage.vertical ? passage.setting === 'lettering' : passage.inBalloon || (passage.enclosed && ENDS_SENTENCE.test(passage.text));
     return passages.length <= MAX_BALLOONS_A_PAGE * pages && shareOf(passages, isSpoken) >= COMIC_SHARE;
 }
 
 /** A scrap of artwork, an icon or part of a drawn sound effect, which the recognizer took for a letter or two. */
-function isStray({ text, lines, inBalloon, em }: Survey, isComic: boolean, bodyEm: number): boolean {
+function isStray({ text, lines, enclosed, inBalloon, em }: Survey, isComic: boolean, bodyEm: number): boolean {
     const letters = text.replace(/[^\p{L}\p{N}]|ー/gu, '').length;
     const isClear = lines.every(line => line.strokes.length > 0 && line.legibility > 0.9);
     if (!isComic) return letters === 0 || (letters < 3 && !isClear && !isPrice(text) && lines[0].legibility < 0.97);
-    if (inBalloon && (em < 2 * bodyEm || letters > 2)) return letters === 0 && !/[!?…]/.test(text);
-    return !/\p{L}/u.test(text) || letters < 2 || (letters < 4 && lines.some(line => line.legibility < 0.93));
+    if (!/\p{L}/u.test(text.replace(/[ー一二]/g, ''))) return !(enclosed && /[!?！？]|^…+$/.test(text) && em < 3 * bodyEm) && !(inBalloon && letters > 2);
+    if (letters >= 4 || (inBalloon && em < 2 * bodyEm && (isClear || letters > 1))) return false;
+    if (enclosed && /[!?！？…ー]$/.test(text) && lines.every(line => line.legibility > 0.85)) return false;
+    return letters < 2 || lines.some(line => line.legibility < (enclosed && em < 1.5 * bodyEm ? 0.88 : 0.93));
 }
 
 async function inComicOrder(picture: Picture, passages: Survey[], rightToLeft: boolean): Promise<Survey[]> {

@@ -33,7 +33,7 @@ interface Row extends Box {
 /** From this many ems on, lines of equal length mean wrapped text. */
 const RUNNING_WIDTH = { horizontal: 11, vertical: 13 };
 /** A line this much larger than its neighbours is a title or a shout, and is set in its own size. */
-const DISPLAY_SIZE = knob('display', 1.24);
+const DISPLAY_SIZE = { mixedCase: 1.26, evenHeight: 1.12 };
 
 const endOf = (box: Box): number => box.x + box.w;
 const pitchOf = (a: Box, b: Box): number => centreOf(b).y - centreOf(a).y;
@@ -43,10 +43,14 @@ export const regionOf = ({ box, angle }: Passage): Region => regionFromFrame(box
 
 function isCentred(rows: Box[]): boolean {
     const pairs = rows.slice(1).map((row, index) => [rows[index], row]);
-    const centred = pairs.filter(([a, b]) => offCentre(a, b) < 0.65 && Math.abs(a.x - b.x) > Math.max(0.3, 1.5 * offCentre(a, b))).length;
+    const centred = pairs.filter(
+        ([a, b]) => offCentre(a, b) < 0.65 && Math.abs(a.x - b.x) > Math.max(0.3, 1.5 * offCentre(a, b)) && (a.x - b.x) * (endOf(a) - endOf(b)) < 0,
+    ).length;
     const flush = pairs.filter(([a, b]) => Math.abs(a.x - b.x) < 0.4 && offCentre(a, b) > 0.4).length;
     return centred > flush;
 }
+
+const isFlush = (row: Box, rows: Box[]): boolean => rows.filter(other => Math.abs(other.x - row.x) < 0.5).length >= 3;
 
 function isRunning(rows: Row[], vertical: boolean): boolean {
     const width = quantile(rows, 0.75, row => row.w);
@@ -85,8 +89,17 @@ function breaksBefore(rows: Row[], vertical: boolean, running: boolean, isMenu: 
     const list = !vertical && !running && isList(rows, centred);
     const pitches = rows.slice(1).map((row, index) => pitchOf(rows[index], row));
     const usualPitch = quantile(pitches, 0.3, pitch => pitch);
-    const bodyEm = quantile(rows, 0.4, row => row.line.em);
-    const isDisplay = ({ line }: Row): boolean => line.em > DISPLAY_SIZE * bodyEm && /\p{L}.*\p{L}/u.test(line.text);
+    const bodyEm = quantile(
+        rows,
+        0.3,
+        row => row.line.em,
+        row => row.w,
+    );
+    const hasLowerCase = rows.some(row => /\p{Ll}/u.test(row.line.text));
+    const isDisplay = ({ line: { text, em } }: Row): boolean => {
+        const isExact = SQUARE_LETTER.test(text) || (hasLowerCase && /^\P{Ll}*\p{Lu}{3}\P{Ll}*$/u.test(text));
+        return em > DISPLAY_SIZE[isExact ? 'evenHeight' : 'mixedCase'] * bodyEm && /\p{L}.*\p{L}/u.test(text);
+    };
     return index => {
         const [a, b] = [rows[index - 1], rows[index]];
         if (list || a.priced || b.priced || STARTS_ITEM.test(b.line.text)) return true;

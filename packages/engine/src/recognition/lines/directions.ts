@@ -1,6 +1,5 @@
-import { centreOf, overlapX, unionOf } from '../../page';
 import type { Region } from '../../ports';
-import { lineBox, redirect, regionFromFrame } from '../frames';
+import { redirect } from '../frames';
 import { bestOf, quantile, sum } from '../numbers';
 import type { Sighting } from './bend';
 import { lengthOf, thicknessOf } from './cores';
@@ -15,7 +14,7 @@ export const slenderness = (region: Region): number => lengthOf(region) / thickn
 const isTall = (region: Region): boolean => region.height > region.width;
 
 /** Points each line rightwards or downwards. A short one, whose shape says little, follows the nearest long one. */
-function direct(seen: Sighting[]): Sighting[] {
+export function directLines(seen: Sighting[]): Sighting[] {
     const long = seen.filter(region => slenderness(region) >= CLEARLY_LONG);
     const steady = seen.filter(region => slenderness(region) >= STEADY);
     const pageTilt = quantile(steady, 0.5, region => region.angle, lengthOf);
@@ -28,23 +27,4 @@ function direct(seen: Sighting[]): Sighting[] {
         const ownTilt = slenderness(region) >= 2 && Math.abs(region.angle) > STEEP_TILT;
         return redirect({ ...region, angle: ownTilt ? region.angle : pageTilt }, runsDown ? 90 : 0);
     });
-}
-
-/** The detector breaks a column at a dash or at dots. Its pieces are read better as one. */
-function mendColumns(lines: Sighting[]): Sighting[] {
-    const columns: Region[] = [];
-    for (const next of lines.filter(line => line.angle > 45).sort((a, b) => a.centre.y - b.centre.y)) {
-        const index = columns.findIndex(column => {
-            const [a, b] = [lineBox(column, column.angle), lineBox(next, column.angle)];
-            const isInLine = Math.abs(centreOf(a).y - centreOf(b).y) < 0.22 * Math.max(a.h, b.h) && Math.abs(column.angle - next.angle) < 3;
-            return isInLine && -overlapX(a, b) < 0.25 * Math.min(a.h, b.h) && Math.max(a.h, b.h) < 1.7 * Math.min(a.h, b.h);
-        });
-        if (index < 0) columns.push(next);
-        else columns[index] = regionFromFrame(unionOf([columns[index], next].map(piece => lineBox(piece, columns[index].angle))), columns[index].angle);
-    }
-    return [...columns, ...lines.filter(line => line.angle <= 45)];
-}
-
-export function directLines(seen: Sighting[]): Sighting[] {
-    return mendColumns(direct(seen));
 }

@@ -10,7 +10,7 @@ import type { Stroke } from './ink-window';
 import { CAREFUL, readLine, textOf, type TextLine } from './read-line';
 
 /** Of the size of the text that it explains. */
-const FURIGANA_SIZE = { least: 0.25, most: 0.68 };
+const FURIGANA_SIZE = { least: 0.3, most: 0.68 };
 const MAX_GAP = 0.45;
 const ONLY_KANA = /^[\p{Script=Hiragana}\p{Script=Katakana}ー・\s]+$/u;
 
@@ -51,16 +51,15 @@ function attach(base: TextLine, furigana: TextLine): void {
 
 /** Moves furigana out of the lines and onto the text that it explains. */
 export async function separateFurigana(picture: Picture, reader: Reader, lines: TextLine[], job: Job): Promise<TextLine[]> {
-    const bases = lines.filter(line => HAN.test(line.text) && line.legibility > 0.5);
+    const bases = lines.filter(line => HAN.test(line.text) && line.legibility > 0.85);
     const kept = lines.filter(line => {
-        if (line.legibility > 0.8 && /[\p{Script=Han}\p{N}a-z]{2}/iu.test(line.text)) return true;
+        if (line.legibility > 0.9 && !ONLY_KANA.test(line.text) && line.text.length > 1) return true;
         const under = bases.filter(
             base =>
                 Math.abs(angleBetween(base.region.angle, line.region.angle)) < 100 &&
                 standsOver(boxInFrame(line.region, base.region.angle), lineBox(base.region, base.region.angle)),
         );
-        const isKana = ONLY_KANA.test(line.text) || line.legibility < 0.8 || line.text.length > 2;
-        if (under.length === 0 || !isKana) return true;
+        if (under.length === 0) return true;
         attach(
             bestOf(under, base => base.em),
             line,

@@ -21,6 +21,8 @@ export interface TextLine extends Lettering {
     legibility: number;
     vertical: boolean;
     bend?: Point[];
+    /** What follows it along its row belongs to another block. */
+    isCutOff?: boolean;
     furigana: Region[];
     readings: Reading[];
 }

@@ -1,6 +1,6 @@
 import { growBox, sharedArea } from '../../page';
 import type { Picture, Region } from '../../ports';
-import { boxInFrame, redirect } from '../frames';
+import { boxInFrame, lineBox, redirect } from '../frames';
 import type { Job } from '../job';
 import { knob, trace } from '../knob';
 import type { Reader } from '../models/reader';
@@ -30,6 +30,24 @@ interface Attempt {
 
 const weightOf = (line: TextLine): number => slenderness(line.region);
 
+/** Of two lines over the same ink, the one that read more letters stays. */
+function withoutRepeats(lines: TextLine[]): TextLine[] {
+    const worthOf = (line: TextLine): number => (line.text.replace(/[^\p{L}\p{N}]|ー/gu, '').length + 0.1) * line.legibility ** 2;
+    const kept: TextLine[] = [];
+    for (const line of [...lines].sort((a, b) => worthOf(b) - worthOf(a))) {
+        const { angle, width, height } = line.region;
+        const isRepeat = (other: TextLine): boolean =>
+            other.region.height < 2.5 * height &&
+            sharedArea(
+                lineBox(line.region, angle),
+                Math.abs(other.region.angle - angle) < 20 ? lineBox(other.region, angle) : boxInFrame(other.region, angle),
+            ) >
+                0.7 * width * height;
+        if (!kept.some(isRepeat)) kept.push(line);
+    }
+    return kept;
+}
+
 /** Every line of the page, legible or not. */
 export async function readPage(
     picture: Picture,
@@ -45,7 +63,9 @@ export async function readPage(
     async function read(reader: Reader, region: Sighting, turn: number, shape?: StripShape): Promise<TextLine> {
         const turned = redirect(region, turn);
         const near = growBox(bounds[seen.indexOf(region)], 4 * turned.height);
-        const others = seen.filter((other, index) => other !== region && sharedArea(near, bounds[index]) > 0).map(other => boxInFrame(other, turned.angle));
+        // The detector breaks a column at a dash or at dots, so a column may run on through the next one.
+        const isRival = (other: Region): boolean => other !== region && !(other.angle > 45 && region.angle > 45);
+        const others = seen.filter((other, index) => isRival(other) && sharedArea(near, bounds[index]) > 0).map(other => boxInFrame(other, turned.angle));
         const bend = turn === 0 ? region.bend : region.bend?.map(({ x, y }) => ({ x: -x, y: -y })).reverse();
         const view = bend ? straightened(picture, bend) : picture;
         const quick = hasSquareScript ? QUICK : QUICK_FOR_ALPHABETS;
@@ -93,5 +113,5 @@ export async function readPage(
         return bestOf(tries, line => line.legibility - (line.region.angle === tries[0].region.angle ? 0 : 0.2));
     }
 
-    return { lines: await job.each(seen, readWell, 'reading'), reader };
+    return { lines: withoutRepeats(await job.each(seen, readWell, 'reading')), reader };
 }

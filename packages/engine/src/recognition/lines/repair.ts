@@ -16,6 +16,7 @@ const BRACKET = /[\p{Ps}\p{Pe}]/u;
 const KATAKANA = /\p{Script=Katakana}/u;
 /** The confidence given to what the ink shows. */
 const SEEN_IN_INK = 0.92;
+const GUESSED = 0.7;
 
 const isLetter = (glyph: Glyph): boolean => !MISREAD_MARK.test(glyph.char) && glyph.confidence > 0.8;
 const glyphOver = (box: Box, char: string): Glyph => ({ char, confidence: SEEN_IN_INK, at: centreOf(box).x });
@@ -25,14 +26,16 @@ const looksSmall = (shape: Box): boolean => Math.max(shape.w, shape.h) < SMALL_K
 function isOverruled({ text, cells }: Mark, glyphs: Glyph[]): boolean {
     const span = unionOf(cells);
     const over = glyphs.filter(glyph => distanceTo(glyph.at, span) === 0);
-    if (/[!?]/.test(text)) return over.some(isLetter);
-    if (text !== 'ー') return false;
+    if (/[!?]/.test(text))
+        return over.some(isLetter) || (text === '?' && glyphs.some(glyph => isLetter(glyph) && glyph.char !== 'っ' && distanceTo(glyph.at, span) < 0.15));
+    if (text === '、') return over.some(isLetter) || glyphs.every(glyph => glyph.at > span.x);
+    if (text[0] !== 'ー') return false;
     const followsKatakana = glyphs.some(glyph => KATAKANA.test(glyph.char) && distanceTo(glyph.at, span) < 0.8);
     return over.some(
         glyph =>
             /[!！〜～~]/.test(glyph.char) ||
             (/[1lI]/.test(glyph.char) && !followsKatakana) ||
-            (isLetter(glyph) && Math.abs(glyph.at - centreOf(span).x) < 0.25),
+            (isLetter(glyph) && text === 'ー' && Math.abs(glyph.at - centreOf(span).x) < 0.25),
     );
 }
 
@@ -57,20 +60,20 @@ function shareCells(glyphs: Glyph[], cells: Cell[]): { shapes: Map<Glyph, Box>; 
 
 function sized(glyph: Glyph, shape?: Box): Glyph {
     if (!shape) return glyph;
-    if (smallKanaOf(glyph.char) !== fullKanaOf(glyph.char)) trace('kana', glyph.char, shape.w.toFixed(2), shape.h.toFixed(2), middleOf(shape).toFixed(2));
     if (looksSmall(shape)) return { ...glyph, char: smallKanaOf(glyph.char) };
-    return shape.h > SMALL_KANA.surelyFull ? { ...glyph, char: fullKanaOf(glyph.char) } : glyph;
+    return shape.h > SMALL_KANA.surelyFull && shape.w < 1.1 ? { ...glyph, char: fullKanaOf(glyph.char) } : glyph;
 }
 
 /** Ink that no glyph accounts for is the likeliest letter that the recognizer passed over there. */
 function recover(cell: Cell, runnersUp: Glyph[]): Glyph[] {
-    const bracket = bracketOf(cell);
-    if (bracket) return [glyphOver(cell, bracket)];
-    if (cell.h < 0.35 || cell.w < 0.3 || cell.w > 1.1) return [];
     const fits = ({ char, confidence }: Glyph): boolean =>
         looksSmall(cell) ? smallKanaOf(char) !== fullKanaOf(char) : SQUARE_LETTER.test(char) && confidence > 0.05;
     const guesses = runnersUp.filter(guess => distanceTo(guess.at, cell) < 0.15 && fits(guess));
-    return guesses.length > 0 ? [sized({ ...glyphOver(cell, bestOf(guesses, guess => guess.confidence).char), confidence: 0.7 }, cell)] : [];
+    if (guesses.length > 0 && cell.h >= 0.35 && cell.w >= 0.3 && cell.w <= 1.1) {
+        return [sized({ ...glyphOver(cell, bestOf(guesses, guess => guess.confidence).char), confidence: GUESSED }, cell)];
+    }
+    const bracket = bracketOf(cell);
+    return bracket ? [glyphOver(cell, bracket)] : [];
 }
 
 export function repairColumn({ glyphs: read, runnersUp }: Transcript, cells: Cell[]): Glyph[] {

@@ -7,7 +7,7 @@ export const SQUARE_LETTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Kataka
 export const UNSPACED = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\u3000-\u303f\u30fb\u30fc\uff01-\uff60]/u;
 
 const NARROW = /[\s.,:;!'’|iIl1jtfr()]/u;
-const TALL = /[\p{Lu}\p{N}bdfhklt!?/()бйёіїфß]|[^\p{ASCII}\p{Script=Cyrillic}]/u;
+const TALL = /[\p{Lu}\p{N}bdfhklt!?/()бйёіїфß]|[À-ž]/u;
 const HANGING = /[gjpqy()çęąşдруфцщ]/u;
 
 /** Roughly how wide a text is set, in ems. */
@@ -21,5 +21,5 @@ export function widthInEms(text: string): number {
 
 /** Roughly how far a text's ink reaches from top to bottom, in ems. */
 export function heightInEms(text: string): number {
-    return SQUARE_LETTER.test(text) ? 0.92 : (TALL.test(text) ? 0.76 : 0.55) + (HANGING.test(text) ? 0.2 : 0);
+    return SQUARE_LETTER.test(text) ? 0.92 : (TALL.test(text) ? 0.76 : 0.55) + (HANGING.test(text) ? 0.2 : /[,;]/.test(text) ? 0.13 : 0);
 }

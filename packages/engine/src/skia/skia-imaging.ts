@@ -3,7 +3,7 @@ import type { ImageInfo, Skia, SkImage } from '@shopify/react-native-skia';
 
 import type { Size } from '../page';
 import type { Imaging, Picture, Pixels, Region } from '../ports';
-import { measurePicture } from './measure';
+import { measurePicture } from '../imaging';
 
 type SkiaApi = typeof Skia;
 
