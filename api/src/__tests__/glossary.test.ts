@@ -138,6 +138,15 @@ describe('spellings', () => {
         expect(answers).toEqual(['It rained. Lynne came.']);
     });
 
+    it('come back without the honorific or the source around them', async () => {
+        for (const copy of ['Lynneさん came to the house today.', 'Lynneさんが来た。']) {
+            const { answers } = await translate({ texts: ['リンさんが来た。'], glossary: [RIN] }, ({ grammar }) =>
+                grammar?.includes('\\u3040') ? 'Lynne came.' : copy,
+            );
+            expect(answers).toEqual(['Lynne came.']);
+        }
+    });
+
     it('fail the passage, and no other, rather than go missing', async () => {
         expect((await translate({ texts: ['リンが来た。', '雨が降った。'], glossary: [RIN] }, inTurn('It rained.'))).answers).toEqual([null, 'It rained.']);
     });

@@ -14,9 +14,9 @@ const LLAMA_SERVER = process.env.LLAMA_SERVER ?? 'llama-server';
 const hasLlamaServer = Boolean(process.env.CI) || !spawnSync(LLAMA_SERVER, ['--version']).error;
 if (!hasLlamaServer) console.warn('llama-server is not on PATH or in LLAMA_SERVER, so its tests are skipped.');
 
+const PAIR = { src: 'ja', dst: 'en' } as const;
 const CHAPTER = {
-    src: 'ja',
-    dst: 'en',
+    ...PAIR,
     texts: ['リンは自分の部屋に戻った。', '帽子を取って、すぐに寝た。', 'ケンはリンに手紙を書いた。'],
     glossary: [
         { original: 'リン', gender: 'female', spelling: 'custom', customSpelling: 'Thaddock' },
@@ -68,9 +68,9 @@ describe.runIf(hasLlamaServer)('with llama-server', () => {
 
     it('obeys both kinds of grammar, whatever marks the text holds', async () => {
         const [answer, rule] = ['"A\\b" [x] 😀 said he.', { only: 'female', freeObjects: false } as const];
-        const grammar = pronounGrammar(answer, findWrongPronoun(answer, rule, 'en', [])!, rule, 'en')!;
+        const grammar = pronounGrammar(answer, findWrongPronoun(answer, rule, 'en', [])!, rule, PAIR)!;
         expect((await complete('Say:', grammar)).text).toMatch(/^ ?"A\\b" \[x\] 😀 said (she|her)/);
-        expect((await complete('The cat sat on', namesGrammar([{ standIn: "O'Quill", wordsBefore: 0 }], 'en'))).text).toContain("O'Quill");
+        expect((await complete('The cat sat on', namesGrammar([{ standIn: "O'Quill", wordsBefore: 0 }], PAIR))).text).toContain("O'Quill");
     });
 
     it('fails only the passage whose prompt is too long', async () => {

@@ -1,10 +1,10 @@
 import { type GlossaryTerm, type LanguageCode, type Reading, stripMarkers, type TranslateRequest } from '@facing/contract';
-import { createGlossaryMatcher, isInScriptOf, spellingsOf } from '@facing/contract/names';
+import { createGlossaryMatcher, formsOf, isInScriptOf, spellingsOf } from '@facing/contract/names';
 import { cutIntoPieces, type HintRequest, type Hints, joinPieces, type Translator } from '@facing/engine/translation';
 
 import { readScenes } from '../domain/glossary/scenes';
-import { createStandInMatcher, type Name, restoreSpellings, withStandIns } from '../domain/glossary/stand-ins';
-import { type Job, type Roll, steer, type Steering } from '../domain/glossary/steering';
+import { createStandInMatcher, type Name, restoreSpellings, withStandIns, writeStandIns } from '../domain/glossary/stand-ins';
+import { CUT_IT, type Job, type Roll, steer, type Steering } from '../domain/glossary/steering';
 import { halve, isUnspaced, punctuateFor, replaceMatches, throughMarkers } from '../domain/glossary/text';
 import type { TranslatePassages } from './ports';
 
@@ -19,9 +19,9 @@ async function spellNames(used: Map<GlossaryTerm, Set<string>>, { src, dst, read
     const names = [];
     for (const [term, forms] of used) {
         const usual = new Map<string, string>();
-        for (const form of new Set([term.original, ...forms])) usual.set(form, isInScriptOf(form, dst) ? form : await transliterate(form, src, dst, readings));
-        const spellings = spellingsOf({ ...term, aliases: [...forms] }, form => usual.get(form)!);
-        names.push(...[...spellings].map(([form, spelling]) => ({ form, term, spelling, usual: usual.get(form)! })));
+        for (const form of formsOf(term)) usual.set(form, isInScriptOf(form, dst) ? form : await transliterate(form, src, dst, readings));
+        const spellings = [...spellingsOf(term, form => usual.get(form)!)].filter(([form]) => form === term.original || forms.has(form));
+        names.push(...spellings.map(([form, spelling]) => ({ form, term, spelling, usual: usual.get(form)! })));
     }
     return withStandIns(names, dst);
 }
@@ -35,8 +35,9 @@ function tailOf(text: string, src: LanguageCode): string {
 /** Translates with the glossary's spellings and genders enforced, whatever the model does. */
 export function createGlossaryTranslator(translator: Translator, transliterate: Transliterate): TranslatePassages {
     /** The answers hold stand-ins. A piece that fails every try is translated in halves, and those in theirs. */
-    async function translateJobs(jobs: Job[], roll: Roll, src: LanguageCode, signal?: AbortSignal): Promise<(string | null)[]> {
+    async function translateJobs(jobs: Job[], roll: Roll, signal?: AbortSignal): Promise<(string | null)[]> {
         if (jobs.length === 0) return [];
+        const { src, dst } = roll.pair;
         const steerings = jobs.map(job => steer(job, roll));
         // Stand-ins may make a piece so long that the translator cuts it again, and each part is then held to its own names.
         const parts = new Map<string, Steering>();
@@ -46,22 +47,23 @@ export function createGlossaryTranslator(translator: Translator, transliterate: 
             if (!parts.has(key)) parts.set(key, steer({ ...jobs[index], piece }, { ...roll, findForms: roll.findStandIns }));
             return parts.get(key)!.hints(attempt);
         };
-        const answers = await translator.translate(
+        const tried = await translator.translate(
             steerings.map(({ text }) => text),
             src,
-            roll.dst,
+            dst,
             { signal, attempts: ATTEMPTS, hints },
         );
+        const answers = tried.map(answer => (answer?.includes(CUT_IT) ? null : answer));
 
         const halves = jobs.map(({ piece, scene }, index) => {
             const cut = answers[index] === null ? halve(piece, roll.findForms(piece)) : null;
-            return (cut ?? []).map(half => ({ piece: half, scene, preceding: '' }));
+            return (cut ?? []).map(half => ({ piece: half, scene, preceding: null }));
         });
-        const halfAnswers = await translateJobs(halves.flat(), roll, src, signal);
+        const halfAnswers = await translateJobs(halves.flat(), roll, signal);
         return answers.map((answer, index) => {
-            if (answer !== null) return answer === steerings[index].text ? punctuateFor(roll.dst, answer) : answer;
+            if (answer !== null) return answer === steerings[index].text ? punctuateFor(dst, answer) : answer;
             const both = halfAnswers.splice(0, halves[index].length);
-            return both.length === 0 || both.includes(null) ? null : both.join(isUnspaced(roll.dst) ? '' : ' ');
+            return both.length === 0 || both.includes(null) ? null : both.join(isUnspaced(dst) ? '' : ' ');
         });
     }
 
@@ -91,21 +93,21 @@ export function createGlossaryTranslator(translator: Translator, transliterate: 
         const names = await spellNames(used, request, transliterate);
         const byForm = new Map(names.map(name => [name.form, name]));
         const roll: Roll = {
-            dst,
+            pair: { src, dst },
             findForms: text => findTerms(text).flatMap(match => (byForm.has(match.form) ? [{ ...match, owner: byForm.get(match.form)! }] : [])),
             findStandIns: createStandInMatcher(names, dst),
-            originalOf: term => byForm.get(term.original)!,
+            nameFor: term => byForm.get([...used.get(term)!, term.original][0])!,
         };
 
         let before = '';
         const jobs = passages.map(({ pieces }, index) =>
             pieces.map(({ text: piece }, at): Job => {
                 const preceding = before;
-                before = tailOf(`${before} ${stripMarkers(piece)}`, src);
+                before = tailOf(`${before} ${stripMarkers(writeStandIns(piece, roll.findForms(piece)))}`, src);
                 return { piece, scene: scenes[index][at], preceding };
             }),
         );
-        const answers = await translateJobs(jobs.slice(context.length).flat(), roll, src, signal);
+        const answers = await translateJobs(jobs.slice(context.length).flat(), roll, signal);
         return passages.slice(context.length).map(({ pieces }, index) => {
             const parts = answers.splice(0, pieces.length);
             if (parts.includes(null)) return null;

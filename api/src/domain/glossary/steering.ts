@@ -1,8 +1,8 @@
-import { countWords, type GlossaryTerm, type LanguageCode } from '@facing/contract';
+import { countWords, type GlossaryTerm } from '@facing/contract';
 import type { NameMatcher } from '@facing/contract/names';
-import type { Hints } from '@facing/engine/translation';
+import type { Hints, LanguagePair } from '@facing/engine/translation';
 
-import { findWrongPronoun, namesGrammar, pronounGrammar, type PronounRule } from './constraints';
+import { findWrongPronoun, hasForeignSuffix, namesGrammar, pronounGrammar, type PronounRule, scriptGrammar } from './constraints';
 import { repairNames } from './repair';
 import { describeScene, DESCRIPTION_ECHO, type Scene } from './scenes';
 import { type Name, writeStandIns } from './stand-ins';
@@ -10,19 +10,24 @@ import { halve, overlapsAny } from './text';
 
 /** The names of a request. */
 export interface Roll {
-    dst: LanguageCode;
+    pair: LanguagePair;
     /** Names as the source writes them. */
     findForms: NameMatcher<Name>;
     findStandIns: NameMatcher<Name>;
-    originalOf(term: GlossaryTerm): Name;
+    /** A form to call a character by where the piece has none. */
+    nameFor(term: GlossaryTerm): Name;
 }
 
 /** A piece of the source, and what is known around it. */
 export interface Job {
     piece: string;
     scene: Scene;
-    preceding: string;
+    /** Null for half of a piece that failed, which goes straight to the stricter tries. */
+    preceding: string | null;
 }
+
+/** In place of an answer: more tries are of no use, and the piece is to be translated in halves. */
+export const CUT_IT = '\0';
 
 export interface Steering {
     /** The piece with a stand-in for every name. */
@@ -37,31 +42,29 @@ function pronounRuleOf({ only, present, bystander }: Scene, nameOf: (term: Gloss
 }
 
 /** Gives the hints for each try at a piece. What the check of one answer finds becomes the constraint on the next. */
-export function steer({ piece, scene, preceding }: Job, { dst, findForms, findStandIns, originalOf }: Roll): Steering {
+export function steer({ piece, scene, preceding }: Job, { pair, findForms, findStandIns, nameFor }: Roll): Steering {
     const mentions = findForms(piece);
     const wanted = mentions.map(mention => mention.owner);
     const text = writeStandIns(piece, mentions);
-    const nameOf = (term: GlossaryTerm): string => (wanted.find(name => name.term === term) ?? originalOf(term)).standIn;
+    const nameOf = (term: GlossaryTerm): string => (wanted.find(name => name.term === term) ?? nameFor(term)).standIn;
     const rule = pronounRuleOf(scene, nameOf);
     // A subject that the source leaves out may come back as a name.
     const mayBeNamed = new Set([...wanted.map(name => name.term), scene.present[0], scene.speaker]);
     let cast = describeScene(scene, nameOf);
     let grammar: string | undefined;
 
-    function requireNames(): string | undefined {
-        // A missing name mostly means a missing clause. Where the piece can be cut, halves are truer than a name forced in.
-        if (halve(piece, mentions)) return undefined;
+    function requireNames(): string {
         const firsts = mentions.filter(({ owner }, at) => wanted.findIndex(name => name.standIn === owner.standIn) === at);
         const wordsBefore = (at: number): number => countWords(piece.slice(firsts[at - 1]?.end ?? 0, firsts[at].start));
         return namesGrammar(
             firsts.map(({ owner }, at) => ({ standIn: owner.standIn, wordsBefore: wordsBefore(at) })),
-            dst,
+            pair,
         );
     }
 
-    function review(raw: string): string | null {
+    function review(raw: string, background: string, isFirst: boolean): string | null {
         const written = findStandIns(raw);
-        if (cast && (DESCRIPTION_ECHO.test(raw) || written.some(({ owner }) => !mayBeNamed.has(owner.term) && !text.includes(owner.standIn)))) {
+        if (background && (DESCRIPTION_ECHO.test(raw) || written.some(({ owner }) => !mayBeNamed.has(owner.term) && !text.includes(owner.standIn)))) {
             // The background has leaked into the answer.
             [cast, grammar] = ['', undefined];
             return null;
@@ -69,30 +72,38 @@ export function steer({ piece, scene, preceding }: Job, { dst, findForms, findSt
         const copied = findForms(raw).filter(match => wanted.includes(match.owner) && !overlapsAny(match, written));
         const answer = repairNames(writeStandIns(raw, copied), text, wanted, findStandIns);
         const found = findStandIns(answer);
+        if (hasForeignSuffix(answer, found, pair)) return null;
         if (wanted.some(({ standIn }) => !found.some(({ owner }) => owner.standIn === standIn))) {
-            grammar = requireNames();
+            // A missing name mostly means a missing clause, so halves are truer than a name forced in. A sentence gets one more try whole.
+            if (halve(piece, mentions, !isFirst)) return CUT_IT;
+            grammar = halve(piece, mentions) ? undefined : requireNames();
             return null;
         }
-        const wrong = rule && findWrongPronoun(answer, rule, dst, found);
+        const wrong = rule && findWrongPronoun(answer, rule, pair.dst, found);
         if (wrong && scene.bystander !== 'unnamed') mayBeNamed.add(scene.bystander ?? undefined);
-        grammar = (wrong && pronounGrammar(answer, wrong, rule, dst)) || undefined;
+        grammar = (wrong && pronounGrammar(answer, wrong, rule, pair)) || undefined;
         return grammar ? null : answer;
     }
 
-    function firstHints(): Hints {
+    function hints(attempt: number): Hints {
+        if (attempt > 0 || preceding === null) {
+            const context = cast;
+            return { text, context, grammar: grammar ?? scriptGrammar(pair), review: raw => review(raw, context, false) };
+        }
         // A case ending tells who does what, so the first try keeps it and gives the name as a term.
         const inflected = new Map(mentions.filter(match => match.inflected).map(({ start, end, owner }) => [piece.slice(start, end), owner.standIn]));
         const terms = Array.from(inflected, ([from, to]) => ({ from, to }));
+        const context = `${cast} ${preceding}`.trim();
         return {
             text: writeStandIns(
                 piece,
                 mentions.filter(match => !match.inflected),
             ),
             terms,
-            context: `${cast} ${preceding}`,
-            review,
+            context,
+            review: raw => review(raw, context, true),
         };
     }
 
-    return { text, hints: attempt => (attempt === 0 ? firstHints() : { text, context: cast, grammar, review }) };
+    return { text, hints };
 }

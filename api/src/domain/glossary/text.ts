@@ -47,13 +47,16 @@ export function replaceMatches<Match extends Stretch>(marked: string, matches: M
 }
 
 /** Where a piece may be cut, best first: after a sentence, then after a clause. An initial or a title ends neither. */
-const CUTS = [/(?:[。！？]+|(?<!(?:^|\P{L})\p{Lu}\p{Ll}{0,2})[.!?…]+(?=["”»']?\s))["”»」』']?\s*/gu, /[;:,]["”»']?\s+|[、，；]|\s[—–]\s/g];
+const [SENTENCE_END, CLAUSE_END] = [
+    /(?:[。！？]+|(?<!(?:^|\P{L})\p{Lu}\p{Ll}{0,2})[.!?…]+(?=["”»']?\s))["”»」』']?\s*/gu,
+    /[;:,]["”»']?\s+|[、，；]|\s[—–]\s/g,
+];
 const SHORTEST_LETTERS = 3;
 
 /** The two parts of a piece on either side of the cut nearest its middle, or null if it has no cut outside its names. Its spans are given up. */
-export function halve(piece: string, names: Stretch[]): string[] | null {
+export function halve(piece: string, names: Stretch[], atClauses = true): string[] | null {
     const partsAt = (cut: number): string[] => [piece.slice(0, cut), piece.slice(cut)].map(part => stripMarkers(part).trim());
-    for (const pattern of CUTS) {
+    for (const pattern of atClauses ? [SENTENCE_END, CLAUSE_END] : [SENTENCE_END]) {
         const [cut] = Array.from(piece.matchAll(pattern), match => match.index + match[0].length)
             .filter(at => !overlapsAny({ start: at, end: at }, names) && partsAt(at).every(part => part.replace(/\P{L}/gu, '').length >= SHORTEST_LETTERS))
             .sort((a, b) => Math.abs(2 * a - piece.length) - Math.abs(2 * b - piece.length));

@@ -46,23 +46,27 @@ function pairWords(usual: string, custom: string): Map<string, string> {
     return pairs;
 }
 
+/** One new word for a name of several can only mean what the character is called: the first alias that is part of the name. */
+function renameEverydayForm(usual: string, custom: string, usualAliases: string[]): Map<string, string> {
+    const everyday =
+        custom.match(WORD)?.length === 1 && usualAliases.find(alias => alias !== usual && ` ${usual} `.replace(/[・·]/g, ' ').includes(` ${alias} `));
+    return new Map(everyday ? [[everyday, custom]] : []);
+}
+
 /**
  * How each form of a term is spelled in the translation. An alias keeps a spelling of its own: the one chosen for it, or else its usual one
  * with the words that the custom spelling changed. `usualSpelling` is a transliteration where scripts differ, and otherwise the form itself.
  */
 export function spellingsOf(term: GlossaryTerm, usualSpelling: (form: string) => string): Map<string, string> {
+    const aliases = (term.aliases ?? []).filter(alias => alias !== term.original);
     const custom = term.spelling === 'custom' ? term.customSpelling?.trim() : undefined;
-    const spellings = new Map([[term.original, custom || term.original]]);
+    if (!custom) return new Map([term.original, ...aliases].map(form => [form, form]));
+
     const chosen = new Map(term.aliasSpellings?.map(({ alias, spelling }) => [alias, spelling.trim()]));
-    let changed: Map<string, string> | undefined;
-    const derive = (alias: string): string => {
-        if (!custom) return alias;
-        const words = (changed ??= pairWords(usualSpelling(term.original), custom));
-        const usual = usualSpelling(alias);
-        const spelled = usual.replace(WORD, word => words.get(word) ?? word);
-        // Ann → Ann Lee must not make Ann Lee Lee of the alias Ann Lee.
-        return usual.includes(custom) ? usual : spelled;
-    };
-    for (const alias of term.aliases ?? []) if (!spellings.has(alias)) spellings.set(alias, (custom && chosen.get(alias)) || derive(alias));
-    return spellings;
+    const paired = pairWords(usualSpelling(term.original), custom);
+    const changed = paired.size > 0 ? paired : renameEverydayForm(usualSpelling(term.original), custom, aliases.map(usualSpelling));
+    // Ann → Ann Lee must not make Ann Lee Lee of the alias Ann Lee.
+    const derive = (usual: string): string =>
+        changed.get(usual) ?? (custom.includes(' ') && usual.includes(custom) ? usual : usual.replace(WORD, word => changed.get(word) ?? word));
+    return new Map([[term.original, custom], ...aliases.map(alias => [alias, chosen.get(alias) || derive(usualSpelling(alias))] as const)]);
 }

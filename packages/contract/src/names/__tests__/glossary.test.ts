@@ -56,6 +56,7 @@ describe('spellings of aliases', () => {
     it('gives each alias its part of the custom spelling, and never the full name', () => {
         expect(spell('Nora Vane', 'Zyx Qwil', 'Nora', 'Miss Vane', 'Nonie')).toEqual(['Zyx', 'Miss Qwil', 'Nonie']);
         expect(spell('Nora Vane', 'Vayne Norah', 'Nora', 'Vane')).toEqual(['Norah', 'Vayne']);
+        expect(spell('Nora Vane', 'Zyx', 'Nonie', 'Vane', 'Nora', 'Miss Vane')).toEqual(['Nonie', 'Zyx', 'Nora', 'Miss Zyx']);
         expect(spell('Nora', 'Zyx', 'Nora Vane')).toEqual(['Zyx Vane']);
         expect(spell('Nora', '$& $1', 'Nora Vane')).toEqual(['$& $1 Vane']);
     });
