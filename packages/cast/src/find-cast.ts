@@ -1,9 +1,9 @@
-import { type FoundName, type GlossaryTerm, type LanguageCode, type Reading, REQUEST_LIMITS } from '@facing/contract';
+import { countWords, type FoundName, type GlossaryTerm, type LanguageCode, type Reading, REQUEST_LIMITS } from '@facing/contract';
 import { formsOf } from '@facing/contract/names';
 
 import { mergeByReplies } from './core/addresses';
 import { PERSON } from './core/evidence';
-import { addEvidence, collectForms } from './core/forms';
+import { collectForms } from './core/forms';
 import { groupForms } from './core/grouping';
 import { findNarrator, NARRATOR } from './core/narrator';
 import { toPassage } from './core/passages';
@@ -14,6 +14,7 @@ import { setStage } from './core/stage';
 import { findTags } from './core/tags';
 import { findTurns } from './core/turns';
 import type { Character } from './core/types';
+import { lineOf, weighVoices } from './core/voices';
 import { loadProfile } from './languages';
 import { loadSpeller } from './transliteration';
 
@@ -38,8 +39,8 @@ export interface Cast {
     speakers: string[];
 }
 
-/** In a text up to this length, everybody named gets a row. */
-const SHORT_TEXT = 3_000;
+/** A text of up to this many words offers little evidence and few names, so less is asked, and everybody named gets a row. */
+const SHORT_TEXT = 600;
 /** In a longer one it takes this much: narration counts twice for each mention, speech once, and having a line once. */
 const PASSER_BY = 3;
 
@@ -56,27 +57,26 @@ export async function findCast({ texts, src, dst, known = [], context = [], read
     const candidates = mergeByReplies(groupForms(forms, known, profile), tags, profile);
     const narrator = findNarrator(passages, tags, candidates);
     if (narrator) narrator.epithets = new Set([NARRATOR, ...narrator.epithets]);
-    const characters = candidates.filter(character => character.personhood >= PERSON.enough || character === narrator);
+    const isShort = texts.reduce((words, text) => words + countWords(text), 0) <= SHORT_TEXT;
+    const characters = candidates.filter(character => character.personhood >= (isShort ? PERSON.likely : PERSON.enough) || character === narrator);
 
     const stage = setStage(passages, characters, narrator);
     const turns = findTurns(passages, tags, stage, profile);
-    const speakers = new Map(decodeSpeakers(turns).map((actor, at) => [turns[at].passage, actor.character]));
+    const actors = decodeSpeakers(turns);
+    weighVoices({ passages, tags, turns, speakers: actors }, stage, profile);
+    const speakers = new Map(actors.map((actor, at) => [turns[at].passage, actor.character]));
+    const lines = new Map<Character | undefined, string>();
+    for (const [index, character] of speakers) if (index >= context.length && !lines.has(character)) lines.set(character, lineOf(passages[index]));
 
-    const lines = new Map<Character, string>();
-    for (const [index, character] of speakers) {
-        if (!character || index < context.length) continue;
-        const line = passages[index].parts.flatMap(part => (part.spoken ? [part.text] : [])).join(' ');
-        const tag = tags[index];
-        const tagged = tag?.reference.kind !== 'pronoun' && tag?.kind === 'speech' && stage.actorOf.get(tag.reference)?.character === character;
-        if (tagged) addEvidence(character, profile.voiceOf?.(line));
-        if (!lines.has(character)) lines.set(character, line);
-    }
-
-    const isShort = texts.reduce((length, text) => length + text.length, 0) <= SHORT_TEXT;
     const cast = characters.filter(character => {
         character.mentions = character.mentions.filter(({ passage }) => passage >= context.length);
         if (isShort || character.term || character === narrator) return lines.has(character) || character.mentions.length > 0;
-        return character.mentions.reduce((weight, { part }) => weight + (part.spoken ? 1 : 2), lines.has(character) ? 1 : 0) >= PASSER_BY;
+        return (
+            character.mentions.reduce(
+                (weight, { part, reference }) => weight + (reference.introduces ? PASSER_BY : part.spoken ? 1 : 2),
+                lines.has(character) ? 1 : 0,
+            ) >= PASSER_BY
+        );
     });
     const originals = new Map<Character | undefined, string>(cast.map(character => [character, originalOf(character)]));
     return {

@@ -30,7 +30,8 @@ function areAkin(a: PersonName, b: PersonName, profile: Profile): boolean {
     if (one === undefined || other === undefined) return false;
     if (one === other || (a.middle && a.middle === b.middle && one.slice(0, SAME_BEGINNING) === other.slice(0, SAME_BEGINNING))) return true;
     const [ofOne, ofOther] = [profile.variantsOf?.(one) ?? [], profile.variantsOf?.(other) ?? []];
-    return ofOne.includes(other) || ofOther.includes(one) || (ofOne.length === 1 && ofOther.includes(ofOne[0]));
+    // Two nicknames of one full name are akin too.
+    return ofOne.includes(other) || ofOther.includes(one) || (ofOne.length === 1 && !one.startsWith(ofOne[0]) && ofOther.includes(ofOne[0]));
 }
 
 function contradicts(form: Character, character: Character, profile: Profile): boolean {
@@ -39,7 +40,10 @@ function contradicts(form: Character, character: Character, profile: Profile): b
     const clashes = (part: 'middle' | 'family' | 'title'): boolean =>
         names.some(other => differ(other[part], name[part])) && !names.some(other => other[part] === name[part]);
     const otherGiven = name.given !== undefined && names.some(other => other.given) && !names.some(other => other.given && areAkin(other, name, profile));
-    return otherGiven || differ(provenSex(form), provenSex(character)) || clashes('middle') || clashes('family') || clashes('title');
+    // Major Hale is not called Mr. John Hale.
+    const otherRank =
+        name.title === 'mr' && name.given !== undefined && character.epithets.size > 0 && names.every(other => other.lone && other.lone === name.family);
+    return otherGiven || otherRank || differ(provenSex(form), provenSex(character)) || clashes('middle') || clashes('family') || clashes('title');
 }
 
 /** A bare surname mostly means the man of the family. */

@@ -2,9 +2,10 @@ import { GENDER, PERSON, sexOf } from './evidence';
 import type { Tag } from './tags';
 import type { Character, Lean, Part, Passage, Reference } from './types';
 
-const PRONOUN_WEIGHT = { reflexive: 2, possessor: 1.2, subject: 1, address: 0, other: 0 } as const;
+const PRONOUN_WEIGHT = { reflexive: 2, possessor: 1.5, subject: 1.5, address: 0, other: 0 } as const;
 /** With somebody else in the sentence, a pronoun may be theirs. */
-const CROWDED = 0.3;
+const CROWDED = 0.2;
+const IN_SPEECH = 0.5;
 
 export function addEvidence({ evidence }: Pick<Character, 'evidence'>, lean: Lean | undefined): void {
     const sex = sexOf(lean);
@@ -15,17 +16,17 @@ export function addEvidence({ evidence }: Pick<Character, 'evidence'>, lean: Lea
 function pronounLean(part: Part, at: number, following: Part | undefined): Lean {
     const { references } = part;
     const subject = references[at].role === 'subject';
-    const later = references[at + 1];
+    const later = references.slice(at + 1, at + 4).find(reference => reference.kind !== 'narrator');
     const next = later ?? following?.references[0];
     if (next?.kind !== 'pronoun' || (!later && next.role !== 'subject')) return 0;
     const alone = at === 0 || (at === 1 && references[0].kind === 'narrator');
-    return Math.sign(next.lean ?? 0) * PRONOUN_WEIGHT[next.role] * (alone ? 1 : CROWDED) * (subject ? 1 : 0.5) * GENDER.hint;
+    return Math.sign(next.lean ?? 0) * PRONOUN_WEIGHT[next.role] * (alone ? 1 : CROWDED) * (subject ? 1 : 0.35) * GENDER.hint;
 }
 
 /** The noun in "his wife Ann" or in "Ann, the housekeeper,". */
 function appositionOf(text: string, references: Reference[], at: number): Reference | undefined {
     const [before, name, ...later] = [references[at - 1], ...references.slice(at, at + 3)];
-    if (before?.kind === 'noun' && text.slice(before.end, name.start) === ' ') return before;
+    if (before?.kind === 'noun' && !before.epithet && text.slice(before.end, name.start) === ' ') return before;
     const after = later.find(reference => reference.kind === 'noun');
     return after && /^, (?:\p{Ll}{1,5} )?$/u.test(text.slice(name.end, after.start)) && /[,.;]/.test(text[after.end] ?? '') && after.role !== 'address'
         ? after
@@ -34,7 +35,7 @@ function appositionOf(text: string, references: Reference[], at: number): Refere
 
 /** One provisional character for each way in which a name is written, with the evidence of its mentions. */
 export function collectForms(passages: Passage[], tags: (Tag | undefined)[]): Character[] {
-    const speaking = new Set<Reference>(tags.flatMap(tag => (tag?.kind === 'speech' ? [tag.reference] : [])));
+    const speaking = new Map(tags.map(tag => [tag?.reference, tag?.kind === 'speech' ? PERSON.likely : PERSON.hint / 2]));
     const forms = new Map<string, Character>();
     passages.forEach(({ parts }, passage) =>
         parts.forEach((part, place) =>
@@ -51,14 +52,16 @@ export function collectForms(passages: Passage[], tags: (Tag | undefined)[]): Ch
                 forms.set(name.text, form);
                 if (name.title) form.names = [name];
                 form.mentions.push({ reference, passage, part });
-                form.personhood += (reference.personhood ?? 0) + (speaking.has(reference) ? PERSON.likely : 0);
+                form.personhood += (reference.personhood ?? 0) + (speaking.get(reference) ?? 0);
                 if (reference.epithet) form.epithets.add(reference.epithet);
                 addEvidence(form, reference.lean);
                 const noun = appositionOf(passages[passage].text, part.references, at);
                 if (noun?.epithet) form.epithets.add(noun.epithet);
                 addEvidence(form, (noun?.lean ?? 0) * GENDER.likely);
                 const following = part.spoken ? undefined : parts.slice(place + 1, place + 3).find(other => !other.spoken);
-                if (reference.role !== 'address') addEvidence(form, pronounLean(part, at, following) * (part.spoken ? 0.6 : 1));
+                const pronoun = reference.role === 'address' ? 0 : pronounLean(part, at, following) * (part.spoken ? IN_SPEECH : 1);
+                addEvidence(form, pronoun);
+                if (name.personhood > 0 && reference.role === 'subject') form.personhood += Math.min(Math.abs(pronoun), PERSON.hint);
             }),
         ),
     );

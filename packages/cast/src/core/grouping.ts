@@ -1,7 +1,7 @@
 import { type GlossaryTerm, REQUEST_LIMITS } from '@facing/contract';
 import { formsOf } from '@facing/contract/names';
 
-import { maxBy, pushTo } from './collections';
+import { capitalize, maxBy, pushTo } from './collections';
 import { PERSON } from './evidence';
 import { fitOf } from './fit';
 import type { Character, PersonName, Profile } from './types';
@@ -9,7 +9,7 @@ import type { Character, PersonName, Profile } from './types';
 /** No more namesakes than this are compared, which keeps grouping linear. */
 const NAMESAKES = 24;
 /** "The Colonel" is Colonel Hale if the chapter names him at least this often in proportion. */
-const RANK_HOLDER_SHARE = 0.3;
+const RANK_HOLDER_SHARE = 0.1;
 
 /** A surname that is used alone less often than this is no further member of a known family. */
 const FEWEST_OF_SURNAME = 3;
@@ -53,6 +53,12 @@ export function groupForms(forms: Character[], known: GlossaryTerm[], profile: P
     }
     for (const character of characters) for (const name of character.names) index(character, name);
 
+    // The glossary may know Dr. Hale as "the Doctor" only.
+    const knownByRole = ({ epithets, mentions }: Character): Character | undefined =>
+        [...epithets]
+            .flatMap(epithet => byText.get(capitalize(epithet)) ?? [])
+            .find(holder => holder.names.length === 1 && holder.mentions.length > 0 && mentions.length > 1);
+
     const unlisted: Character[] = [];
     for (const form of forms) {
         const listed = byText.get(form.names[0].text);
@@ -62,12 +68,12 @@ export function groupForms(forms: Character[], known: GlossaryTerm[], profile: P
 
     for (const form of unlisted.sort((a, b) => rankOf(b) - rankOf(a) || b.mentions.length - a.mentions.length)) {
         const [name] = form.names;
-        const holdsRole = ({ epithets, mentions }: Character): boolean =>
-            epithets.has(name.role!) && mentions.length >= RANK_HOLDER_SHARE * form.mentions.length;
+        const holdsRole = ({ epithets, mentions, term }: Character): boolean =>
+            epithets.has(name.role!) && mentions.length + (term ? 1 : 0) >= RANK_HOLDER_SHARE * form.mentions.length;
         if (name.role && byWord.get(name.role)?.some(holdsRole)) continue;
         const namesakes = new Set(keysOf(name).flatMap(key => byWord.get(key) ?? []));
         const fits = [...namesakes].map(character => ({ character, fit: fitOf(form, character, profile) })).filter(({ fit }) => fit > 0);
-        const owner = maxBy(fits, ({ character, fit }) => fit - 1 / (2 + character.mentions.length))?.character;
+        const owner = maxBy(fits, ({ character, fit }) => fit - 1 / (2 + character.mentions.length))?.character ?? knownByRole(form);
         const isStraySurname =
             form.mentions.length < FEWEST_OF_SURNAME && [...namesakes].some(({ names }) => name.lone && names.some(({ family }) => family === name.lone));
         if (owner) absorb(owner, form);

@@ -71,7 +71,7 @@ export function setStage(passages: Passage[], characters: Character[], storytell
                 if (spoken && reference.role !== 'address') talkedAbout[index].set(actor, 1);
                 const inNarration = reference.role === 'subject' ? PRESENCE.subject : PRESENCE.narrated;
                 const inSpeech = reference.role === 'address' ? PRESENCE.addressed : PRESENCE.spokenOf;
-                const certainty = reference.kind === 'pronoun' || !(actor.character || actor === narrator) ? PRESENCE.guessed : 1;
+                const certainty = reference.kind !== 'pronoun' && reference.kind !== 'narrator' && actor.character ? 1 : PRESENCE.guessed;
                 addTo(present, actor, (spoken ? inSpeech : inNarration) * certainty);
                 if (!spoken && actor !== narrator && (focus.has(actor) || focus.size < 2 * IN_FOCUS))
                     addTo(focus, actor, reference.role === 'subject' ? 1 : FOCUS_OF_OBJECT);

@@ -62,7 +62,18 @@ export function findTags(passages: Passage[], profile: Profile): (Tag | undefine
         if (!quotes.length) return undefined;
         const [previous, next] = [narration(passages[index - 1]?.parts.at(-1)), narration(passages[index + 1]?.parts[0])];
         const leadIn = previous && /[:：,，、—–-]$/.test(previous.text) ? previous : undefined;
-        const followUp = next && (profile.quotative?.test(next.text) || (CARRIES_ON.test(next.text) && AWAITS_TAG.test(parts.at(-1)!.text))) ? next : undefined;
+        // A lone "X said." reports the line before it, unless it opens the next.
+        const reportsLast =
+            profile.quotative &&
+            next &&
+            passages[index + 1].parts.length === 1 &&
+            next.text.length < TAG_REACH &&
+            profile.reportsSpeech(next.text) &&
+            !LEADS_IN.test(next.text);
+        const followUp =
+            next && (reportsLast || profile.quotative?.test(next.text) || (CARRIES_ON.test(next.text) && AWAITS_TAG.test(parts.at(-1)!.text)))
+                ? next
+                : undefined;
         const tags = parts.flatMap((part, at) =>
             part.spoken ? tagsOfQuote(part, at ? narration(parts[at - 1]) : leadIn, at + 1 < parts.length ? narration(parts[at + 1]) : followUp, profile) : [],
         );

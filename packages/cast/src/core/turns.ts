@@ -3,7 +3,7 @@ import { differ, sexOf } from './evidence';
 import { CANDIDATES, sceneFinder } from './scene';
 import type { Actor, Stage } from './stage';
 import { firstSubject, leadingSubject, type Tag } from './tags';
-import type { Passage, Profile, Reference, Sex } from './types';
+import type { Part, Passage, Profile, Reference, Sex } from './types';
 
 /** A paragraph with speech, and what speaks for each actor saying it before turn-taking is considered. */
 export interface Turn {
@@ -28,7 +28,8 @@ const SCORE = {
     fitsTitle: 2.5,
     notNarrator: -8,
     introduced: 1.6,
-    reportedAfter: 2.5,
+    reportedAfter: 4,
+    actsAfter: 0.8,
     addressed: -7,
     spokenOf: -2.5,
     nobodyKnown: -1,
@@ -36,8 +37,11 @@ const SCORE = {
 const SCENE = { floor: 0.03, weight: 0.9, speaking: 2, talkedAbout: 0.4 } as const;
 /** An action beside a line says less than a speech tag. */
 const ACTION_SHARE = 0.7;
+/** A long speech is one piece of evidence, however many paragraphs it has. */
+const CONTINUATION_SHARE = 0.05;
 /** A line with more sentences than this beside it no longer runs straight into its neighbour. */
 const LONGEST_BEAT = 2;
+const LOOK_BACK = 3;
 
 const isCertain = ({ kind }: Reference): boolean => kind === 'name' || kind === 'narrator';
 const spokenReferences = ({ parts }: Passage): Reference[] => parts.flatMap(part => (part.spoken ? part.references : []));
@@ -71,16 +75,27 @@ function cluesInLine(passage: Passage, stage: Stage): Pick<Turn, 'scores' | 'add
     return clues;
 }
 
+/** The last sentences of narration before a passage, back to the last line and its tag. */
+function narrationBefore(passages: Passage[], index: number): Part[] {
+    const parts = passages.slice(Math.max(0, index - LOOK_BACK), index).flatMap(passage => passage.parts.slice(-LOOK_BACK - 1));
+    const lastLine = parts.findLastIndex(part => part.spoken);
+    const hasOwnTag =
+        lastLine >= 0 &&
+        passages.slice(Math.max(0, index - LOOK_BACK), index).some(passage => passage.quotes.length && passage.parts.includes(parts[lastLine + 1]));
+    return parts.slice(lastLine + (hasOwnTag ? 2 : 1)).slice(-LOOK_BACK);
+}
+
 /** Who acts in the narration on either side of a line. */
-function cluesAround(previous: Passage | undefined, next: Passage | undefined, profile: Profile): [Reference | undefined, number][] {
-    const narration = previous?.parts.slice(-3).slice(previous.quotes.length ? -1 : 0) ?? [];
-    const last = previous?.parts.at(-2)?.spoken ? undefined : narration.findLast(firstSubject);
-    const introduces = last && (profile.reaction?.test(last.text) ? -1 : previous!.quotes.length ? 0.5 : 1);
+function cluesAround(passages: Passage[], index: number, profile: Profile): [Reference | undefined, number][] {
+    const last = narrationBefore(passages, index).findLast(firstSubject);
+    const introduces =
+        !last || profile.reaction?.test(last.text) ? -1 : passages[index - 1].quotes.length || profile.quotative?.test(last.text) ? ACTION_SHARE / 2 : 1;
     // Japanese and Korean put the tag in a paragraph of its own.
+    const next = passages[index + 1];
     const report = profile.quotative && next && !next.quotes.length ? next.parts[0] : undefined;
     return [
-        [last && leadingSubject(last, profile), SCORE.introduced * (introduces ?? 0)],
-        [report && profile.reportsSpeech(report.text) ? firstSubject(report) : undefined, SCORE.reportedAfter],
+        [last && leadingSubject(last, profile), SCORE.introduced * introduces],
+        [firstSubject(report), report && profile.reportsSpeech(report.text) ? SCORE.reportedAfter : SCORE.actsAfter],
     ];
 }
 
@@ -92,28 +107,35 @@ export function findTurns(passages: Passage[], tags: (Tag | undefined)[], stage:
     });
     const [sceneAround, gossipAround] = [sceneFinder(presence), sceneFinder(stage.talkedAbout)];
     const nobodyKnown: Actor = {};
+    const turns: Turn[] = [];
 
     const turnOf = (passage: Passage, index: number, gap: number): Turn => {
         const tag = tags[index];
         const [scene, gossip] = [sceneAround(index), gossipAround(index)];
         const { scores: clues, ...addressed } = cluesInLine(passage, stage);
-        for (const [reference, score] of cluesAround(passages[index - 1], passages[index + 1], profile)) {
+        for (const [reference, score] of cluesAround(passages, index, profile)) {
             const actor = reference && stage.actorOf.get(reference);
             if (actor) addTo(clues, actor, score);
         }
         const voice = sexOf(passage.parts.reduce((lean, part) => lean + (part.spoken ? (profile.voiceOf?.(part.text) ?? 0) : 0), 0));
         const tagged = tag && stage.actorOf.get(tag.reference);
+        const continues = !gap && turns.at(-1)?.passage === index - 1 && passages[index - 1].runsOn && tag?.kind !== 'speech';
+        const share = continues && !tag ? CONTINUATION_SHARE : 1;
         const scores = new Map<Actor, number>();
-        for (const actor of [...topKeys(scene, CANDIDATES), ...(tagged ? [tagged] : []), nobodyKnown]) {
+        for (const actor of [
+            ...(continues ? [] : topKeys(scene, CANDIDATES)),
+            ...(tagged ? [tagged] : []),
+            ...(continues ? turns.at(-1)!.scores.keys() : []),
+            nobodyKnown,
+        ]) {
             // Those whom others talk about are mostly away.
             const around = SCENE.weight * Math.log(SCENE.floor + (scene.get(actor) ?? 0)) - SCENE.talkedAbout * Math.log1p(gossip.get(actor) ?? 0);
             const doubts = (actor === nobodyKnown ? SCORE.nobodyKnown : 0) + (differ(voice, actor.sex) ? SCORE.wrongSex / 2 : 0);
-            scores.set(actor, around + doubts + (clues.get(actor) ?? 0) + (tag ? scoreOfTag(tag, actor, stage) : 0));
+            scores.set(actor, share * (around + doubts + (clues.get(actor) ?? 0)) + (tag ? scoreOfTag(tag, actor, stage) : 0));
         }
-        return { passage: index, scores, ...addressed, gap: tag?.resumes ? Math.max(gap, 1) : gap, continues: !gap && Boolean(passages[index - 1]?.runsOn) };
+        return { passage: index, scores, ...addressed, gap: tag?.resumes ? Math.max(gap, 1) : gap, continues };
     };
 
-    const turns: Turn[] = [];
     let gap = 0;
     for (const [index, passage] of passages.entries()) {
         const { quotes, parts } = passage;

@@ -44,6 +44,8 @@ export interface Reference extends Span {
     personhood?: number;
     /** A rank or trade: one that stands with a name, or a noun that may be a stranger's. */
     epithet?: string;
+    /** Somebody is presented by this name, so one mention is enough. */
+    introduces?: boolean;
     /** "Our hero". */
     leads?: boolean;
     /** The title that the person behind a noun probably bears: `mrs` for "her mother". */

@@ -36,6 +36,7 @@ const INFLECTIONS: [RegExp, string][] = [
     [/(?:es|n['’]t)$/, ''],
     [/^(?:un|re)/, ''],
 ];
+const CLIPPED_LENGTHS = [3, 4, 5];
 const NO_PERSON = /Place|City|Country|Region|Demonym|Month|WeekDay|Date|Expression/;
 
 const tagged = (nlp.model() as { one: { lexicon: Record<string, string | string[]> } }).one.lexicon;
@@ -58,10 +59,17 @@ const lookUpInLists = listLookUp('en', ENGLISH, isCommon, givenNames);
 function lookUp(word: string): Entry {
     const entry = lookUpInLists(word);
     const tags = tagsOf(word.toLowerCase());
-    if (entry.part === 'given') return NO_PERSON.test(tags) ? { ...entry, personhood: 0 } : entry;
+    if (entry.part === 'given') return NO_PERSON.test(tags) ? { ...entry, personhood: PERSON.hint / 2 } : entry;
     if (NO_PERSON.test(tags) || /^\p{L}{3,}(?:ish|ese|ian|shire|land|man|men)s?$/u.test(entry.part ? '' : word))
         return { ...entry, personhood: PERSON.unlikely };
     return tags === 'LastName' ? { ...entry, part: 'family', lean: 0, personhood: entry.common ? 0 : PERSON.likely } : entry;
+}
+
+/** An invented name has no listed nicknames, and is simply cut short. */
+function variantsOf(given: string): string[] {
+    const isInvented = (word: string): boolean => !givenNames.has(word) && !isCommon(word.toLowerCase());
+    const clipped = CLIPPED_LENGTHS.filter(length => length <= given.length - 2).map(length => given.slice(0, length));
+    return NICKNAMES.get(given) ?? (isInvented(given) ? clipped.filter(isInvented) : []);
 }
 
 export const profile: Profile = spacedProfile({
@@ -71,6 +79,6 @@ export const profile: Profile = spacedProfile({
         lookUp,
         isVerb: lower => FINITE_VERBS.has(lower) || lower.endsWith('ed') || /PastTense|PresentTense/.test(tagsOf(lower)) || /n['’]t$/.test(lower),
         personNounOf: lower => (tagsOf(lower) === 'Actor' ? 0 : undefined),
-        variantsOf: given => NICKNAMES.get(given) ?? [],
+        variantsOf,
     },
 });

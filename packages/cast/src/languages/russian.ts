@@ -23,6 +23,9 @@ const SHORT_FORMS =
 const ENDEARMENT = /(?:[ео]ньк|[еои]чк|[ую]шк|ь?к)а$|ик$/;
 const PATRONYMIC = { male: /(?:[ое]вич|ьич|ыч)$/, female: /(?:[ое]вна|ична)$/ };
 
+/** The share of a word's uses below which a reading is ignored. */
+const PLAUSIBLE = 0.3;
+
 await promisify(Az.Morph.init)();
 
 const parse = (word: string): Parse[] => Az.Morph(word, { parsers: ['Dictionary'], ignoreCase: true, stutter: 0, typos: 0 });
@@ -55,8 +58,7 @@ function lookUp(written: string): Entry {
 
 function agreementOf(lower: string): Lean {
     if (!leanOfEnding(lower, RUSSIAN.agreement)) return 0;
-    const [best] = parse(lower);
-    return best?.tag.VERB && best.tag.past ? leanOf([best]) : 0;
+    return leanOf(parse(lower).filter(({ tag, score }) => tag.VERB && tag.past && score >= PLAUSIBLE));
 }
 
 function personNounOf(lower: string): Lean | undefined {

@@ -6,23 +6,25 @@ import { loadProfile } from '../languages';
 import { loadRomanizer, type SpokenWord } from './romanizers';
 import { writeCyrillic, writeHangul, writeHanzi, writeKatakana } from './writers';
 
-const TITLE_ORDER = listOf('mr mrs miss sir lord lady');
+const TITLE_ORDER = listOf('mr mrs miss sir lord lady doctor professor captain colonel major general');
 const LATIN_TITLES = 'Mr._% Mrs._% Miss_% Sir_% Lord_% Lady_%';
-const CHINESE_TITLES = '%先生 %太太 %小姐 %爵士 %勋爵 %夫人';
+const CHINESE_TITLES = '%先生 %太太 %小姐 %爵士 %勋爵 %夫人 %医生 %教授 %上尉 %上校 %少校 %将军';
 
 /** How each language writes a name with a title, in `TITLE_ORDER`. */
 const TITLES: Partial<Record<LanguageCode, string>> = {
-    ru: 'мистер_% миссис_% мисс_% сэр_% лорд_% леди_%',
-    uk: 'містер_% місіс_% міс_% сер_% лорд_% леді_%',
-    ja: '%氏 %夫人 %嬢 サー・% %卿 レディ・%',
-    ko: '%_씨 %_부인 %_양 %_경 %_경 레이디_%',
+    ru: 'мистер_% миссис_% мисс_% сэр_% лорд_% леди_% доктор_% профессор_% капитан_% полковник_% майор_% генерал_%',
+    uk: 'містер_% місіс_% міс_% сер_% лорд_% леді_% доктор_% професор_% капітан_% полковник_% майор_% генерал_%',
+    ja: '%氏 %夫人 %嬢 サー・% %卿 レディ・% %博士 %教授 %大尉 %大佐 %少佐 %将軍',
+    ko: '%_씨 %_부인 %_양 %_경 %_경 레이디_% %_박사 %_교수 %_대위 %_대령 %_소령 %_장군',
     zh: CHINESE_TITLES,
     'zh-TW': CHINESE_TITLES,
 };
 
 const loadHanConverter = memoize(async (direction: `${'jp' | 'tw' | 'cn'} ${'jp' | 'tw' | 'cn'}`) => {
     const [from, to] = direction.split(' ') as ('jp' | 'tw' | 'cn')[];
-    return from === to ? (text: string) => text : (await import('opencc-js')).Converter({ from, to });
+    const convert = (await import('opencc-js')).Converter({ from, to });
+    // In names 里 is never "inside", and 郎 has one form.
+    return (text: string) => convert(text).replaceAll('裡', '里').replaceAll('郞', '郎');
 });
 const HAN_VARIANTS: Partial<Record<LanguageCode, 'jp' | 'tw' | 'cn'>> = { ja: 'jp', zh: 'cn', 'zh-TW': 'tw' };
 

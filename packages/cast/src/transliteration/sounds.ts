@@ -30,7 +30,7 @@ const SPELLINGS: Partial<Record<LanguageCode, string>> = {
     id: 'c:C sy:S ng:N',
     ru: 'shch:S yy$:i iy$:i',
     uk: 'shch:S yy$:i iy$:i',
-    zh: 'zh:J x:S q:C c:c z:z ng:N ian:ien ui:uei',
+    zh: 'zh:J x:S q:C c:c z:z ng:N ian:ien iang:iaN ui:uei',
     ko: 'eo:o eu:U ae:e oe:we ng:N',
 };
 

@@ -27,6 +27,7 @@ export function writeKatakana(sounds: Sounds): string {
     // An r that closes a syllable only lengthens it.
     const syllables = syllablesOf(
         sounds
+            .replace(/v$/, 'f')
             .replace(/er(?![aeiouU])/g, 'a:')
             .replace(/(?<=[ao])r(?![aeiouU])/g, ':')
             .replace(/N(?=[kg])/g, 'n'),

@@ -14,8 +14,11 @@ const ACTS = new RegExp(`^${ACTION}`);
 const TITLED = new RegExp(`${SURNAME.source}${TITLE}$`);
 const ENDS_IN_TITLE = new RegExp(`${TITLE}$`);
 const FAMILIAR = /^[小老阿].$|^.[儿姐哥]$/;
+/** Surnames that are also prepositions and adverbs. */
+const ALSO_GRAMMAR = /^[向连于常方应曾任何成单万余]/;
+const HOUSEHOLD = /.[家府宅堂院之]$/;
 const DOTTED = /[一-龥]{1,6}(?:[·•・‧][一-龥]{1,6}){1,3}/g;
-const DUBBED = /(?:名叫|名唤|名为|唤作|叫做|叫作|小名|乳名|学名|表字|名字叫|我叫|[他她]叫)([一-龥]{2,3})(?=[^一-龥]|[的者])/g;
+const DUBBED = /(?:名叫|名唤|名为|唤作|叫做|叫作|小名|乳名|学名|表字|名字叫|我叫|[他她]叫)(?:[唤叫][作做]?|[作做])?([一-龥]{2,3})(?=[^一-龥]|[的者])/g;
 const INTRODUCED = /姓([一-龥])[，,]?名([一-龥]{1,2})(?![一-龥])/g;
 const LENGTHS = [2, 3, 4, 5];
 /** A longer form is the name when it makes up this share of the shorter one's occurrences. */
@@ -43,9 +46,12 @@ interface Tally {
 }
 
 function tallyClause(clause: string, { occurrences, cues, bounded }: Tally): void {
-    const starts = new Set([0]);
+    const starts = new Map([[clause.length, '']]);
     let offset = 0;
-    for (const word of jieba.cut(clause, false)) starts.add((offset += word.length));
+    for (const { word, tag } of jieba.tag(clause, false)) {
+        starts.set(offset, tag);
+        offset += word.length;
+    }
     const subjectAt = LEADS_IN.exec(clause)![0].length;
     for (let at = 0; at < clause.length; at++) {
         for (const length of LENGTHS) {
@@ -53,7 +59,18 @@ function tallyClause(clause: string, { occurrences, cues, bounded }: Tally): voi
             if (form.length < length || !hasNameShape(form)) continue;
             addTo(occurrences, form);
             const rest = clause.slice(at + length, at + length + 8);
-            if (at === subjectAt || at === 0) addTo(cues, form, SPEAKS.test(rest) ? (rest.length < 6 ? 2 : 1) : ACTS.test(rest) ? 1 : 0);
+            if (at === subjectAt || at === 0)
+                addTo(
+                    cues,
+                    form,
+                    SPEAKS.test(rest)
+                        ? rest.length < 6
+                            ? 2
+                            : 1
+                        : ACTS.test(rest) || (SURNAME.test(form) && /^[vd]$/.test(starts.get(at + length) ?? ''))
+                          ? 1
+                          : 0,
+                );
             if (starts.has(at) && starts.has(at + length) && (SURNAME.test(form) || FOREIGN.test(form) || FAMILIAR.test(form))) addTo(bounded, form);
         }
     }
@@ -65,10 +82,14 @@ function personhoodOf(form: string, cues: number, bounded: number, tag: (word: s
     const isOrdinary = (word: string): boolean => !/^(?:nr|nz|ns|x|$)/.test(tag(word) ?? '');
     const surname = SURNAME.exec(form)?.[0];
     if (TITLED.test(form)) return bounded && (!isOrdinary(form) || cues >= 4) ? (form.length > 2 ? PERSON.likely : 0) : undefined;
-    if (listed && !listed.startsWith('nr')) return /^(?:n[sz]?|q)$/.test(listed) && cues >= (listed === 'n' && !surname ? 6 : 3) ? -PERSON.hint : undefined;
+    if (listed && !listed.startsWith('nr'))
+        return /^(?:n[sz]?|q)$/.test(listed) && cues >= (listed === 'n' && !surname ? 6 : 3) ? (listed === 'n' ? -PERSON.hint : 0) : undefined;
     const withinWord =
-        form.length > 2 && !listed && !FOREIGN.test(form) && (isOrdinary(form.slice(0, 2)) || (isOrdinary(form.slice(-2)) && !(surname && cues >= 2)));
-    if (withinWord) return undefined;
+        form.length > 2 &&
+        !listed &&
+        !FOREIGN.test(form) &&
+        (isOrdinary(form.slice(0, 2)) || (isOrdinary(form.slice(-2)) && !(surname && cues + bounded >= 3)));
+    if (withinWord || (HOUSEHOLD.test(form) && cues < 4)) return undefined;
     if (surname || FOREIGN.test(form) || FAMILIAR.test(form))
         return cues || bounded > 1 || (listed && form.length > 2) ? PERSON.hint + (listed && form.length > 2 ? 0.5 : 0) : undefined;
     return cues >= (listed ? 2 : 3) && (form.length === 2 || listed || ENDS_IN_TITLE.test(form)) ? 0 : undefined;
@@ -82,7 +103,7 @@ function dropOverlaps(names: Map<string, number>, occurrences: Map<string, numbe
         const nearlyAlways = (part: string): boolean => times(form) >= NEARLY_ALWAYS * times(part);
         if (names.has(head) && !TITLED.test(form)) names.delete(nearlyAlways(head) ? head : form);
         else if (TITLED.test(form) && nearlyAlways(head)) names.delete(head);
-        if (names.has(form) && names.has(tail) && !SURNAME.test(form)) names.delete(nearlyAlways(tail) ? tail : form);
+        if (names.has(form) && names.has(tail) && (!SURNAME.test(form) || ALSO_GRAMMAR.test(form))) names.delete(nearlyAlways(tail) ? tail : form);
     }
 }
 
@@ -100,7 +121,7 @@ export function discoverNames(texts: string[], known: string[]): Map<string, num
     dropOverlaps(names, tally.occurrences);
 
     for (const text of texts) {
-        for (const [, form] of text.matchAll(DUBBED)) if (hasNameShape(form)) names.set(form, PERSON.likely + PERSON.hint / 2);
+        for (const [, form] of text.matchAll(DUBBED)) if (hasNameShape(form)) names.set(form, PERSON.enough);
         for (const [, family, given] of text.matchAll(INTRODUCED)) names.set(family + given, PERSON.enough);
         for (const [dotted] of text.matchAll(DOTTED)) {
             const words = dotted.split(/[·•・‧]/);

@@ -2,7 +2,8 @@ import { anyOf, listOf } from '../../core/collections';
 import { FEMALE, GENDER, MALE, PERSON } from '../../core/evidence';
 import type { Lean, Paragraph, PersonName, Profile, Reference } from '../../core/types';
 import { leanFinder, leansOf, nounLeans, voiceReader } from '../unspaced/person-words';
-import { type PersonWord, readReferences, spansOf, type Surroundings } from '../unspaced/references';
+import { type Evidence, type PersonWord, readReferences, spansOf, type Surroundings } from '../unspaced/references';
+import { presumeUnmarkedMen } from '../unspaced/unmarked';
 import { discoverNames } from './discovery';
 import { simplified } from './script';
 import { ACTION, ENGLISH_TITLES, FOREIGN, LEAD_IN, NAME_CHARACTERS, PERSON_WORDS, SPEECH, SURNAME, TITLE, TITLES } from './words';
@@ -11,12 +12,14 @@ const TITLED = new RegExp(`^(.{1,2}?)(${TITLE})儿?$`);
 const TITLE_AFTER = new RegExp(`^${TITLE}`);
 const OPENS_CLAUSE = new RegExp(`(?:^|[^一-龥])${LEAD_IN}$`);
 const SPEAKS = new RegExp(`^.{0,4}${SPEECH}`);
+const KIN_FOLLOWS = /^(?:[之的](?:[妻子女父母兄弟姐妹]|儿子|丈夫|媳妇)|等)/;
+const COURTESY_NAME = /[，,表]字$/;
 const ACTS = new RegExp(`^${ACTION}`);
 const REPORTS_SPEECH = new RegExp(SPEECH);
 const PERSON_WORD = new RegExp(`(?<!其)${anyOf(PERSON_WORDS.keys())}(?!们)`, 'g');
 /** Before these characters came into use, 他 stood for women too. */
 const MODERN = /[她它吧]/;
-const USE = { speaks: 1, acts: 0.7, subject: 0.2, address: 0.7, inPlace: -1, apposition: 3 } as const;
+const USE = { speaks: 1, acts: 0.8, subject: 0.5, address: 0.7, inPlace: -1, apposition: 3 } as const;
 const FOREIGN_FEMALE = /[娜莉丽妮娅丝莎琳薇蕾黛玛珊露]/;
 
 const NOUNS = nounLeans(PERSON_WORDS);
@@ -28,17 +31,12 @@ const leanOfTitle = leanFinder('^%', new Map([...TITLES].filter(([title]) => tit
 
 function leanOfGiven(given: string): Lean {
     const { female, mostlyFemale, male } = NAME_CHARACTERS;
-    const weights = [...given].map(letter =>
-        female.test(letter) ? -GENDER.enough : mostlyFemale.test(letter) ? -GENDER.likely : male.test(letter) ? GENDER.likely : 0,
-    );
-    // Men's names use these characters too, so they never settle a gender alone.
-    return Math.max(
-        -GENDER.enough + 0.5,
-        Math.min(
-            GENDER.enough - 0.5,
-            weights.reduce((sum: number, weight) => sum + weight, 0),
-        ),
-    );
+    const weightOf = (letter: string): Lean =>
+        female.test(letter) ? -GENDER.enough : mostlyFemale.test(letter) ? -GENDER.likely : male.test(letter) ? GENDER.likely : 0;
+    const lean = [...given].reduce((sum, letter, at) => sum + weightOf(letter) / (given.length - at), 0);
+    // Men bear such characters too, so one alone never settles a gender.
+    const most = given.length > 1 ? GENDER.enough : GENDER.likely;
+    return Math.max(-most, Math.min(most, lean));
 }
 
 function parseName(written: string): PersonName {
@@ -71,13 +69,14 @@ function roleOf({ before, after, spoken }: Surroundings): Reference['role'] {
     return OPENS_CLAUSE.test(before) ? 'subject' : 'other';
 }
 
-function evidenceOf({ before, after }: Surroundings, role: Reference['role']): Pick<Reference, 'lean' | 'personhood'> {
+function evidenceOf({ before, after }: Surroundings, role: Reference['role']): Evidence {
     const titled = leanOfTitle(after);
     const asSubject = SPEAKS.test(after) ? USE.speaks : ACTS.test(after) ? USE.acts : USE.subject;
     const isPlace = /[在到往至]$/.test(before) || /^[府城国县州山寺庙街镇村]/.test(after);
     return {
-        lean: (titled || leanOfNounBefore(before) || leanOfNounAfter(after) || leanOfSpouse(after)) * USE.apposition,
-        personhood: titled ? PERSON.hint : role === 'subject' ? asSubject : role === 'address' ? USE.address : isPlace ? USE.inPlace : 0,
+        lean: (titled || leanOfNounBefore(before) || leanOfNounAfter(after) || leanOfSpouse(after) || (COURTESY_NAME.test(before) ? MALE : 0)) * USE.apposition,
+        personhood:
+            titled || KIN_FOLLOWS.test(after) ? PERSON.hint : role === 'subject' ? asSubject : role === 'address' ? USE.address : isPlace ? USE.inPlace : 0,
     };
 }
 
@@ -91,7 +90,8 @@ function findReferences(written: Paragraph[], known: string[]): Reference[][] {
         for (const part of parts)
             if (part && part.length > 1 && !names.has(part) && !PERSON_WORDS.has(part)) names.set(part, { ...parseName(part), personhood: -0.5 });
         // Old novels call men by their full names, and women otherwise.
-        if (!modern && SURNAME.test(name.text) && !TITLED.test(name.text) && name.lean >= 0) name.lean = MALE * GENDER.enough;
+        if (modern || !SURNAME.test(name.text) || TITLED.test(name.text) || name.lean < -GENDER.hint) continue;
+        for (const form of [name, names.get(name.given ?? '') ?? name]) form.lean = MALE * GENDER.enough;
     }
     const references = readReferences(paragraphs, {
         code: 'zh',
@@ -101,6 +101,7 @@ function findReferences(written: Paragraph[], known: string[]): Reference[][] {
         roleOf,
         evidenceOf,
     });
+    presumeUnmarkedMen(paragraphs, references, /[女娘姐妹嫂婶姨妈母妻妇婆丫]/, modern ? /她/g : /丫[鬟头]|姑娘|奶奶|小姐/g);
     return references.map((line, index) =>
         line.map(reference =>
             reference.name ? { ...reference, name: { ...reference.name, text: written[index].text.slice(reference.start, reference.end) } } : reference,

@@ -4,7 +4,8 @@ import type { Lean, Paragraph, PersonName, Profile, Reference } from '../../core
 import { westernNameOf } from '../../transliteration/western-names';
 import { givenNamesOf } from '../given-names';
 import { leanFinder, nounLeans, voiceReader } from '../unspaced/person-words';
-import { readReferences, type Surroundings } from '../unspaced/references';
+import { type Evidence, type PersonWord, readReferences, type Surroundings } from '../unspaced/references';
+import { presumeUnmarkedMen } from '../unspaced/unmarked';
 import { discoverNames } from './discovery';
 import { isGivenName, isSurname, tokenize } from './tokenizer';
 import { HONORIFIC, HONORIFICS, PERSON_WORDS, SPEECH_VERB } from './words';
@@ -15,10 +16,14 @@ const GIVEN_ENDINGS = {
     female: /.[子美奈菜香花華江枝代恵絵乃音衣愛里梨莉織姫]$|^お\p{Script=Han}$/u,
 };
 const FOREIGN_ENDINGS = {
-    male: /(?:ウス|オス|[トロコノド]ス|スキー|ヴィチ|[ルー]ト|[ルンー]ド|[ーッ]ク|フ)$/,
-    female: /(?:[リシィニミフビ]ア|[ーリレィ]ナ|ーヌ|ーゼ|ッタ|ーラ|ーシャ)$/,
+    male: /(?:ウス|オス|[トロコノドモポソ]ス|スキー|ヴィッ?チ|ベルト|[ァナハワ]ー?ル?ド)$/,
+    female: /(?:[リシィニミフビ]ア|[ーリレィン]ナ|[ーン]ヌ|ーゼ|ッタ)$/,
 };
 const USE = { subject: 0.5, address: 0.7, inPlace: -1, apposition: 3 } as const;
+
+/** In the classical written language 彼 stands for women too. */
+const CLASSICAL_WORDS = new Map<string, PersonWord>([...PERSON_WORDS, ['彼', { kind: 'pronoun' }]]);
+const isClassical = (texts: string[]): boolean => texts.some(text => /(?:なり|けり|りき|べし)。/.test(text)) && !texts.some(text => text.includes('彼女'));
 
 const NOUNS = nounLeans(PERSON_WORDS);
 const leanOfNounBefore = leanFinder('(?<!\\p{Script=Han})%(?:の|である|、名は)?$', new Map([...NOUNS].filter(([noun]) => !/^[男女]$/.test(noun))));
@@ -29,13 +34,13 @@ const leanOfSpouse = leanFinder(
 );
 
 const byEnding = (word: string, { male, female }: typeof GIVEN_ENDINGS): Lean => (female.test(word) ? FEMALE : male.test(word) ? MALE : 0);
-const leanOfGiven = (given: string): Lean => (byEnding(given, GIVEN_ENDINGS) || (GIVEN_NAMES.get(given) ?? 0)) * GENDER.enough;
+const leanOfGiven = (given: string): Lean => (byEnding(given, GIVEN_ENDINGS) || (given.length > 1 ? (GIVEN_NAMES.get(given) ?? 0) : 0)) * GENDER.enough;
 
 function parseName(text: string): PersonName {
     const plain = { text, lean: 0, personhood: 0 };
     const words = text.split(/[・＝=\s]+/);
     if (/^[ァ-ヺ]/.test(text)) {
-        const lean = (westernNameOf(words[0])?.lean ?? 0) * GENDER.likely + byEnding(words[0], FOREIGN_ENDINGS) * GENDER.likely;
+        const lean = (westernNameOf(words[0])?.lean ?? 0) * GENDER.likely + byEnding(words[0], FOREIGN_ENDINGS) * GENDER.enough;
         return words.length > 1 ? { ...plain, lean, given: words[0], family: words.at(-1) } : { ...plain, lean, lone: text };
     }
     const tokens = tokenize(text);
@@ -55,15 +60,17 @@ function roleOf({ before, after, spoken }: Surroundings): Reference['role'] {
     return rest.startsWith('の') ? 'possessor' : 'other';
 }
 
-function evidenceOf({ before, after }: Surroundings, role: Reference['role']): Pick<Reference, 'lean' | 'personhood' | 'epithet'> {
+function evidenceOf({ before, after }: Surroundings, role: Reference['role']): Evidence {
     const honorific = HONORIFIC.exec(after)?.[0] ?? '';
     const rest = after.slice(honorific.length);
+    const introduces = /^(?:でございます|と申し|とい[いう](?:ます|者|名))/.test(after);
     // In 妹の友達 the noun owns what follows; only kinship and rank stand in apposition to a name.
     const described = (leanOfNounBefore(before) || leanOfNounAfter(rest) || leanOfSpouse(rest)) * USE.apposition;
     const ofRole = role === 'subject' ? USE.subject : role === 'address' ? USE.address : /^(?:へ|で[^あすしも]|まで|に[行着住])/.test(rest) ? USE.inPlace : 0;
     return {
         lean: (HONORIFICS.get(honorific) ?? 0) + described,
-        personhood: honorific ? PERSON.likely + PERSON.hint / 2 : ofRole,
+        personhood: honorific || introduces ? PERSON.likely + PERSON.hint / 2 : ofRole + (described && role === 'subject' ? PERSON.hint : 0),
+        introduces,
         epithet: PERSON_WORDS.get(honorific)?.epithet,
     };
 }
@@ -76,21 +83,23 @@ function findReferences(paragraphs: Paragraph[], known: string[]): Reference[][]
     for (const form of known) forms.set(form, PERSON.enough);
     const names = new Map(Array.from(forms, ([form, personhood]) => [form, { ...parseName(form), personhood }]));
     for (const { given, family } of [...names.values()]) {
-        for (const part of [given, family]) if (part && !names.has(part)) names.set(part, { ...parseName(part), personhood: 0 });
+        for (const part of [given, family]) if (part && part.length > 1 && !names.has(part)) names.set(part, { ...parseName(part), personhood: 0 });
     }
     // Narration that calls somebody by a bare surname mostly speaks of a man.
     const families = new Set([...names.values()].map(name => name.family));
     for (const name of names.values()) if (name.lone && !name.lean && !families.has(name.lone) && analyse(name.lone).every(isSurname)) name.lean = GENDER.hint;
 
-    return readReferences(paragraphs, {
+    const references = readReferences(paragraphs, {
         code: 'ja',
         names,
-        words: PERSON_WORDS,
+        words: isClassical(texts) ? CLASSICAL_WORDS : PERSON_WORDS,
         findWords: (_, index) =>
             tokens[index].filter((token, at) => PERSON_WORDS.has(token.text) && !/^(?:ら|たち|達|等)$/.test(tokens[index][at + 1]?.text ?? '')),
         roleOf,
         evidenceOf,
     });
+    presumeUnmarkedMen(paragraphs, references, /[女娘嬢婦姫妻姉妹母婆]/, /彼女|少女|女子|女の子|お嬢/g);
+    return references;
 }
 
 export const profile: Profile = {

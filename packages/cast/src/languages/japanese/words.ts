@@ -19,7 +19,7 @@ export const PERSON_WORDS = personWordsOf({
 
 /** What follows a name, and how many times it counts for a gender. */
 export const HONORIFICS = new Map([
-    ...leansOf({ male: '', female: '', either: 'さん さま 様 どの 先生 先輩 せんぱい 教授 博士 社長 部長 課長 会長 隊長 団長 刑事 警部 殿下 陛下' }),
+    ...leansOf({ male: '', female: '', either: 'さん さま 様 どの 先生 先輩 せんぱい 教授 博士 社長 部長 課長 会長 隊長 団長 刑事 警部 大臣 殿下 陛下' }),
     ...Array.from(
         leansOf({
             male: '王 王子 卿 公 伯 伯爵 公爵 男爵 侯爵 翁 兄さん 兄ちゃん お兄ちゃん 兄様 おじさん 爺さん',

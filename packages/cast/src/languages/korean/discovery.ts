@@ -4,7 +4,7 @@ import { Garu } from 'garu-ko';
 import { addTo, memoize } from '../../core/collections';
 import { PERSON } from '../../core/evidence';
 import { givenNamesOf } from '../given-names';
-import { PARTICLE, PERSON_WORDS, SURNAME, TITLE, TITLES } from './words';
+import { PARTICLE, PERSON_WORDS, SURNAME, TITLE } from './words';
 
 export const GIVEN_NAMES = givenNamesOf('ko');
 
@@ -19,20 +19,37 @@ const COMMON_ENDING = /(?:들|님|꾼|장이|쟁이|장수|것)$/;
 /** Surnames that are also "this", "one" and the like, and so stand before any noun. */
 const ALSO_DETERMINER = /^[이한전제모여]$/;
 
-function tagsOf(word: string): string[] {
-    const analysis = garu.analyze(word);
-    return (Array.isArray(analysis) ? analysis[0] : analysis).tokens.map(token => token.pos);
+/** The analyser tags a word that it lacks as a common noun, at a higher cost than any that it knows. */
+const COST_OF_UNKNOWN = 42;
+
+function kindOf(word: string): 'proper' | 'ordinary' | 'unknown' | 'phrase' {
+    const [{ tokens, score }] = [garu.analyze(word)].flat();
+    if (tokens.every(token => token.pos === 'NNP')) return 'proper';
+    if (score < COST_OF_UNKNOWN) return 'ordinary';
+    return tokens.length === 1 ? 'unknown' : 'phrase';
 }
 
 /** Without its particle, and without the 이 that follows a given name's last consonant. */
-function stemOf(word: string): { stem: string; familiar: boolean } {
+function stemOf(word: string, isOrdinary: (word: string) => boolean): { stem: string; familiar: boolean } {
     const stem = ENDS_IN_PARTICLE.exec(word)?.[1] ?? word;
-    const familiar = stem !== word && stem.length === 3 && stem.endsWith('이') && hasBatchim(stem[1]);
+    const familiar = stem !== word && stem.length === 3 && stem.endsWith('이') && hasBatchim(stem[1]) && !isOrdinary(stem);
     return { stem: familiar ? stem.slice(0, -1) : stem, familiar };
+}
+
+function personhoodOf(stem: string, kind: ReturnType<typeof kindOf>, timesPersonal: number, timesSubject: number): number | undefined {
+    const given = stem.slice(SURNAME.exec(stem)?.[0].length ?? Infinity);
+    if (given.length === 2 && GIVEN_NAMES.has(given)) return kind === 'ordinary' ? 0 : PERSON.enough;
+    if (GIVEN_NAMES.has(stem)) return kind === 'ordinary' ? PERSON.unlikely : PERSON.likely;
+    if (kind === 'proper') return timesPersonal || timesSubject > 1 ? PERSON.hint : 0;
+    if (kind === 'ordinary') return timesPersonal > 1 && timesSubject > 1 ? PERSON.unlikely : undefined;
+    const isUsedAsName = timesPersonal ? timesSubject > 0 || kind === 'unknown' : timesSubject > 2 && (kind === 'unknown' || given.length === 2);
+    return isUsedAsName ? PERSON.hint / 2 : undefined;
 }
 
 /** The forms that may be names, each with how much the form alone suggests a person. */
 export function discoverNames(texts: string[]): Map<string, number> {
+    const kind = memoize(kindOf);
+    const isOrdinary = (word: string): boolean => kind(word) === 'ordinary';
     const names = new Map<string, number>();
     const [subjects, personal] = [new Map<string, number>(), new Map<string, number>()];
     for (const text of texts) {
@@ -42,24 +59,16 @@ export function discoverNames(texts: string[]): Map<string, number> {
         }
         for (const { 0: word, index } of text.matchAll(WORD)) {
             const titled = TITLE_FOLLOWS.test(text.slice(index + word.length, index + word.length + 12));
-            const { stem, familiar } = titled ? { stem: word, familiar: false } : stemOf(word);
+            const { stem, familiar } = titled ? { stem: word, familiar: false } : stemOf(word, isOrdinary);
             if (titled || familiar || TO_A_PERSON.test(word)) addTo(personal, stem);
             if (stem !== word && /[은는이가아야]$/.test(word)) addTo(subjects, stem);
         }
     }
 
-    const analyse = memoize(tagsOf);
     for (const stem of new Set([...subjects.keys(), ...personal.keys()])) {
-        if (PERSON_WORDS.has(stem) || TITLES.has(stem) || COMMON_ENDING.test(stem) || names.has(stem) || stem.length > 6) continue;
-        const tags = analyse(stem);
-        const [proper, ordinary] = [tags.every(tag => tag === 'NNP'), tags.length === 1 && tags[0] !== 'NNP'];
-        const given = stem.slice(SURNAME.exec(stem)?.[0].length ?? Infinity);
-        const [timesPersonal, timesSubject] = [personal.get(stem) ?? 0, subjects.get(stem) ?? 0];
-        if (given.length === 2 && GIVEN_NAMES.has(given)) names.set(stem, ordinary ? 0 : PERSON.enough);
-        else if (GIVEN_NAMES.has(stem)) names.set(stem, ordinary ? PERSON.unlikely : PERSON.likely);
-        else if (proper) names.set(stem, PERSON.hint);
-        else if (timesPersonal && timesSubject > 1 && !/^(?:NP|NNB|NR|M|V)/.test(tags[0]) && !ordinary) names.set(stem, 0);
-        else if (timesPersonal > 1 && timesSubject > 1 && tags[0] === 'NNG' && stem.length < 4) names.set(stem, PERSON.unlikely);
+        if (PERSON_WORDS.has(stem) || COMMON_ENDING.test(stem) || names.has(stem) || stem.length > 6) continue;
+        const personhood = personhoodOf(stem, kind(stem), personal.get(stem) ?? 0, subjects.get(stem) ?? 0);
+        if (personhood !== undefined) names.set(stem, personhood);
     }
     return names;
 }

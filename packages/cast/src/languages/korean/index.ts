@@ -4,9 +4,9 @@ import type { Lean, Paragraph, PersonName, Profile, Reference } from '../../core
 import { westernNameOf } from '../../transliteration/western-names';
 import { leanOfEnding } from '../spaced/list-lexicon';
 import { leanFinder, leansOf, nounLeans, voiceReader } from '../unspaced/person-words';
-import { type PersonWord, readReferences, spansOf, type Surroundings } from '../unspaced/references';
+import { type Evidence, type PersonWord, readReferences, spansOf, type Surroundings } from '../unspaced/references';
 import { discoverNames, GIVEN_NAMES } from './discovery';
-import { ENGLISH_TITLES, GIVEN_ENDINGS, PARTICLE, PERSON_WORDS, SPEECH_VERB, SURNAME, TITLE, TITLES } from './words';
+import { ENGLISH_TITLES, GIVEN_ENDINGS, LIKELY_ENDINGS, PARTICLE, PERSON_WORDS, SPEECH_VERB, SURNAME, TITLE, TITLES } from './words';
 
 const TITLED = new RegExp(`^(${SURNAME.source.slice(1)}) ?(${TITLE})$`);
 const TITLE_AFTER = new RegExp(`^이? ?(${TITLE})님?(?=${PARTICLE}?(?![가-힣]))`);
@@ -21,9 +21,12 @@ const leanOfNounAfter = leanFinder('^이?(?:라는|란) %', NOUNS);
 const leanOfSpouse = leanFinder('^이?의? %', leansOf({ male: '아내 마누라 여자친구 약혼녀', female: '남편 남자친구' }));
 
 function leanOfGiven(given: string): Lean {
-    const [listed, ending] = [GIVEN_NAMES.get(given), leanOfEnding(given, GIVEN_ENDINGS)];
-    if (listed !== undefined) return listed * (ending === -listed ? GENDER.hint : GENDER.enough);
-    return (given.length === 2 ? ending : (westernNameOf(given)?.lean ?? 0)) * GENDER.likely;
+    const [listed, ending] = [
+        GIVEN_NAMES.get(given),
+        leanOfEnding(given, GIVEN_ENDINGS) * GENDER.enough || leanOfEnding(given, LIKELY_ENDINGS) * GENDER.likely,
+    ];
+    if (listed !== undefined) return listed * (ending * listed < 0 ? GENDER.hint : GENDER.enough);
+    return given.length === 2 ? ending : (westernNameOf(given)?.lean ?? 0) * GENDER.likely;
 }
 
 function parseName(text: string): PersonName {
@@ -32,7 +35,7 @@ function parseName(text: string): PersonName {
     if (title) return { ...plain, lone: surname + title, lean: TITLES.get(title)! * GENDER.certain, title: ENGLISH_TITLES.get(title), untitled: surname };
     const family = SURNAME.exec(text)?.[0] ?? '';
     const given = text.slice(family.length);
-    return family && given.length === 2 && !westernNameOf(text)
+    return family && given.length === 2 && !westernNameOf(text) && !given.endsWith('이')
         ? { ...plain, family, given, lean: leanOfGiven(given) }
         : { ...plain, lone: text, lean: leanOfGiven(text) };
 }
@@ -44,7 +47,7 @@ function roleOf({ after, spoken }: Surroundings): Reference['role'] {
     return /^이?의/.test(rest) ? 'possessor' : 'other';
 }
 
-function evidenceOf({ before, after }: Surroundings, role: Reference['role']): Pick<Reference, 'lean' | 'personhood' | 'epithet'> {
+function evidenceOf({ before, after }: Surroundings, role: Reference['role']): Evidence {
     const title = TITLE_AFTER.exec(after)?.[1] ?? '';
     const ofParticle = /^이?(?:에게|한테|께서|더러)/.test(after) ? USE.toPerson : /^(?:에(?!게)|으?로)/.test(after) ? USE.inPlace : 0;
     return {

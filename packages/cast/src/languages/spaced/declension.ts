@@ -23,6 +23,8 @@ export type Decliner = (words: string[], clues: CaseClues) => BaseForm;
 
 const SCORE = { known: 3, asWritten: 0.8, undeclined: -1, listed: 0.5, wrongSex: -4, title: 5, verb: 2.5, preposition: 2 } as const;
 const LONGEST_ENDING = 3;
+/** Objects stand beside verbs too, and no name that declines has these endings as a subject. */
+const NEVER_NOMINATIVE = /(?:[уюеы]|[оеы]м|ові|еві|o[wv]i|[uęąě]|em)$/;
 /** The second half of such a name is an adjective, and declines as one. */
 const JUNIOR = /-младш\p{L}+$/u;
 
@@ -67,7 +69,9 @@ export function createDecliner(surfaces: Set<string>, known: Set<string>, gramma
                 const read = words.map(word => readWord(word, sex, oblique));
                 const shown = read.reduce((lean, { base }) => lean || Math.sign(grammar.lexicon.lookUp(base).lean), 0) || sex;
                 const clues =
-                    title * shown * SCORE.title + (!oblique && verb === shown ? SCORE.verb : 0) + (oblique && afterPreposition ? SCORE.preposition : 0);
+                    title * shown * SCORE.title +
+                    (!oblique && verb === shown && !NEVER_NOMINATIVE.test(words.at(-1)!) ? SCORE.verb : 0) +
+                    (oblique && afterPreposition ? SCORE.preposition : 0);
                 return { read, oblique, sex, score: read.reduce((sum, { score }) => sum + score, clues) };
             }),
         );

@@ -1,6 +1,6 @@
 import { inflectionsOf } from '../../../../contract/src/names/inflection';
 
-import { listOf, memoize, setOf, tableOf } from '../../core/collections';
+import { listOf, memoize, pairsOf, setOf, tableOf } from '../../core/collections';
 import { FEMALE, MALE } from '../../core/evidence';
 import type { Lean, Reference } from '../../core/types';
 import type { LanguageTable, Lexicon, SpacedLanguage } from './types';
@@ -8,6 +8,8 @@ import type { LanguageTable, Lexicon, SpacedLanguage } from './types';
 /** A word for a person: a title, a rank, a kinship word or a plain noun. */
 export interface PersonWord {
     lemma: string;
+    /** The word that an abbreviation stands for. */
+    spelledOut: string;
     kind: 'title' | 'rank' | 'kin' | 'person';
     lean: Lean;
     title?: string;
@@ -22,6 +24,7 @@ export interface Grammar extends SpacedLanguage {
     prepositions: Set<string>;
     placePrepositions: Set<string>;
     placeWords: Set<string>;
+    placeOpeners: Set<string>;
     notNames: Set<string>;
     particles: Set<string>;
     speechVerb: RegExp;
@@ -30,6 +33,7 @@ export interface Grammar extends SpacedLanguage {
 
 /** The share of a gendered word's weight that a rank has when few women hold it. */
 const MOSTLY = 0.15;
+const ABBREVIATIONS = pairsOf('dr:doctor prof:professor capt:captain col:colonel lt:lieutenant sgt:sergeant rev:reverend');
 const TITLE_LEANS = { mr: MALE, sir: MALE, lord: MALE, mrs: FEMALE, miss: FEMALE, lady: FEMALE };
 
 const leansOf = (lists: LanguageTable['kin'] = {}): [string, Lean][] => [
@@ -37,9 +41,10 @@ const leansOf = (lists: LanguageTable['kin'] = {}): [string, Lean][] => [
 ];
 
 function personWordsOf({ table, code }: SpacedLanguage): Map<string, PersonWord> {
-    const ofKind = (kind: PersonWord['kind'], lists: LanguageTable['kin']): PersonWord[] => leansOf(lists).map(([lemma, lean]) => ({ lemma, kind, lean }));
+    const ofKind = (kind: PersonWord['kind'], lists: LanguageTable['kin']): PersonWord[] =>
+        leansOf(lists).map(([lemma, lean]) => ({ lemma, spelledOut: ABBREVIATIONS.get(lemma) ?? lemma, kind, lean }));
     const titles = Object.entries(TITLE_LEANS).flatMap(([title, lean]) =>
-        listOf(table.titles[title as keyof typeof TITLE_LEANS] ?? '').map((lemma): PersonWord => ({ lemma, kind: 'title', lean, title })),
+        listOf(table.titles[title as keyof typeof TITLE_LEANS] ?? '').map((lemma): PersonWord => ({ lemma, spelledOut: lemma, kind: 'title', lean, title })),
     );
     const words = [...ofKind('person', table.people), ...ofKind('kin', table.kin), ...ofKind('rank', table.ranks), ...titles];
     const declined = table.nominatives ? words.flatMap(word => inflectionsOf(word.lemma, code).map(form => [form, word] as const)) : [];
@@ -67,6 +72,7 @@ export function compileGrammar(language: SpacedLanguage): Grammar {
         prepositions: setOf(`${table.prepositions} ${table.placePrepositions}`),
         placePrepositions: setOf(table.placePrepositions),
         placeWords: setOf(table.placeWords),
+        placeOpeners: setOf(table.placeOpeners ?? table.placeWords),
         notNames: setOf(table.notNames),
         particles: setOf(table.particles ?? ''),
         speechVerb: new RegExp(`(?<!\\p{L})(?:${listOf(table.speechVerbs).join('|')})(?!\\p{L})`, 'iu'),

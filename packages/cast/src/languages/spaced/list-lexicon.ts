@@ -29,7 +29,8 @@ export function listLookUp(code: LanguageCode, table: LanguageTable, isCommon: (
         if (patronymic) return { part: 'middle', lean: patronymic * GENDER.certain, personhood: PERSON.enough, common };
         const listed = own.get(word) ?? (common ? undefined : foreign.get(word));
         if (listed !== undefined) {
-            const trusted = (own.has(word) || registered === listed) && !surnames.has(word) && (code !== 'en' || registered !== -listed);
+            // A woman's name that is also a surname may well be a man's.
+            const trusted = (own.has(word) || registered === listed) && !(listed === FEMALE && surnames.has(word)) && (code !== 'en' || registered !== -listed);
             return {
                 part: 'given',
                 lean: listed * (trusted ? GENDER.enough : GENDER.hint),

@@ -32,9 +32,11 @@ export function plainName(words: string[], grammar: Grammar): PersonName {
     const lean = maxBy(telling, entry => Math.abs(entry.lean))?.lean ?? 0;
     const [head] = entries;
     const full = entries.length > 1 && (head.part === 'given' || parts.middle !== undefined);
-    const isPlace = words.length > 1 && [words[0], words.at(-1)!].some(word => grammar.placeWords.has(word.toLowerCase()));
+    const isPlace = words.length > 1 && (grammar.placeOpeners.has(words[0].toLowerCase()) || grammar.placeWords.has(words.at(-1)!.toLowerCase()));
     const ofWords =
-        entries.length > 1 && entries.every(entry => entry.common) ? PERSON.unlikely : Math.min(...entries.map(entry => entry.personhood), PERSON.enough);
+        entries.length > 1 && entries.every(entry => entry.common)
+            ? -PERSON.enough
+            : entries.reduce((sum, entry) => sum + entry.personhood, 0) / entries.length + (entries.length > 1 ? PERSON.hint / 2 : 0);
     // Ann Hall may be a person, if the text treats her as one.
     const personhood = isPlace ? (full ? -PERSON.hint : PERSON.never) : full ? PERSON.enough : ofWords;
     return { text: words.join(' '), ...parts, lean, personhood };
@@ -45,7 +47,8 @@ export function plainName(words: string[], grammar: Grammar): PersonName {
  * `isGiven` tells whether a single word after the title is a given name.
  */
 export function titledName(written: string, words: string[], grammar: Grammar, isGiven: (word: string, title: string) => boolean): PersonName {
-    const { title, lean: sex } = grammar.personWords.get(written.toLowerCase().replace('.', ''))!;
+    const { spelledOut, title = spelledOut, lean: leanOfTitle } = grammar.personWords.get(written.toLowerCase().replace('.', ''))!;
+    const sex = Math.trunc(leanOfTitle);
     const name = plainName(words, grammar);
     const text = grammar.table.titlesTrail ? `${name.text} ${written}` : `${written} ${name.text}`;
     const titled = { ...name, title, untitled: name.text, lean: sex * GENDER.certain, personhood: PERSON.enough };
@@ -82,6 +85,6 @@ export function parseName(text: string, grammar: Grammar): PersonName {
     if (words.length === 1)
         return grammar.personWords.has(words[0].toLowerCase()) ? { ...roleName(words[0], grammar), lone: words[0] } : plainName(words, grammar);
     const rest = words.toSpliced(titleAt, 1);
-    if (!personWord?.title) return plainName(personWord ? rest : words, grammar);
+    if (!personWord?.title && !(personWord?.kind === 'rank' && rest.length === 1)) return plainName(personWord ? rest : words, grammar);
     return titledName(words[titleAt], rest, grammar, (word, title) => NOBLE.has(title) && isListedGiven(word, title, grammar));
 }

@@ -3,7 +3,7 @@ import { GENDER, PERSON } from '../../core/evidence';
 import type { Paragraph, Reference } from '../../core/types';
 import { createDecliner, type Decliner } from './declension';
 import type { Grammar } from './grammar';
-import { isListedGiven, plainName, roleName, titledName } from './names';
+import { isListedGiven, parseName, plainName, roleName, titledName } from './names';
 import { findRuns, usageOf } from './runs';
 import { agreementAround, followerOf, governorOf, roleOf } from './syntax';
 import type { Run, Word } from './types';
@@ -13,6 +13,8 @@ interface Chapter {
     grammar: Grammar;
     /** Words that begin a longer name somewhere, and so are given names. */
     givenNames: Set<string>;
+    /** Surnames that follow a title such as Mrs. somewhere. */
+    titledSurnames: Set<string>;
     decline?: Decliner;
 }
 
@@ -33,12 +35,12 @@ function personhoodOfUse(words: Word[], run: Run, role: Reference['role'], gramm
     return role === 'subject' && acts ? USE.acts : 0;
 }
 
-function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar, givenNames, decline }: Chapter): Reference | undefined {
+function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar, givenNames, titledSurnames, decline }: Chapter): Reference | undefined {
     const { first, last, titles, core } = run;
     const span = { start: words[first].start, end: words[last].end };
     const ranks = titles.map(word => ({ word, ...grammar.personWords.get(word.lower)! }));
     const sex = ranks.findLast(rank => rank.lean)?.lean ?? 0;
-    const epithet = ranks.findLast(rank => rank.kind === 'rank')?.lemma;
+    const epithet = ranks.findLast(rank => rank.kind === 'rank')?.spelledOut;
     const usualRole = roleOf(words, first, last, clauseTaken, grammar);
     if (!core.length) {
         const { kind, lemma } = ranks.at(-1)!;
@@ -48,24 +50,27 @@ function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar,
     }
 
     const governor = governorOf(words, first, grammar)?.lower ?? '';
-    const verb = agreementAround(words, first, last, grammar);
+    const verb = agreementAround(words, first, last, clauseTaken, grammar);
     const written = core.map(word => (word.text.length === 1 ? `${word.text}.` : word.text));
     const base = decline?.(written, { title: sex, verb, afterPreposition: grammar.prepositions.has(governor) }) ?? { words: written, oblique: false };
     const role = base.oblique && usualRole === 'subject' ? 'other' : decline && !base.oblique && usualRole === 'other' && verb ? 'subject' : usualRole;
 
-    const title = ranks.findLast(rank => rank.title);
+    // A rank stays in the name only beside a relative: Dr. Hale and Mrs. Hale.
+    const sharesSurname = core.length === 1 && titledSurnames.has(base.words[0]) && !decline;
+    const title = ranks.findLast(rank => rank.title) ?? (sharesSurname ? ranks.findLast(rank => rank.kind === 'rank') : undefined);
     // "The Miss Hales" are several people.
     if (title && !decline && grammar.articles.has(words[first - 1]?.lower) && grammar.code === 'en' && core.at(-1)!.lower.endsWith('s')) return undefined;
     const titleText =
         title &&
         (title.word.lower === title.lemma ? title.word.text : title.lemma) + (title.word.after.startsWith('.') && !grammar.table.titlesTrail ? '.' : '');
     const isGiven = (word: string, kind: string): boolean =>
-        isListedGiven(word, kind, grammar) || (givenNames.has(word) && grammar.lexicon.lookUp(word).lean * sex >= 0);
+        title!.kind === 'title' && (isListedGiven(word, kind, grammar) || (givenNames.has(word) && grammar.lexicon.lookUp(word).lean * sex >= 0));
     const name = titleText ? titledName(titleText, base.words, grammar, isGiven) : plainName(base.words, grammar);
     // Houses and ships act too, so that alone makes no person of ordinary words.
     const use = personhoodOfUse(words, run, role, grammar);
+    const agrees = role === 'subject' && verb && name.personhood > 0 ? USE.acts : 0;
     const lean = sex * (GENDER.enough + GENDER.hint) + (role === 'subject' ? verb * USE.agreement : 0);
-    return { ...span, kind: 'name', role, name, lean, epithet, personhood: name.personhood < 0 && use === USE.acts ? 0 : use };
+    return { ...span, kind: 'name', role, name, lean, epithet, personhood: name.personhood < 0 && use === USE.acts ? 0 : use + agrees };
 }
 
 function wordReference(words: Word[], at: number, clauseTaken: boolean, grammar: Grammar): Reference | undefined {
@@ -130,6 +135,15 @@ export function findReferences(paragraphs: Paragraph[], known: string[], grammar
     const chapter: Chapter = {
         grammar,
         givenNames: new Set([...knownNames, ...cores].flatMap(name => (name.length > 1 && plainName(name, grammar).personhood >= 0 ? [name[0]] : []))),
+        titledSurnames: new Set([
+            ...known.flatMap(form => {
+                const { title, family } = parseName(form, grammar);
+                return title && family ? [family] : [];
+            }),
+            ...runs
+                .flat()
+                .flatMap(({ titles, core }) => (titles.some(word => grammar.personWords.get(word.lower)!.title) ? core.slice(-1).map(word => word.text) : [])),
+        ]),
         decline: grammar.table.nominatives ? createDecliner(new Set(cores.flat()), new Set(knownNames.flat()), grammar) : undefined,
     };
     return words.map((line, index) => referencesOf(line, runs[index], chapter));

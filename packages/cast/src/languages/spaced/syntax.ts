@@ -24,11 +24,11 @@ export function followerOf(words: Word[], last: number): Word | undefined {
     return words[last + 1]?.opensClause ? undefined : words[last + 1];
 }
 
-/** The gender shown by a verb beside a phrase. */
-export function agreementAround(words: Word[], first: number, last: number, grammar: Grammar): Lean {
+/** The gender shown by a verb beside a phrase. A verb before it may have its subject already. */
+export function agreementAround(words: Word[], first: number, last: number, clauseTaken: boolean, grammar: Grammar): Lean {
     if (!grammar.table.agreement) return 0;
     const governor = governorOf(words, first, grammar);
-    let lean = governor && !governor.capital ? grammar.agreementOf(governor.lower) : 0;
+    let lean = governor && !clauseTaken ? grammar.agreementOf(governor.lower) : 0;
     for (let at = last; !lean && at < last + VERB_REACH && followerOf(words, at)?.capital === false; at++) lean = grammar.agreementOf(words[at + 1].lower);
     return lean;
 }

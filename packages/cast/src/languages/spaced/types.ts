@@ -39,6 +39,8 @@ export interface LanguageTable {
     placePrepositions: string;
     /** Words that make a place or a thing of a name. */
     placeWords: string;
+    /** Those that come first, where they differ. */
+    placeOpeners?: string;
     /** Capitalised words that are no character: deities, feasts, pronouns of respect. */
     notNames: string;
     /** Lower-case words inside a surname. */

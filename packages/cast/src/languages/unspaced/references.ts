@@ -11,6 +11,8 @@ export interface Surroundings {
     spoken: boolean;
 }
 
+export type Evidence = Pick<Reference, 'lean' | 'personhood' | 'epithet' | 'introduces'>;
+
 export type PersonWord = Pick<Reference, 'kind' | 'lean' | 'epithet'>;
 
 /** A language without capitals: its names are discovered first, and then looked for. */
@@ -22,7 +24,7 @@ export interface Reader {
     findWords(text: string, index: number): Span[];
     roleOf(around: Surroundings): Reference['role'];
     /** What the words around a name say of its bearer. */
-    evidenceOf(around: Surroundings, role: Reference['role']): Pick<Reference, 'lean' | 'personhood' | 'epithet'>;
+    evidenceOf(around: Surroundings, role: Reference['role']): Evidence;
 }
 
 const REACH = 16;

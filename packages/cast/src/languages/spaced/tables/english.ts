@@ -22,7 +22,7 @@ export const ENGLISH: LanguageTable = {
         either: 'cousin',
     },
     people: {
-        male: 'man boy gentleman fellow lad guy husband son nephew lordship host boyfriend hero',
+        male: 'man boy gentleman fellow lad guy husband son nephew lordship host boyfriend hero sahib chap',
         female: 'woman girl wife daughter niece ladyship hostess girlfriend heroine lass',
         either: 'friend companion child stranger visitor guest',
     },
@@ -42,7 +42,8 @@ export const ENGLISH: LanguageTable = {
     placePrepositions: 'in into near at through across',
     placeWords: `street road lane avenue square park house hall lodge court castle abbey church chapel school college university academy hotel inn tavern station bridge lake river
         sea ocean bay island isle islands mount mountain mountains hill hills valley forest wood woods city town village county kingdom empire republic
-        place gardens garden cottage farm manor tower palace temple company society club guild sect clan day eve st saint north south east west new cape fort port`,
+        place gardens garden cottage farm manor tower palace temple company society club guild sect clan day eve`,
+    placeOpeners: 'st saint north south east west new cape fort port lake mount river isle hotel castle',
     notNames: `god heaven heavens christ jesus providence almighty christmas easter bible chapter book part volume majesty highness excellency honour honor
         monday tuesday wednesday thursday friday saturday sunday january february september october november december july oh ah ok okay`,
     particles: 'de van von der du la le di da del bin ibn des',
