@@ -188,6 +188,13 @@ describe('span markers', () => {
         expect(answers).toEqual(['<s1>リン</s1> saw <s2>Ken</s2>.']);
     });
 
+    it('survive when a piece is translated in halves', async () => {
+        const answer = ({ text }: Question) => (text.includes('雨') ? 'It <s1>rained.</s1>' : '<s1>Lynne</s1> came.');
+        expect((await translate({ texts: ['雨が<s1>降った。リン</s1>が来た。'], glossary: [RIN] }, answer)).answers).toEqual([
+            'It <s1>rained. Lynne</s1> came.',
+        ]);
+    });
+
     it('never reach the reader when the model mangles them', async () => {
         const { answers } = await translate({ texts: ['昨日<s1>リン</s1>が来た。'], glossary: [RIN] }, ({ text }) =>
             text.includes('<') ? '[s1]Lynne</s1> came.' : 'Lynne came.',

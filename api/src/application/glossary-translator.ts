@@ -1,6 +1,6 @@
 import { type GlossaryTerm, type LanguageCode, type Reading, stripMarkers, type TranslateRequest } from '@facing/contract';
 import { createGlossaryMatcher, formsOf, isInScriptOf, spellingsOf } from '@facing/contract/names';
-import { cutIntoPieces, type HintRequest, type Hints, joinPieces, type Translator } from '@facing/engine/translation';
+import { cutIntoPieces, type HintRequest, type Hints, joinPieces, type Piece, type Translator } from '@facing/engine/translation';
 
 import { readScenes } from '../domain/glossary/scenes';
 import { createStandInMatcher, type Name, restoreSpellings, withStandIns, writeStandIns } from '../domain/glossary/stand-ins';
@@ -32,6 +32,12 @@ function tailOf(text: string, src: LanguageCode): string {
     return text.length > chars ? text.slice(-chars).replace(isUnspaced(src) ? /^[\udc00-\udfff]/ : /^\S*\s/, '') : text;
 }
 
+/** Takes the answers to `pieces` off the front of `answers`, and joins them. Null if one of them failed. */
+function takeAnswers(pieces: Piece[], answers: (string | null)[], dst: LanguageCode): string | null {
+    const taken = answers.splice(0, pieces.length);
+    return taken.every(answer => answer !== null) ? joinPieces(pieces, taken, isUnspaced(dst) ? '' : ' ') : null;
+}
+
 /** Translates with the glossary's spellings and genders enforced, whatever the model does. */
 export function createGlossaryTranslator(translator: Translator, transliterate: Transliterate): TranslatePassages {
     /** The answers hold stand-ins. A piece that fails every try is translated in halves, and those in theirs. */
@@ -55,15 +61,12 @@ export function createGlossaryTranslator(translator: Translator, transliterate: 
         );
         const answers = tried.map(answer => (answer?.includes(CUT_IT) ? null : answer));
 
-        const halves = jobs.map(({ piece, scene }, index) => {
-            const cut = answers[index] === null ? halve(piece, roll.findForms(piece)) : null;
-            return (cut ?? []).map(half => ({ piece: half, scene, preceding: null }));
-        });
-        const halfAnswers = await translateJobs(halves.flat(), roll, signal);
+        const halves = jobs.map(({ piece }, index) => (answers[index] === null && halve(piece, roll.findForms(piece))) || []);
+        const halfJobs = halves.flatMap((pieces, index) => pieces.map(half => ({ piece: half.text, scene: jobs[index].scene, preceding: null })));
+        const halfAnswers = await translateJobs(halfJobs, roll, signal);
         return answers.map((answer, index) => {
             if (answer !== null) return answer === steerings[index].text ? punctuateFor(dst, answer) : answer;
-            const both = halfAnswers.splice(0, halves[index].length);
-            return both.length === 0 || both.includes(null) ? null : both.join(isUnspaced(dst) ? '' : ' ');
+            return halves[index].length === 0 ? null : takeAnswers(halves[index], halfAnswers, dst);
         });
     }
 
@@ -109,9 +112,8 @@ export function createGlossaryTranslator(translator: Translator, transliterate: 
         );
         const answers = await translateJobs(jobs.slice(context.length).flat(), roll, signal);
         return passages.slice(context.length).map(({ pieces }, index) => {
-            const parts = answers.splice(0, pieces.length);
-            if (parts.includes(null)) return null;
-            return parts.length === 0 ? texts[index] : restoreSpellings(joinPieces(pieces, parts as string[], isUnspaced(dst) ? '' : ' '), roll.findStandIns);
+            const joined = takeAnswers(pieces, answers, dst);
+            return joined === null ? null : restoreSpellings(joined, roll.findStandIns) || texts[index];
         });
     };
 }

@@ -1,5 +1,6 @@
 import { type LanguageCode, LANGUAGES, MARKER, stripMarkers } from '@facing/contract';
 import type { NameMatcher } from '@facing/contract/names';
+import { cutIntoPieces, type Piece } from '@facing/engine/translation';
 
 export interface Stretch {
     start: number;
@@ -53,14 +54,19 @@ const [SENTENCE_END, CLAUSE_END] = [
 ];
 const SHORTEST_LETTERS = 3;
 
-/** The two parts of a piece on either side of the cut nearest its middle, or null if it has no cut outside its names. Its spans are given up. */
-export function halve(piece: string, names: Stretch[], atClauses = true): string[] | null {
-    const partsAt = (cut: number): string[] => [piece.slice(0, cut), piece.slice(cut)].map(part => stripMarkers(part).trim());
+/** The two parts of a piece on either side of the cut nearest its middle, or null if it has no cut outside its names. */
+export function halve(piece: string, names: Stretch[], atClauses = true): Piece[] | null {
+    const partsAt = (cut: number): string[] => [piece.slice(0, cut), piece.slice(cut)];
     for (const pattern of atClauses ? [SENTENCE_END, CLAUSE_END] : [SENTENCE_END]) {
         const [cut] = Array.from(piece.matchAll(pattern), match => match.index + match[0].length)
-            .filter(at => !overlapsAny({ start: at, end: at }, names) && partsAt(at).every(part => part.replace(/\P{L}/gu, '').length >= SHORTEST_LETTERS))
+            .filter(
+                at =>
+                    !overlapsAny({ start: at, end: at }, names) &&
+                    partsAt(at).every(part => stripMarkers(part).replace(/\P{L}/gu, '').length >= SHORTEST_LETTERS),
+            )
             .sort((a, b) => Math.abs(2 * a - piece.length) - Math.abs(2 * b - piece.length));
-        if (cut) return partsAt(cut);
+        // Cut as two lines are, a span over the cut is closed before it and opened again after it.
+        if (cut) return cutIntoPieces(partsAt(cut).join('\n')).map(half => ({ ...half, breaks: '' }));
     }
     return null;
 }

@@ -8,7 +8,7 @@ const KATAKANA = /[\p{Script=Katakana}ー]/u;
 const HIRAGANA = /\p{Script=Hiragana}/u;
 const HANGUL = /\p{Script=Hangul}/u;
 
-const JAPANESE_TITLE = /^(?:[君様氏殿達等家嬢姫王公卿翁兄姉]|先[生輩]|[部課社会隊団校船]長|博士|教授|夫[人妻]|自身|一人|以外|本人|サン|チャン|クン|サマ)/;
+const JAPANESE_TITLE = /^(?:[君様氏殿達等家嬢姫王公侯伯卿翁兄姉]|先[生輩]|[部課社会隊団校船]長|博士|教授|夫[人妻]|自身|一人|以外|本人|サン|チャン|クン|サマ)/;
 const JAPANESE_PARTICLE =
     /^(?:[はがをにのともへやでだかよねっ]|さ[んまえ]|ちゃ[んま]|くん|せん[ぱせ]|たち|ら|どの|な[らんのど]|まで|こそ|じゃ|しか|ばかり|[くぐ]らい|みたい|すら|お[じばね兄姉])/;
 const JAPANESE_WORD_END = /[はがをにのともへやでてたらかだいるうどばねよ]$/;

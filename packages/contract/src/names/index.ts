@@ -1,4 +1,5 @@
 export * from './boundaries';
 export * from './glossary';
+export * from './inflection';
 export * from './matcher';
 export * from './spellings';

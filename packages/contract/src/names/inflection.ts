@@ -33,6 +33,7 @@ const RULES: Partial<Record<LanguageCode, Rule[]>> = {
     pl: [
         [/a$/, 'y i ie ę ą o u ej'],
         [/ia$/, 'i'],
+        [/(?<=[sc]k|dzk)a$/, 'iej'],
         [/ka$/, 'ce'],
         [/ga$/, 'dze'],
         [/ra$/, 'rze'],
