@@ -1,14 +1,23 @@
+const SCRIPTS = '\\.[jt]sx?$';
+
 const project = platform => {
     const { transform } = require(`jest-expo/${platform}/jest-preset`);
+    const [babelJest, options] = transform[SCRIPTS];
+    // Metro turns import() into a require, and Jest's own needs an experimental flag.
+    const babel = [babelJest, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
     return {
         preset: `jest-expo/${platform}`,
         displayName: platform,
         testMatch: ['<rootDir>/src/**/__tests__/**/*.test.{ts,tsx}'],
         setupFiles: ['react-native-gesture-handler/jestSetup'],
         setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
-        resolver: 'react-native-worklets/jest/resolver',
-        moduleNameMapper: { '\\.css$': '<rootDir>/jest/empty.ts', '^@/(.*)$': '<rootDir>/src/$1' },
-        transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
+        moduleNameMapper: {
+            // It is exported for `import` only.
+            '^eld/small$': '<rootDir>/../packages/engine/node_modules/eld/src/entries/static.small.js',
+            '\\.css$': '<rootDir>/jest/empty.ts',
+            '^@/(.*)$': '<rootDir>/src/$1',
+        },
+        transform: { ...transform, [SCRIPTS]: babel, '\\.mjs$': babel },
         // Many packages ship only ES modules, so everything is compiled but Babel's own plugins.
         transformIgnorePatterns: ['/node_modules/(@babel|babel-[^/]+|better-sqlite3|react-native-reanimated/plugin|@react-native/babel-preset)/'],
     };

@@ -4,10 +4,8 @@ import { Asset } from 'expo-asset';
 import { totalMemory } from 'expo-device';
 import { File } from 'expo-file-system';
 import { createLocalEngine } from '@facing/engine';
-import { createSkiaImaging } from '@facing/engine/imaging';
 import type { PackShelf } from '@facing/engine/packs';
 import type { Fonts } from '@facing/engine/typesetting';
-import { Skia } from '@shopify/react-native-skia';
 
 import { config } from '../config';
 import { createPagedOpeners } from '../page-renderer/paged-openers';
@@ -18,6 +16,7 @@ import { FONT_ASSETS } from './font-assets';
 import { phoneFiles, removePickerCopies } from './phone/app-files';
 import { keepOutOfBackups } from './phone/backups';
 import { createPhoneFileStore } from './phone/file-store';
+import { phoneImaging as imaging } from './phone/imaging';
 import { phoneTextRuntime } from './phone/text-runtime';
 import { phoneVisionRuntime } from './phone/vision-runtime';
 import { releasedWhenIdle } from './released-when-idle';
@@ -26,7 +25,6 @@ import type { AppFiles, DeviceEngine, DocumentDesk } from './types';
 const packFiles = createPhoneFileStore(PACKS_FOLDER);
 const packStore = createDevicePacks({ files: packFiles, fetch, mirror: config.modelMirror, memoryBytes: totalMemory ?? undefined });
 const localEngine = releasedWhenIdle(createLocalEngine({ files: packFiles, packs: packStore, vision: phoneVisionRuntime, text: phoneTextRuntime }));
-const imaging = createSkiaImaging(Skia);
 
 const fonts: Fonts = {
     async read(face) {
