@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 import type { LanguageCode, Script } from '@facing/contract';
 import type { Manifest, PackStore } from '@facing/engine/packs';
 import { createNodeDocumentHost } from '@facing/node-host/documents';
@@ -9,7 +7,7 @@ import { Command } from 'commander';
 
 import { samplePicture } from './checking/sample-picture';
 import { showDownload } from './progress';
-import { reasonOf, runCommand } from './run-command';
+import { reasonOf, runCommand, threadsOption } from './run-command';
 
 const LINES: Record<Script, [LanguageCode, string]> = {
     latin: ['en', 'The train leaves at noon'],
@@ -22,12 +20,12 @@ const LINES: Record<Script, [LanguageCode, string]> = {
 /** The price shows whether a model's end token is right, since one file declares `$` as its end. */
 const SENTENCE = { text: 'Das Buch kostet $25.', expected: /book.*25/i };
 
-const threads = availableParallelism();
-const { models } = new Command('check-packs')
+const { models, threads } = new Command('check-packs')
     .description('Downloads every model of the manifest, verifies it, and runs a sample through it.')
     .option('--models <DIR>', 'check a folder of models in place of the defaults')
+    .addOption(threadsOption())
     .parse()
-    .opts<{ models?: string }>();
+    .opts<{ models?: string; threads: number }>();
 const host = createNodeDocumentHost(createNodeImaging({ threads }));
 
 /** Files that were already there are hashed too, and fetched again if they are damaged. */

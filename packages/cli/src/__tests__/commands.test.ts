@@ -19,14 +19,14 @@ const at = name => join(folder, name);
 function run(command, ...args) {
     const script = fileURLToPath(new URL(`../${command}.ts`, import.meta.url));
     return new Promise(resolve => {
-        execFile(process.execPath, ['--import', 'tsx', script, '--models', models, ...args], (error, out, errors) =>
+        execFile(process.execPath, ['--import', 'tsx', script, '--models', models, '--threads', '1', ...args], (error, out, errors) =>
             resolve({ status: error?.code ?? 0, out, errors }),
         );
     });
 }
 
 async function translate(...args) {
-    const { out, ...rest } = await run('translate', '--threads', '1', '--json', ...args);
+    const { out, ...rest } = await run('translate', '--json', ...args);
     return {
         ...rest,
         results: out

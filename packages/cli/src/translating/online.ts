@@ -13,7 +13,7 @@ function chosenRow(
     return { ...newRow({ original }, { chapter: -1, dst }), ...chosen, reviewed: true };
 }
 
-/** Goes through a file that has been read whole, chapter by chapter as the app does. With the glossary on, each proposed name is accepted. */
+/** Goes through a file that has been read whole, chapter by chapter as the app does. The names stage accepts each proposal; a translation uses just the glossary given. */
 export async function runOnline(reading: Reading, src: LanguageCode, { to: dst, stage, glossary }: TranslateSettings, send: Send): Promise<void> {
     const { chapters } = reading.opened.summary;
     const firstPages = chapters.length > 0 ? chapters.map(chapter => chapter.firstPage) : [0];
@@ -25,13 +25,13 @@ export async function runOnline(reading: Reading, src: LanguageCode, { to: dst, 
         const passages = reading.pages.slice(firstPage, firstPages[chapter + 1]).flatMap(page => page.blocks.filter(block => block.sourceText.trim()));
         if (passages.length === 0) continue;
         const job = { texts: passages.map(markedText), src, dst, context, readings: passages.flatMap(passage => passage.readings ?? []) };
-        const cast = rows && (await findNamesOnline({ ...job, glossary: rows.map(termOf) }, send));
+        const cast = rows && (await findNamesOnline({ ...job, glossary: stage === 'names' ? rows.map(termOf) : glossary }, send));
         if (rows && cast) {
             rows = foldNames(rows, cast.names, { chapter, dst }).rows;
             passages.forEach((passage, index) => (passage.speaker = cast.speakers[index]));
         }
         if (stage === 'translate') {
-            const answers = await translateOnline({ ...job, glossary: rows?.map(termOf), speakers: cast?.speakers }, send);
+            const answers = await translateOnline({ ...job, glossary, speakers: cast?.speakers }, send);
             passages.forEach((passage, index) => setTranslation(passage, answers[index]));
         }
         context = job.texts;

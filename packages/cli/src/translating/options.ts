@@ -1,5 +1,4 @@
 import { readFileSync, statSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { extname } from 'node:path';
 
 import { type GlossaryTerm, glossaryTermSchema, LANGUAGE_CODES, type LanguageCode, languageOfTag } from '@facing/contract';
@@ -8,7 +7,7 @@ import { EXPORT_MEDIA_TYPES } from '@facing/documents/export';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
 
-import { reasonOf } from '../run-command';
+import { reasonOf, threadsOption } from '../run-command';
 
 export interface TranslateSettings {
     files: string[];
@@ -33,7 +32,6 @@ function refuse(reason: string): never {
 }
 
 const parseLanguage = (tag: string): LanguageCode => languageOfTag(tag) ?? refuse(`The languages are ${LANGUAGE_CODES.join(', ')}.`);
-const parseThreads = (text: string): number => (/^[1-9]\d{0,2}$/.test(text) ? Number(text) : refuse('It must be a whole number from 1.'));
 const parseServer = (url: string): string =>
     z.url({ protocol: /^https?$/ }).safeParse(url).success ? url.replace(/\/$/, '') : refuse('It must be an http or https URL.');
 
@@ -67,7 +65,7 @@ export function readSettings(argv: string[]): TranslateSettings {
         .addOption(new Option('--stage <STAGE>', 'where to stop').choices(['recognize', 'names', 'translate']).default('translate'))
         .addOption(new Option('--glossary <FILE.json>', "a request's glossary array").argParser(parseGlossary).implies(needsBackend))
         .option('--models <DIR>', 'a folder of models with its own manifest')
-        .option('--threads <N>', 'how many threads may work at once', parseThreads, availableParallelism())
+        .addOption(threadsOption())
         .option('--out <PATH>', 'write a copy in the format of this extension', parseOut)
         .addOption(new Option('--content <CONTENT>', 'what the copy holds').choices(['translated', 'bilingual', 'recognized']))
         .option('--password <TEXT>', 'opens a protected PDF')

@@ -11,6 +11,9 @@ import { asJson, asText, passagesOf, writeCopy } from './output';
 import { type Reading, startReading } from './reading';
 import { openWorkbench } from './workbench';
 
+/** Single pages are read this far ahead. One ends for each that starts, which keeps each `ms` near what one page costs. */
+const PICTURES_AHEAD = 4;
+
 /** Spares the user a long translation that could not be written. */
 function checkExport({ opened }: Reading, { out, content }: TranslateSettings): void {
     if (!out) return;
@@ -30,7 +33,7 @@ export async function translateFiles(settings: TranslateSettings): Promise<boole
     const workbench = await openWorkbench(settings);
     const local = createLocalTranslation(workbench, settings.to);
     let connection: Promise<Connection> | undefined;
-    let printed = Promise.resolve();
+    const ends: (() => Promise<void>)[] = [];
     let succeeded = true;
 
     /** Reads every page. What is still being translated then is left in `underWay`. */
@@ -66,13 +69,22 @@ export async function translateFiles(settings: TranslateSettings): Promise<boole
         else if (!settings.out) console.log((settings.files.length > 1 ? `# ${reading.file}\n` : '') + asText(reading, settings));
     }
 
+    /** Waits for the oldest files, and prints them, until only `left` are open. */
+    async function finishAllBut(left: number): Promise<void> {
+        for (const end of ends.splice(0, Math.max(0, ends.length - left))) await end();
+    }
+
     for (const file of settings.files) {
         await local.hasRoom();
         const underWay: Promise<void>[] = [];
         const started = startReading(file, settings, workbench);
-        const worked = started.then(reading => work(reading, underWay));
-        await worked.catch(() => undefined);
-        printed = printed.then(async () => {
+        const worked = started.then(async reading => {
+            if (reading.opened.summary.pageCount > 1) await finishAllBut(0);
+            await work(reading, underWay);
+            return reading.pages.length === 1 && stage === 'translate' && engine === 'local';
+        });
+        const overlapsNext = await worked.catch(() => false);
+        ends.push(async () => {
             try {
                 await Promise.all([worked, ...underWay]);
                 await finish(await started);
@@ -83,9 +95,9 @@ export async function translateFiles(settings: TranslateSettings): Promise<boole
             }
             await started.then(({ opened }) => opened.close()).catch(() => undefined);
         });
-        if (underWay.length === 0) await printed;
+        await finishAllBut(overlapsNext ? PICTURES_AHEAD : 0);
     }
-    await printed;
+    await finishAllBut(0);
     await Promise.all([
         workbench.engine.release(),
         connection?.then(

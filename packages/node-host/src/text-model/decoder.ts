@@ -141,7 +141,9 @@ export function createDecoder(context: LlamaContext, inTurn: Queue): TextModel {
                     },
                 };
                 calls.add(call);
-                waiting = waiting.concat(batch.items.map((item, index) => ({ call, index, item })));
+                const requests = batch.items.map((item, index) => ({ call, index, item }));
+                // A sampled batch is a retry, which an almost finished page is waiting for.
+                waiting = batch.temperature ? [...requests, ...waiting] : [...waiting, ...requests];
                 working ??= work();
             }),
 
