@@ -2,6 +2,7 @@ import { countWords, type FoundName, type GlossaryTerm, type LanguageCode, type 
 import { formsOf } from '@facing/contract/names';
 
 import { mergeByReplies } from './core/addresses';
+import { memoize } from './core/collections';
 import { PERSON } from './core/evidence';
 import { collectForms } from './core/forms';
 import { groupForms } from './core/grouping';
@@ -46,7 +47,8 @@ const PASSER_BY = 3;
 
 /** Finds the characters of a chapter, their genders, and who speaks each paragraph. */
 export async function findCast({ texts, src, dst, known = [], context = [], readings = [], dismissed = [] }: CastRequest): Promise<Cast> {
-    const [profile, spell] = await Promise.all([loadProfile(src), loadSpeller(src, dst, readings)]);
+    const [language, spell] = await Promise.all([loadProfile(src), loadSpeller(src, dst, readings)]);
+    const profile = { ...language, variantsOf: language.variantsOf && memoize(language.variantsOf) };
     const paragraphs = findSpeech([...context, ...texts], profile);
     const references = profile.findReferences(paragraphs, known.flatMap(formsOf));
     const passages = paragraphs.map((paragraph, index) => toPassage(paragraph, references[index]));

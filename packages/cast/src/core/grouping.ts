@@ -63,7 +63,7 @@ export function groupForms(forms: Character[], known: GlossaryTerm[], profile: P
     for (const form of forms) {
         const listed = byText.get(form.names[0].text);
         if (listed) absorb(listed, form);
-        else if (form.personhood >= 0 || form.names[0].role) unlisted.push(form);
+        else if (form.personhood >= -PERSON.hint || form.names[0].role) unlisted.push(form);
     }
 
     for (const form of unlisted.sort((a, b) => rankOf(b) - rankOf(a) || b.mentions.length - a.mentions.length)) {

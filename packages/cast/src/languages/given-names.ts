@@ -1,6 +1,5 @@
-import { allLocales, type LocaleDefinition } from '@faker-js/faker';
-
 import type { LanguageCode } from '@facing/contract';
+import { allLocales, type LocaleDefinition } from '@faker-js/faker';
 
 import { FEMALE, MALE } from '../core/evidence';
 import type { Lean } from '../core/types';

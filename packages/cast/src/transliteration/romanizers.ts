@@ -1,6 +1,5 @@
-import anyAscii from 'any-ascii';
-
 import { type LanguageCode, LANGUAGES, type Reading } from '@facing/contract';
+import anyAscii from 'any-ascii';
 
 import { capitalize, pairsOf } from '../core/collections';
 import type { PersonName } from '../core/types';

@@ -1,6 +1,5 @@
-import anyAscii from 'any-ascii';
-
 import type { LanguageCode } from '@facing/contract';
+import anyAscii from 'any-ascii';
 
 import { anyOf, memoize, pairsOf } from '../core/collections';
 

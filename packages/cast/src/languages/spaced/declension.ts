@@ -1,5 +1,4 @@
 import { inflectionsOf } from '../../../../contract/src/names/inflection';
-
 import { addTo, listOf, maxBy, memoize } from '../../core/collections';
 import { FEMALE, GENDER, MALE } from '../../core/evidence';
 import type { Lean } from '../../core/types';

@@ -1,5 +1,4 @@
 import { inflectionsOf } from '../../../../contract/src/names/inflection';
-
 import { listOf, memoize, pairsOf, setOf, tableOf } from '../../core/collections';
 import { FEMALE, MALE } from '../../core/evidence';
 import type { Lean, Reference } from '../../core/types';

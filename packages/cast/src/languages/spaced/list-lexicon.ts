@@ -1,6 +1,5 @@
-import { getGender } from 'gender-detection-from-name';
-
 import type { LanguageCode } from '@facing/contract';
+import { getGender } from 'gender-detection-from-name';
 
 import { FEMALE, GENDER, MALE, PERSON } from '../../core/evidence';
 import type { Lean } from '../../core/types';

@@ -3,11 +3,15 @@ import { GENDER, NOBLE, PERSON } from '../../core/evidence';
 import type { PersonName } from '../../core/types';
 import type { Grammar } from './grammar';
 
+function withoutParticles(words: string[], grammar: Grammar): string[] {
+    return words.filter((word, at) => at === words.length - 1 || !grammar.particles.has(word.toLowerCase()));
+}
+
 /** The words of a name without initials and particles, and where its first particle stood. */
 function unitsOf(words: string[], grammar: Grammar): { units: string[]; surnameAt: number } {
     const whole = words.filter(word => word.replace('.', '').length > 1);
     const particleAt = whole.findIndex((word, at) => at < whole.length - 1 && grammar.particles.has(word.toLowerCase()));
-    return { units: whole.filter((word, at) => at === whole.length - 1 || !grammar.particles.has(word.toLowerCase())), surnameAt: particleAt };
+    return { units: withoutParticles(whole, grammar), surnameAt: particleAt };
 }
 
 function partsOf(words: string[], grammar: Grammar): Pick<PersonName, 'given' | 'middle' | 'family' | 'lone'> {
@@ -26,12 +30,13 @@ function partsOf(words: string[], grammar: Grammar): Pick<PersonName, 'given' | 
 /** A name without titles. */
 export function plainName(words: string[], grammar: Grammar): PersonName {
     const parts = partsOf(words, grammar);
-    const entries = words.filter(word => !grammar.particles.has(word.toLowerCase())).map(word => ({ word, ...grammar.lexicon.lookUp(word) }));
+    const entries = withoutParticles(words, grammar).map(word => ({ word, ...grammar.lexicon.lookUp(word) }));
     // Only a surname that declines says anything about gender: Mr. Lindsay is no woman.
     const telling = entries.filter(({ word, part }) => word !== parts.family || (part !== 'given' && grammar.table.surnames));
     const lean = maxBy(telling, entry => Math.abs(entry.lean))?.lean ?? 0;
     const [head] = entries;
-    const full = entries.length > 1 && (head.part === 'given' || parts.middle !== undefined);
+    const isPhrase = entries.every(entry => entry.common) && !entries.at(-1)!.part;
+    const full = entries.length > 1 && ((head.part === 'given' && !isPhrase) || parts.middle !== undefined);
     const isPlace = words.length > 1 && (grammar.placeOpeners.has(words[0].toLowerCase()) || grammar.placeWords.has(words.at(-1)!.toLowerCase()));
     const ofWords =
         entries.length > 1 && entries.every(entry => entry.common)

@@ -70,7 +70,7 @@ function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar,
     const use = personhoodOfUse(words, run, role, grammar);
     const agrees = role === 'subject' && verb && name.personhood > 0 ? USE.acts : 0;
     const lean = sex * (GENDER.enough + GENDER.hint) + (role === 'subject' ? verb * USE.agreement : 0);
-    return { ...span, kind: 'name', role, name, lean, epithet, personhood: name.personhood < 0 && use === USE.acts ? 0 : use + agrees };
+    return { ...span, kind: 'name', role, name, lean, epithet, personhood: name.personhood <= PERSON.unlikely && use === USE.acts ? 0 : use + agrees };
 }
 
 function wordReference(words: Word[], at: number, clauseTaken: boolean, grammar: Grammar): Reference | undefined {

@@ -5,12 +5,14 @@ import type { Run, Word } from './types';
 
 const LONGEST_NAME = 5;
 const LONGEST_HEADING = 14;
+/** A word that is this many times commoner in lower case owes its capital to emphasis or a lost quotation mark. */
+const STRAY_CAPITAL = 5;
 const ROMAN_NUMERAL = /^[IVXLC]+$/;
 
 /** How a chapter uses each word: capitalised where no sentence begins, and in lower case. */
 export interface Usage {
     named: Map<string, number>;
-    lowerCase: Set<string>;
+    lowerCase: Map<string, number>;
 }
 
 /** Headings capitalise any word. */
@@ -19,23 +21,26 @@ function isHeading(words: Word[]): boolean {
 }
 
 export function usageOf(paragraphs: Word[][], knownWords: string[]): Usage {
-    const usage: Usage = { named: new Map(knownWords.map(word => [word, Infinity])), lowerCase: new Set() };
+    const usage: Usage = { named: new Map(knownWords.map(word => [word, Infinity])), lowerCase: new Map() };
     for (const words of paragraphs) {
         if (isHeading(words)) continue;
         for (const word of words) {
-            if (!word.capital) usage.lowerCase.add(word.lower);
+            if (!word.capital) addTo(usage.lowerCase, word.lower);
             else if (!word.opensSentence) addTo(usage.named, word.text);
         }
     }
     return usage;
 }
 
-function isNameWord(word: Word, next: Word | undefined, usage: Usage, grammar: Grammar): boolean {
+function isNameWord(word: Word, next: Word | undefined, insideRun: boolean, usage: Usage, grammar: Grammar): boolean {
     if (!word.capital || grammar.pronouns.has(word.lower) || grammar.notNames.has(word.lower)) return false;
     if (word.text === word.text.toUpperCase()) return word.text.length === 1 && word.after.startsWith('.') && next?.capital === true && !next.opensClause;
     if (/^\p{L}-\p{L}/u.test(word.text) || ROMAN_NUMERAL.test(word.text)) return false;
     const entry = grammar.lexicon.lookUp(word.text);
     const common = entry.common || usage.lowerCase.has(word.lower);
+    const isStrayCapital =
+        !entry.part && (usage.lowerCase.get(word.lower) ?? 0) > STRAY_CAPITAL * (usage.named.get(word.text) ?? 0) && usage.named.has(word.text);
+    if (isStrayCapital && !insideRun) return false;
     if (!word.opensSentence)
         return !common || !(grammar.modifiers.has(word.lower) || (grammar.prepositions.has(word.lower) && !grammar.particles.has(word.lower)));
     if (!common) return !grammar.lexicon.lacksDictionary || entry.part !== undefined || usage.named.has(word.text);
@@ -46,7 +51,11 @@ function isNameWord(word: Word, next: Word | undefined, usage: Usage, grammar: G
         return false;
     const acts = follower !== undefined && (grammar.lexicon.isVerb?.(follower.lower) ?? grammar.agreementOf(follower.lower) !== 0);
     if (usage.named.has(word.text)) return !usage.lowerCase.has(word.lower) || entry.part !== undefined || acts;
-    return entry.personhood >= PERSON.hint && !usage.lowerCase.has(word.lower) && (acts || follower?.capital === true);
+    return (
+        entry.personhood >= PERSON.hint &&
+        !usage.lowerCase.has(word.lower) &&
+        ((acts && !/^(?:was|is|has|had)$/.test(follower.lower)) || follower?.capital === true)
+    );
 }
 
 export function isTitle(word: Word, grammar: Grammar): boolean {
@@ -59,7 +68,7 @@ export function findRuns(words: Word[], usage: Usage, grammar: Grammar): Run[] {
     const runs: Run[] = [];
     if (isHeading(words)) return runs;
     const follows = (at: number): boolean => at < words.length && !words[at].opensClause;
-    const isName = (at: number): boolean => isNameWord(words[at], words[at + 1], usage, grammar);
+    const isName = (at: number, insideRun: boolean): boolean => isNameWord(words[at], words[at + 1], insideRun, usage, grammar);
     const lowerCaseTitles = grammar.code !== 'en';
 
     for (let first = 0; first < words.length; first++) {
@@ -82,7 +91,7 @@ export function findRuns(words: Word[], usage: Usage, grammar: Grammar): Run[] {
             }
             const isNoun = !run.titles.length && !run.core.length && grammar.personWords.has(word.lower);
             if (isNoun) break;
-            if (!isParticle && !isName(at) && !(run.titles.length && word.capital && !run.core.length && grammar.notNames.has(word.lower))) break;
+            if (!isParticle && !isName(at, at > first) && !(run.titles.length && word.capital && !run.core.length && grammar.notNames.has(word.lower))) break;
             run.core.push(words[at++]);
         }
         // In "Mr. King" the second title is the surname.
