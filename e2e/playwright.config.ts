@@ -12,5 +12,6 @@ export default defineConfig({
     projects: [
         { name: 'acceptance', testDir: 'acceptance' },
         { name: 'journeys', testDir: 'journeys' },
+        { name: 'speed', testDir: 'speed' },
     ],
 });

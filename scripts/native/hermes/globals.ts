@@ -9,4 +9,5 @@ import 'core-js/actual/array/to-spliced';
 import 'core-js/actual/array/with';
 import 'core-js/actual/object/has-own';
 import 'core-js/actual/string/at';
-import './text';
+import 'core-js/actual/structured-clone';
+import './host-globals';

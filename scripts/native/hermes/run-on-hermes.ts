@@ -83,7 +83,9 @@ export async function runOnHermes(inputs: Inputs, tape: Tape, workloadCount: num
     const path = join(CACHE, 'hermes.js');
     await mkdir(CACHE, { recursive: true });
     await writeFile(path, `var LOWERED_PATTERNS = ${JSON.stringify(await patternsBuiltBy(script, workloadCount))}; ${script}`);
-    const output = execFileSync(HERMES, ['-w', path], { encoding: 'utf8', maxBuffer: Infinity });
+    // Optimizing so large a script takes far longer than running it.
+    execFileSync(`${HERMES}c`, ['-w', '-O0', '-emit-binary', '-out', `${path}.hbc`, path]);
+    const output = execFileSync(HERMES, [`${path}.hbc`], { encoding: 'utf8', maxBuffer: Infinity });
     return output
         .trim()
         .split('\n')

@@ -11,3 +11,15 @@ Object.assign(globalThis, {
     queueMicrotask: (task: () => void) => void Promise.resolve().then(task),
     console: { log: quiet, warn: quiet, error: quiet },
 });
+
+Object.assign(Promise, {
+    allSettled: (work: Iterable<unknown>) =>
+        Promise.all(
+            Array.from(work, each =>
+                Promise.resolve(each).then(
+                    value => ({ status: 'fulfilled', value }),
+                    reason => ({ status: 'rejected', reason }),
+                ),
+            ),
+        ),
+});
