@@ -1,5 +1,5 @@
-import { createSkiaImaging } from '@facing/engine/skia';
 import type { Imaging } from '@facing/engine/ports';
+import { createSkiaImaging } from '@facing/engine/skia';
 
 let imaging: Imaging | undefined;
 

@@ -25,9 +25,9 @@ export const phoneTextRuntime: TextRuntime = {
         return {
             complete: completeInTurn(async (request, onPiece, signal) => {
                 signal.addEventListener('abort', () => void context.stopCompletion());
-                const { text, stopping_word, stopped_limit, context_full } = await context.completion(request, ({ token }) => onPiece(token));
-                const stopAt = stopping_word ? text.indexOf(stopping_word) : -1;
-                return { text: stopAt < 0 ? text : text.slice(0, stopAt), truncated: Boolean(stopped_limit || context_full) };
+                const { text, stopping_word, stopped_eos } = await context.completion(request, ({ token }) => onPiece(token));
+                // A failed decode, as when iOS takes the GPU from an app in the background, ends the answer with no flag at all.
+                return { text, truncated: !stopped_eos && !stopping_word };
             }),
             release: () => context.release(),
         };
