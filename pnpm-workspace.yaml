@@ -23,5 +23,6 @@ ignoredOptionalDependencies:
     - '@node-llama-cpp/linux-riscv64'
 
 patchedDependencies:
+    expo-share-intent@8.0.1: patches/expo-share-intent@8.0.1.patch
     llama.rn@0.12.9: patches/llama.rn@0.12.9.patch
     onnxruntime-react-native@1.24.3: patches/onnxruntime-react-native@1.24.3.patch
