@@ -1,5 +1,5 @@
 import { Fault, stopIfCancelled } from '@facing/contract';
-import { EXPORT_MEDIA_TYPES } from '@facing/documents/export';
+import { EXPORT_MEDIA_TYPES } from '@facing/documents/export/formats';
 import type { ExportJob } from '@facing/documents/model';
 
 import { desk, files } from '@/shared/device';

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { exportContents, exportFormats } from '@facing/documents/export';
+import { exportContents, exportFormats } from '@facing/documents/export/formats';
 import type { ExportContent, ExportFormat } from '@facing/documents/model';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { stopIfCancelled } from '@facing/contract';
-import { createQueue } from '@facing/engine';
+import { createQueue } from '@facing/engine/queue';
 import type { Size } from '@facing/engine/page';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 

@@ -1,20 +1,19 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { cancelAnimation, clamp, type SharedValue, useAnimatedReaction, useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { DOUBLE_TAP_MS, type Taps, useTaps } from './taps';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
 /** A pinch that ends below this goes back to the whole page. */
 const LEAST_ZOOM = 1.08;
-const DOUBLE_TAP_MS = 240;
 const TAP_SLOP = 12;
-/** A press this soon after a gesture is that gesture's own finger. */
-const GESTURE_ECHO_MS = 120;
 const GLIDE = { duration: 200 };
 
 /** The whole canvas is scaled down the screen, and each pane across it, so that two panes show the same part of their pages. */
-export interface Zoom {
+export interface Zoom extends Taps {
     scale: SharedValue<number>;
     x: SharedValue<number>;
     y: SharedValue<number>;
@@ -22,10 +21,6 @@ export interface Zoom {
     settledScale: number;
     gesture: ComposedGesture;
     reset: () => void;
-    /** For another gesture to say that a press was its finger. */
-    noteGesture: () => void;
-    /** Runs a press's action unless the press turns out to belong to a double tap or a drag. */
-    onSingleTap: (action: () => void) => void;
 }
 
 export function useZoom(paneWidth: number, height: number, onOverscroll: (distance: number) => void): Zoom {
@@ -36,8 +31,7 @@ export function useZoom(paneWidth: number, height: number, onOverscroll: (distan
     const travel = useSharedValue(0);
     const pinchedPane = useSharedValue(0);
     const [settledScale, setSettledScale] = useState(1);
-    const lastGestureAt = useRef(0);
-    const noteGesture = useCallback(() => void (lastGestureAt.current = Date.now()), []);
+    const taps = useTaps();
 
     useAnimatedReaction(
         () => travel.get(),
@@ -50,6 +44,7 @@ export function useZoom(paneWidth: number, height: number, onOverscroll: (distan
     );
 
     const zoom = useMemo(() => {
+        const { noteTouch, noteGesture } = taps;
         const zoomTo = (next: number, focalX: number, focalY: number, glide: boolean): void => {
             'worklet';
             const by = next / scale.get();
@@ -77,13 +72,13 @@ export function useZoom(paneWidth: number, height: number, onOverscroll: (distan
             .numberOfTaps(2)
             .maxDelay(DOUBLE_TAP_MS)
             .maxDistance(2 * TAP_SLOP)
+            .onBegin(() => scheduleOnRN(noteTouch))
             .onStart(event => {
                 const next = settledScale > 1 ? 1 : DOUBLE_TAP_SCALE;
                 zoomTo(next, event.x % paneWidth, event.y, true);
                 scheduleOnRN(settle, next);
             });
         const pan = Gesture.Pan()
-            .enabled(settledScale > 1)
             .averageTouches(true)
             .minDistance(TAP_SLOP)
             .onBegin(() => cancelAnimation(travel))
@@ -103,12 +98,10 @@ export function useZoom(paneWidth: number, height: number, onOverscroll: (distan
             zoomTo(1, 0, 0, false);
             setSettledScale(1);
         };
-        const onSingleTap = (action: () => void): void => {
-            const pressedAt = Date.now();
-            setTimeout(() => lastGestureAt.current < pressedAt - GESTURE_ECHO_MS && action(), DOUBLE_TAP_MS + GESTURE_ECHO_MS / 2);
-        };
-        return { scale, x, y, settledScale, gesture: Gesture.Simultaneous(pinch, doubleTap, pan), reset, noteGesture, onSingleTap };
-    }, [paneWidth, height, settledScale, scale, x, y, travel, pinchedPane, noteGesture]);
+        // The pan is left out rather than disabled: in a browser, a gesture that is enabled under a finger stops working.
+        const gesture = settledScale > 1 ? Gesture.Simultaneous(pinch, doubleTap, pan) : Gesture.Simultaneous(pinch, doubleTap);
+        return { scale, x, y, settledScale, gesture, reset, ...taps };
+    }, [paneWidth, height, settledScale, scale, x, y, travel, pinchedPane, taps]);
 
     // Panes of another size keep the zoom, within their new edges.
     useEffect(() => {

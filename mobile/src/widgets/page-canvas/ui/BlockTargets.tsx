@@ -13,7 +13,7 @@ import type { Block, Page } from '@/entities/document';
 import { placedAt, scaledBox, thumbSized } from '../lib/targets';
 import { useStage } from '../model/stage';
 
-const OUTLINE_MARGIN = 2;
+const OUTLINE_MARGIN = 3;
 const RETRY_WIDTH = 140;
 
 interface BlockTargetsProps {
@@ -76,7 +76,7 @@ export function BlockTargets({ page, set, scale }: BlockTargetsProps): ReactElem
                     >
                         {outline && <View className={`rounded ${outline}`} style={inside} />}
                         {display === 'interleaved' && hasLetters(block.sourceText) && (
-                            <View className="absolute rounded bg-lime px-0.5" style={{ left: inside.left - 4, top: inside.top - 12 }}>
+                            <View className="absolute rounded bg-lime px-0.5" style={{ left: inside.left - 8, top: inside.top - 12 }}>
                                 <AppText variant="label" colour="on-lime" allowFontScaling={false} numberOfLines={1}>
                                     {at + 1}
                                 </AppText>

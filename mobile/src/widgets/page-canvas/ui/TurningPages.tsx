@@ -85,19 +85,20 @@ export function TurningPages({ ref, start, reversed, onMove, onScroll }: FlowPro
     const { settledScale, noteGesture } = zoom;
     const swipe = useMemo(
         () =>
-            Gesture.Pan()
-                .enabled(settledScale === 1 && last > 0)
-                .maxPointers(1)
-                .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
-                .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
-                .onUpdate(event => turned.set(clamp(page - event.translationX / stride, Math.max(0, page - 1), Math.min(last, page + 1))))
-                .onEnd((event, completed) => {
-                    const carried = -(event.translationX + event.velocityX * FLING_SECONDS) / stride;
-                    const next = completed && Math.abs(carried) > TURNING_SHARE ? clamp(page + Math.sign(carried), 0, last) : page;
-                    turned.set(withTiming(next, TURN));
-                    scheduleOnRN(noteGesture);
-                    scheduleOnRN(setPage, next);
-                }),
+            settledScale > 1 || last === 0
+                ? Gesture.Simultaneous()
+                : Gesture.Pan()
+                      .maxPointers(1)
+                      .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
+                      .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
+                      .onUpdate(event => turned.set(clamp(page - event.translationX / stride, Math.max(0, page - 1), Math.min(last, page + 1))))
+                      .onEnd((event, completed) => {
+                          const carried = -(event.translationX + event.velocityX * FLING_SECONDS) / stride;
+                          const next = completed && Math.abs(carried) > TURNING_SHARE ? clamp(page + Math.sign(carried), 0, last) : page;
+                          turned.set(withTiming(next, TURN));
+                          scheduleOnRN(noteGesture);
+                          scheduleOnRN(setPage, next);
+                      }),
         [settledScale, last, page, stride, turned, noteGesture],
     );
 
