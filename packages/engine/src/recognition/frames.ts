@@ -24,3 +24,9 @@ export function redirect(region: Region, degrees: number): Region {
     const sides = degrees % 180 === 0 ? {} : { width: region.height, height: region.width };
     return { ...region, ...sides, angle: region.angle + degrees };
 }
+
+/** A quick test that rules out most pairs: whether two regions may lie within `distance` of each other. */
+export function mayBeNear(a: Region, b: Region, distance: number): boolean {
+    const reach = (a.width + a.height + b.width + b.height) / 2 + distance;
+    return Math.abs(a.centre.y - b.centre.y) < reach && Math.abs(a.centre.x - b.centre.x) < reach;
+}

@@ -4,7 +4,7 @@ import type { RecognizeOptions } from '../local-engine.types';
 
 /** Where each stage starts and ends, as a share of the whole. */
 const STAGES = { finding: [0, 0.35], reading: [0.35, 0.95], placing: [0.95, 1] };
-const LONGEST_BUSY_MS = 24;
+const LONGEST_BUSY_MS = 40;
 
 /** One picture's recognition: its progress, its cancellation and its share of the threads. */
 export interface Job {
@@ -20,9 +20,7 @@ export function startJob({ signal, onProgress }: RecognizeOptions, threads: numb
     const job: Job = {
         async pause() {
             if (Date.now() - lastPause > LONGEST_BUSY_MS) {
-                await new Promise(resolve =>
-                    typeof setImmediate === 'function' && !('HermesInternal' in globalThis) ? setImmediate(resolve) : setTimeout(resolve),
-                );
+                await new Promise(resolve => setTimeout(resolve));
                 lastPause = Date.now();
             }
             stopIfCancelled(signal);

@@ -1,6 +1,6 @@
-import { overlapX, overlapY, turnPoint } from '../../page';
-import { lineBox } from '../frames';
-import { textOf, type TextLine } from '../lines/read-line';
+import { centreOf, overlapX, overlapY, turnPoint } from '../../page';
+import { lineBox, mayBeNear } from '../frames';
+import type { TextLine } from '../lines/read-line';
 import { bestOf } from '../numbers';
 import { HAN, UNSPACED } from '../text/characters';
 import { isPrice, lastPriceOf } from '../text/passages';
@@ -21,7 +21,9 @@ export interface Menu {
 export function menuOf(lines: TextLine[]): Menu | null {
     const prices = lines.filter(line => isPrice(line.text));
     const owners = prices.flatMap(price => {
-        const placed = lines.map(line => ({ line, box: lineBox(line.region, line.region.angle), tag: lineBox(price.region, line.region.angle) }));
+        const placed = lines
+            .filter(line => mayBeNear(line.region, price.region, MAX_PRICE_DISTANCE * line.em))
+            .map(line => ({ line, box: lineBox(line.region, line.region.angle), tag: lineBox(price.region, line.region.angle) }));
         const before = placed.filter(
             ({ line, box, tag }) =>
                 box.x < tag.x && overlapY(box, tag) > 0.2 * Math.min(box.h, tag.h) && -overlapX(box, tag) < MAX_PRICE_DISTANCE * line.em && line !== price,
@@ -51,32 +53,31 @@ export function splitPrice(line: TextLine): TextLine[] {
     ].filter(({ text }) => text);
 }
 
+function charactersOf(column: TextLine): TextLine[] {
+    const { angle } = column.region;
+    const { y, h } = lineBox(column.region, angle);
+    return column.glyphs.map(glyph => {
+        const region = { centre: turnPoint({ x: glyph.at, y: y + h / 2 }, angle), width: column.em, height: column.em, angle: angle - 90 };
+        return { ...column, region, vertical: false, text: glyph.char, glyphs: [{ ...glyph, at: centreOf(lineBox(region, region.angle)).x }] };
+    });
+}
+
 /**
  * Chinese menus spread each name over the same width, so the characters line up and the detector sees columns.
- * A column whose every character is level with a price is taken apart again.
+ * A column whose characters are level with prices is taken apart again. A column of nothing but the prices' unit is left as it is in the picture.
  */
 export function unstackDishes(lines: TextLine[]): TextLine[] {
-    const prices = lines.filter(line => !line.vertical && /^\d/.test(line.text) && isPrice(line.text.replace(/\s/g, '')));
+    const units = lines.filter(line => line.vertical && /^[\d.]*元[\d.元]{2,}$/.test(line.text));
+    const prices = [...lines.filter(line => !line.vertical && isPrice(line.text)), ...units.flatMap(charactersOf)];
     if (prices.length < 2 * MIN_PRICES) return lines;
-    return lines.flatMap(line => {
-        if (!line.vertical || !HAN.test(line.text) || line.glyphs.length < 2) return [line];
-        const { angle } = line.region;
-        const { y, h } = lineBox(line.region, angle);
-        const singles = line.glyphs.map(glyph => {
-            const region = { centre: turnPoint({ x: glyph.at, y: y + h / 2 }, angle), width: h, height: h, angle: angle - 90 };
-            return { ...line, region, vertical: false, text: textOf([glyph]), glyphs: [{ ...glyph, at: lineBox(region, region.angle).x + h / 2 }] };
+    const isPriced = ({ region, em }: TextLine): boolean =>
+        prices.some(price => {
+            const [box, tag] = [lineBox(region, region.angle), lineBox(price.region, region.angle)];
+            return tag.x > box.x && tag.x - box.x < 9 * em && overlapY(box, tag) > 0.4 * Math.min(box.h, tag.h) && tag.h < 1.6 * box.h && tag.h > 0.6 * box.h;
         });
-        const isPriced = ({ region }: TextLine): boolean =>
-            prices.some(price => {
-                const [box, tag] = [lineBox(region, region.angle), lineBox(price.region, region.angle)];
-                return (
-                    tag.x > box.x &&
-                    tag.x - box.x < 9 * line.em &&
-                    overlapY(box, tag) > 0.4 * Math.min(box.h, tag.h) &&
-                    tag.h < 1.3 * box.h &&
-                    tag.h > 0.6 * box.h
-                );
-            });
-        return singles.filter(isPriced).length >= 0.75 * singles.length ? singles : [line];
+    return lines.flatMap(line => {
+        if (units.includes(line)) return [];
+        const characters = line.vertical && /^\p{Script=Han}{2,}$/u.test(line.text) ? charactersOf(line) : [];
+        return characters.filter(isPriced).length > 0.7 * characters.length ? characters : [line];
     });
 }

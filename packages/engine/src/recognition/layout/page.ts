@@ -7,11 +7,12 @@ import type { TextLine } from '../lines/read-line';
 import { bestOf, quantile, sum } from '../numbers';
 import { placementOf } from '../placement/placement';
 import { type Survey, surveyPassage } from '../placement/survey';
+import { countLetters } from '../text/characters';
 import { ENDS_SENTENCE, isPrice } from '../text/passages';
 import { menuOf } from './menus';
 import { orderInPanel, orderOnPage } from './order';
 import { groupByPanel } from './panels';
-import { regionOf, splitStack } from './passages';
+import { splitStack } from './passages';
 import { stackLines } from './stacks';
 
 const HEADING_SIZE = 1.3;
@@ -25,16 +26,16 @@ const shareOf = (passages: Survey[], test: (passage: Survey) => boolean): number
 
 function looksLikeComic(picture: Picture, passages: Survey[]): boolean {
     const pages = Math.max(1, picture.height / picture.width / PAGE_ASPECT);
-    const isSpoken = (passage: Survey): boolean =>
-        passage.vertical ? passage.setting === 'lettering' : passage.inBalloon || (passage.enclosed && ENDS_SENTENCE.test(passage.text));
+    const isSpoken = ({ vertical, setting, inBalloon, enclosed, lines, text }: Survey): boolean =>
+        vertical ? setting === 'lettering' : (inBalloon && lines.length > 1) || (enclosed && ENDS_SENTENCE.test(text));
     return passages.length <= MAX_BALLOONS_A_PAGE * pages && shareOf(passages, isSpoken) >= COMIC_SHARE;
 }
 
 /** A scrap of artwork, an icon or part of a drawn sound effect, which the recognizer took for a letter or two. */
 function isStray({ text, lines, enclosed, inBalloon, em }: Survey, isComic: boolean, bodyEm: number): boolean {
-    const letters = text.replace(/[^\p{L}\p{N}]|ー/gu, '').length;
+    const letters = countLetters(text);
     const isClear = lines.every(line => line.strokes.length > 0 && line.legibility > 0.9);
-    if (!isComic) return letters === 0 || (letters < 3 && !isClear && !isPrice(text) && lines[0].legibility < 0.97);
+    if (!isComic) return letters === 0 || (letters < 3 && lines[0].legibility < (isClear && (letters === 2 || isPrice(text)) ? 0.9 : 0.97));
     if (!/\p{L}/u.test(text.replace(/[ー一二]/g, ''))) return !(enclosed && /[!?！？]|^…+$/.test(text) && em < 3 * bodyEm) && !(inBalloon && letters > 2);
     if (letters >= 4 || (inBalloon && em < 2 * bodyEm && (isClear || letters > 1))) return false;
     if (enclosed && /[!?！？…ー]$/.test(text) && lines.every(line => line.legibility > 0.85)) return false;
@@ -42,9 +43,15 @@ function isStray({ text, lines, enclosed, inBalloon, em }: Survey, isComic: bool
 }
 
 async function inComicOrder(picture: Picture, passages: Survey[], rightToLeft: boolean): Promise<Survey[]> {
-    const items = passages.map(passage => ({ passage, box: boxInFrame(regionOf(passage), 0) }));
+    // A shout in larger type is a block of its own, but is read with the rest of its balloon.
+    const balloons = new Map<unknown, Survey[]>();
+    for (const passage of passages) {
+        const key = passage.vertical ? passage : passage.stack;
+        balloons.set(key, [...(balloons.get(key) ?? []), passage]);
+    }
+    const items = [...balloons.values()].map(parts => ({ parts, box: unionOf(parts.map(part => boxInFrame(part.region, 0))) }));
     const panels = await groupByPanel(picture, items, rightToLeft);
-    return panels.flatMap(panel => orderInPanel(panel, rightToLeft)).map(item => item.passage);
+    return panels.flatMap(panel => orderInPanel(panel, rightToLeft)).flatMap(item => item.parts);
 }
 
 /** In the frame of the page's tilt, so that a skewed or sideways page is read like any other. A price follows its dish. */
@@ -52,7 +59,7 @@ function inPageOrder(passages: Survey[]): Survey[] {
     const tilt = quantile(passages, 0.5, passage => passage.tilt, lengthOf);
     const items = passages.map(passage => ({
         passages: [passage],
-        box: boxInFrame(regionOf(passage), tilt),
+        box: boxInFrame(passage.region, tilt),
         vertical: passage.vertical,
         running: passage.setting === 'running',
     }));
@@ -87,8 +94,6 @@ export async function layOutPage(picture: Picture, lines: TextLine[], isJapanese
     const surveys = await job.each(passages, passage => surveyPassage(picture, passage, passages), 'placing');
     const isComic = menu === null && looksLikeComic(picture, surveys);
     const bodyEm = quantile(surveys, 0.5, passage => passage.em, lengthOf);
-    for (const s of surveys)
-        trace('block', s.text, isComic, s.enclosed, s.inBalloon, s.setting, s.centred, s.em.toFixed(0), isStray(s, isComic, bodyEm) ? 'STRAY' : '');
     const kept = surveys.filter(passage => !isStray(passage, isComic, bodyEm));
     await job.pause();
     const ordered = isComic ? await inComicOrder(picture, kept, isJapanese || shareOf(kept, passage => passage.vertical) > 0.5) : inPageOrder(kept);

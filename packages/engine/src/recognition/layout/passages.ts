@@ -6,22 +6,22 @@ import { knob } from '../knob';
 import type { TextLine } from '../lines/read-line';
 import { angleBetween, bestOf, quantile } from '../numbers';
 import { SQUARE_LETTER, UNSPACED, widthInEms } from '../text/characters';
-import { ENDS_MID_SENTENCE, ENDS_SENTENCE, HAS_PUNCTUATION, joinLines, STARTS_ITEM } from '../text/passages';
+import { ENDS_MID_SENTENCE, ENDS_SENTENCE, HAS_PUNCTUATION, joinLines, LEADER, STARTS_ITEM } from '../text/passages';
 import type { Menu } from './menus';
 
 /** The lines of one block. */
 export interface Passage {
     lines: TextLine[];
     text: string;
-    /** The direction of its lines. */
-    angle: number;
-    /** In the frame of that direction. */
-    box: Box;
+    /** Around its lines, in their direction. */
+    region: Region;
     em: number;
     vertical: boolean;
     /** Running text wraps at a margin; lettering is broken by hand, as in a balloon or on a sign. */
     setting: 'running' | 'lettering';
     centred: boolean;
+    /** The lines that it was cut from. */
+    stack: TextLine[];
 }
 
 /** A line of a stack, measured in the stack's ems. */
@@ -35,11 +35,12 @@ const RUNNING_WIDTH = { horizontal: 11, vertical: 13 };
 /** A line this much larger than its neighbours is a title or a shout, and is set in its own size. */
 const DISPLAY_SIZE = { mixedCase: 1.26, evenHeight: 1.12 };
 
+/** In ems. */
+const LOBE_SHIFT = 1.25;
+
 const endOf = (box: Box): number => box.x + box.w;
 const pitchOf = (a: Box, b: Box): number => centreOf(b).y - centreOf(a).y;
 const offCentre = (a: Box, b: Box): number => Math.abs(centreOf(a).x - centreOf(b).x);
-
-export const regionOf = ({ box, angle }: Passage): Region => regionFromFrame(box, angle);
 
 function isCentred(rows: Box[]): boolean {
     const pairs = rows.slice(1).map((row, index) => [rows[index], row]);
@@ -89,12 +90,7 @@ function breaksBefore(rows: Row[], vertical: boolean, running: boolean, isMenu: 
     const list = !vertical && !running && isList(rows, centred);
     const pitches = rows.slice(1).map((row, index) => pitchOf(rows[index], row));
     const usualPitch = quantile(pitches, 0.3, pitch => pitch);
-    const bodyEm = quantile(
-        rows,
-        0.3,
-        row => row.line.em,
-        row => row.w,
-    );
+    const bodyEm = quantile(rows, 0.3, row => row.line.em);
     const hasLowerCase = rows.some(row => /\p{Ll}/u.test(row.line.text));
     const isDisplay = ({ line: { text, em } }: Row): boolean => {
         const isExact = SQUARE_LETTER.test(text) || (hasLowerCase && /^\P{Ll}*\p{Lu}{3}\P{Ll}*$/u.test(text));
@@ -110,15 +106,12 @@ function breaksBefore(rows: Row[], vertical: boolean, running: boolean, isMenu: 
         if (!vertical && (colourDistance(a.line.ink, b.line.ink) > 220 || (!running && isDisplay(a) !== isDisplay(b)))) return true;
         if (running) return !wraps(rows, index);
         // The lobes of a joined balloon are each set by themselves.
-        return (
-            Math.abs(a.x - b.x) > knob('shift', 1.25) &&
-            offCentre(a, b) > (vertical ? 0.4 : 1.3) &&
-            (vertical || centred || Math.abs(endOf(a) - endOf(b)) > 0.5)
-        );
+        if (vertical) return Math.abs(a.x - b.x) > LOBE_SHIFT && offCentre(a, b) > 0.4;
+        return offCentre(a, b) > LOBE_SHIFT && (centred || (Math.abs(a.x - b.x) > LOBE_SHIFT && Math.abs(endOf(a) - endOf(b)) > 0.5));
     };
 }
 
-function measure(lines: TextLine[]): Pick<Passage, 'angle' | 'em' | 'vertical'> {
+function measure(lines: TextLine[]): Pick<Passage, 'em' | 'vertical'> & { angle: number } {
     const longest = bestOf(lines, line => line.region.width);
     const byLength = (value: (line: TextLine) => number): number => quantile(lines, 0.5, value, line => line.region.width);
     const angle = longest.region.angle + byLength(line => angleBetween(longest.region.angle, line.region.angle));
@@ -130,7 +123,7 @@ export function splitStack(stack: TextLine[], menu: Menu | null): Passage[] {
     const { angle, em, vertical } = measure(stack);
     const rows = stack.map(line => {
         const { x, y, w, h } = lineBox(line.region, angle);
-        return { x: x / em, y: y / em, w: w / em, h: h / em, line, priced: menu?.priced.has(line) ?? false };
+        return { x: x / em, y: y / em, w: w / em, h: h / em, line, priced: menu !== null && (menu.priced.has(line) || LEADER.test(line.text)) };
     });
     const running = isRunning(rows, vertical);
     const breaks = breaksBefore(rows, vertical, running, menu?.fillsPage ?? false);
@@ -138,15 +131,16 @@ export function splitStack(stack: TextLine[], menu: Menu | null): Passage[] {
     rows.forEach((row, index) => (index === 0 || breaks(index) ? groups.push([row]) : groups[groups.length - 1].push(row)));
     return groups.map(group => {
         const lines = group.map(row => row.line);
-        const own = measure(lines);
-        const box = unionOf(lines.map(line => lineBox(line.region, own.angle)));
+        const { angle: direction, ...own } = measure(lines);
+        const box = unionOf(lines.map(line => lineBox(line.region, direction)));
         return {
             ...own,
             lines,
-            text: joinLines(lines.map(line => line.text)),
-            box,
+            text: joinLines(lines.map(line => (menu && line.text.replace(LEADER, '')) || line.text)),
+            region: regionFromFrame(box, direction),
             setting: running ? 'running' : 'lettering',
-            centred: isCentred(group.length > 1 ? group : rows),
+            centred: !running && (group.length > 1 ? isCentred(group) : isCentred(rows) && !group[0].priced && !isFlush(group[0], rows)),
+            stack,
         };
     });
 }

@@ -1,6 +1,6 @@
 import { type Box, centreOf, overlapX, overlapY, unionOf } from '../../page';
 import { colourDistance } from '../colours';
-import { lineBox, regionFromFrame } from '../frames';
+import { lineBox, mayBeNear, regionFromFrame } from '../frames';
 import { cellsOf, gapBetween } from '../lines/cells';
 import { textOf, type TextLine } from '../lines/read-line';
 import { angleBetween, bestOf } from '../numbers';
@@ -38,7 +38,13 @@ export function splitBridge(line: TextLine, lines: TextLine[]): TextLine[] {
     const { angle, width } = line.region;
     if (width < 8 * line.em || line.strokes.length === 0) return [line];
     const box = lineBox(line.region, angle);
-    const peers = lines.filter(other => Math.abs(other.em / line.em - 1) < 0.2 && other.region.width > 3 * line.em && Math.abs(other.region.angle - angle) < 5);
+    const peers = lines.filter(
+        other =>
+            mayBeNear(line.region, other.region, 0) &&
+            Math.abs(other.em / line.em - 1) < 0.2 &&
+            other.region.width > 3 * line.em &&
+            Math.abs(other.region.angle - angle) < 5,
+    );
     const rowAt = (rowsAway: number): Box[] =>
         peers
             .map(other => lineBox(other.region, angle))
@@ -69,13 +75,13 @@ const isSpreadOut = ({ vertical, text, region, em }: TextLine): boolean =>
 
 function continuesRow(row: TextLine, next: TextLine, isSpread: boolean, lines: TextLine[]): boolean {
     const { angle } = row.region;
-    if (Math.abs(angleBetween(angle, next.region.angle)) > 12) return false;
+    if (row.isCutOff || !mayBeNear(row.region, next.region, MAX_GAP.spread * row.em) || Math.abs(angleBetween(angle, next.region.angle)) > 12) return false;
     const [a, b] = [lineBox(row.region, angle), lineBox(next.region, angle)];
     const [small, large] = [Math.min(row.em, next.em), Math.max(row.em, next.em)];
     const gap = -overlapX(a, b) / small;
     if (gap > MAX_GAP.spread || overlapY(a, b) < 0.55 * Math.min(a.h, b.h) || large > 1.5 * small || b.x + b.w < a.x + a.w) return false;
     if (isPrice(row.text) || isPrice(next.text) || colourDistance(row.ink, next.ink) > 200) return false;
-    if (row.isCutOff) return false;
+
     if (isSpread || gap < MAX_GAP.alone) return true;
     const spansGap = (line: TextLine): boolean => {
         const box = lineBox(line.region, angle);

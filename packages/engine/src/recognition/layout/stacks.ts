@@ -1,7 +1,7 @@
 import { centreOf, overlapX, overlapY } from '../../page';
 import type { Picture } from '../../ports';
 import { colourDistance, distanceAt } from '../colours';
-import { lineBox, regionFromFrame } from '../frames';
+import { lineBox, mayBeNear, regionFromFrame } from '../frames';
 import type { Job } from '../job';
 import { knob } from '../knob';
 import type { TextLine } from '../lines/read-line';
@@ -18,6 +18,8 @@ interface Link {
     upper: TextLine;
     lower: TextLine;
     cost: number;
+    /** Close columns that start level belong together, whatever artwork shows between them. */
+    isSure: boolean;
 }
 
 function linkOf(upper: TextLine, lower: TextLine): Link | null {
@@ -30,8 +32,9 @@ function linkOf(upper: TextLine, lower: TextLine): Link | null {
     const maxPitch = upper.vertical || lower.vertical ? MAX_PITCH.vertical : SQUARE_LETTER.test(upper.text) ? MAX_PITCH.square : MAX_PITCH.alphabetic;
     const shared = overlapX(a, b) / Math.min(a.w, b.w);
     if (pitch < 0.55 || pitch > maxPitch || shared < 0.3 || large > small * MAX_SIZE_RATIO * (hasWords ? 1 : 1.3)) return null;
-    if (colourDistance(upper.background, lower.background) > OTHER_BACKGROUND && upper.strokes.length > 0 && lower.strokes.length > 0) return null;
-    return { upper, lower, cost: pitch - shared + Math.min(Math.abs(a.x - b.x), Math.abs(centreOf(a).x - centreOf(b).x)) / large / 4 };
+    const isSure = upper.vertical && lower.vertical && pitch < 1.6 && Math.abs(a.x - b.x) < 0.3 * small && large < 1.25 * small;
+    if (!isSure && colourDistance(upper.background, lower.background) > OTHER_BACKGROUND && upper.strokes.length > 0 && lower.strokes.length > 0) return null;
+    return { upper, lower, isSure, cost: pitch - shared + Math.min(Math.abs(a.x - b.x), Math.abs(centreOf(a).x - centreOf(b).x)) / large / 4 };
 }
 
 /** Whether an outline or a rule runs between two lines, along nearly all that they share. */
@@ -55,13 +58,14 @@ async function isRuledOff(picture: Picture, { upper, lower }: Link): Promise<boo
 
 /** Chains of lines that follow one another closely in one size, each in reading order. */
 export async function stackLines(picture: Picture, lines: TextLine[], job: Job): Promise<TextLine[][]> {
-    const isNear = (a: TextLine, b: TextLine): boolean => Math.abs(a.region.centre.y - b.region.centre.y) < a.region.width + b.region.width + 3 * a.em;
-    const links = lines.flatMap(upper => lines.flatMap(lower => (upper !== lower && isNear(upper, lower) && linkOf(upper, lower)) || []));
+    const links = lines.flatMap(upper =>
+        lines.flatMap(lower => (upper !== lower && mayBeNear(upper.region, lower.region, 2 * upper.em) && linkOf(upper, lower)) || []),
+    );
     const [after, followers] = [new Map<TextLine, TextLine>(), new Set<TextLine>()];
     for (const link of links.sort((a, b) => a.cost - b.cost)) {
         if (after.has(link.upper) || followers.has(link.lower) || after.get(link.lower) === link.upper) continue;
         await job.pause();
-        if (await isRuledOff(picture, link)) continue;
+        if (!link.isSure && (await isRuledOff(picture, link))) continue;
         after.set(link.upper, link.lower);
         followers.add(link.lower);
     }

@@ -31,7 +31,7 @@ function exclamationAt([bars, dots]: Cell[]): Mark | null {
 }
 
 function dashAt([cell]: Cell[]): Mark | null {
-    return cell.w > 0.62 && cell.h < 0.27 && Math.abs(middleOf(cell)) < 0.2 ? { text: 'ー'.repeat(Math.max(1, Math.round(cell.w))), cells: [cell] } : null;
+    return cell.w > 0.62 && cell.h < 0.27 && Math.abs(middleOf(cell)) < 0.2 ? { text: cell.w < 1.5 ? 'ー' : 'ーー', cells: [cell] } : null;
 }
 
 /** A comma or full stop sits in the top right corner of its square. */

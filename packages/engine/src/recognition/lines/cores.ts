@@ -6,17 +6,19 @@ import type { Picture, Region } from '../../ports';
 import type { Job } from '../job';
 import { knob, trace } from '../knob';
 import { type Detector, DETECTOR_STEP, type TextMap } from '../models/detector';
-import { clamp, quantile, sum } from '../numbers';
+import { quantile, sum } from '../numbers';
 import { followBend, type Sighting } from './bend';
 import { blobArea, enclose, findBlobs } from './blobs';
 
-/** Enough for the lettering of comics, signs and screens. Japanese is larger in print than alphabets are. */
-const FIRST_SHORT_SIDE = { japanese: knob('side', 480), other: knob('side2', 704) };
+/** The pixels of a first look at one page. Japanese lettering is larger than that of alphabets, and needs fewer. */
+const FIRST_PIXELS = { japanese: knob('pixels', 340_000), other: 1_150_000 };
+/** A longer picture is a strip of several pages. */
+const MAX_PAGE_ASPECT = 2.4;
 const FIRST_MAX_SCALE = 1.25;
 const MAX_SCALE = 2;
 const MAX_CLOSE_SHORT_SIDE = 1600;
 const MAX_MAP_PIXELS = 48_000_000;
-const TILE_PIXELS = 1_000_000;
+const TILE_PIXELS = 1_200_000;
 const TILE_MAX_SIDE = 1536;
 const TILE_MARGIN = 2 * DETECTOR_STEP;
 const MIN_STRENGTH = knob('strength', 0.45);
@@ -90,12 +92,14 @@ export const thicknessOf = (region: Region): number => Math.min(region.width, re
 export async function sightLines(picture: Picture, detector: Detector, language: LanguageCode | null, job: Job): Promise<Sighting[]> {
     const shortSide = Math.min(picture.width, picture.height);
     const closest = Math.min(MAX_SCALE, MAX_CLOSE_SHORT_SIDE / shortSide, Math.sqrt(MAX_MAP_PIXELS / (picture.width * picture.height)));
-    const scale = Math.min(FIRST_MAX_SCALE, FIRST_SHORT_SIDE[language === 'ja' ? 'japanese' : 'other'] / shortSide, closest);
+    const pagePixels = Math.min(picture.width * picture.height, MAX_PAGE_ASPECT * shortSide ** 2);
+    const scale = Math.min(FIRST_MAX_SCALE, Math.sqrt(FIRST_PIXELS[language === 'ja' ? 'japanese' : 'other'] / pagePixels), closest);
     let found = await sight(picture, scale, detector, job);
     const finest = quantile(found, 0.25, region => thicknessOf(region) * (region.height > region.width ? 1.2 : 1), lengthOf) * scale;
     trace('first', found.length, 'finest', finest.toFixed(1), 'chars', sum(found.map(one => lengthOf(one) / thicknessOf(one))).toFixed(0));
     if (finest < TOO_THIN) {
-        const closer = clamp((scale * COMFORTABLE) / (finest || COMFORTABLE / 2), scale, closest);
+        // Where nothing was found, the print may be too fine to see at all.
+        const closer = Math.min(closest, finest > 0 ? (scale * COMFORTABLE) / finest : Math.min(1, Math.sqrt(FIRST_PIXELS.other / pagePixels)));
         if (closer > scale * 1.2) found = await sight(picture, closer, detector, job);
     }
     return found;

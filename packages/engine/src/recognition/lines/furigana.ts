@@ -1,9 +1,9 @@
 import { type Box, centreOf, overlapX, overlapY, sharedArea, unionOf } from '../../page';
 import type { Picture } from '../../ports';
-import { boxInFrame, lineBox, regionFromFrame } from '../frames';
+import { boxInFrame, lineBox, mayBeNear, regionFromFrame } from '../frames';
 import type { Job } from '../job';
 import type { Reader } from '../models/reader';
-import { angleBetween, bestOf } from '../numbers';
+import { bestOf } from '../numbers';
 import { HAN } from '../text/characters';
 import type { Lettering } from './ink';
 import type { Stroke } from './ink-window';
@@ -30,7 +30,7 @@ function unseenFurigana(base: TextLine, lines: TextLine[]): Lettering[] {
     const box = lineBox(base.region, angle);
     const near = base.strokesAbove.filter(stroke => overlapX(stroke, box) > -0.6 * box.h && -overlapY(stroke, box) < 0.6 * box.h);
     if (near.length < 2) return [];
-    const taken = lines.filter(line => line !== base).map(line => boxInFrame(line.region, angle));
+    const taken = lines.filter(line => line !== base && mayBeNear(base.region, line.region, base.em)).map(line => boxInFrame(line.region, angle));
     const rows: Stroke[][] = [];
     for (const stroke of near.filter(loose => !taken.some(other => sharedArea(other, loose) > 0)).sort((a, b) => a.x - b.x)) {
         const row = rows[rows.length - 1];
@@ -51,13 +51,12 @@ function attach(base: TextLine, furigana: TextLine): void {
 
 /** Moves furigana out of the lines and onto the text that it explains. */
 export async function separateFurigana(picture: Picture, reader: Reader, lines: TextLine[], job: Job): Promise<TextLine[]> {
-    const bases = lines.filter(line => HAN.test(line.text) && line.legibility > 0.85);
+    const bases = lines.filter(line => HAN.test(line.text) && line.legibility > 0.8);
     const kept = lines.filter(line => {
         if (line.legibility > 0.9 && !ONLY_KANA.test(line.text) && line.text.length > 1) return true;
         const under = bases.filter(
             base =>
-                Math.abs(angleBetween(base.region.angle, line.region.angle)) < 100 &&
-                standsOver(boxInFrame(line.region, base.region.angle), lineBox(base.region, base.region.angle)),
+                mayBeNear(base.region, line.region, base.em) && standsOver(boxInFrame(line.region, base.region.angle), lineBox(base.region, base.region.angle)),
         );
         if (under.length === 0) return true;
         attach(

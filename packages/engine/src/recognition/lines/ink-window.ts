@@ -1,8 +1,8 @@
 import type { Box } from '../../page';
 import type { Pixels } from '../../ports';
-import { type Colour, colourAt, distanceAt, medianColour } from '../colours';
+import { type Colour, colourAt, colourDistance, medianColour } from '../colours';
 import { knob } from '../knob';
-import { quantile, sum } from '../numbers';
+import { sum } from '../numbers';
 import { blobArea, blobBox, findBlobs, type Run } from './blobs';
 
 /** How far from the background's colour towards the ink's a pixel must be. Thin strokes are paler than thick ones. */
@@ -22,7 +22,7 @@ export interface Colours {
     ink: Colour;
 }
 
-/** The background is what the line's rim mostly shows; the ink is what differs most from that along its middle. */
+/** The background is what the line, and above all its rim, mostly shows. The ink is what differs most from that along its middle. */
 export function coloursOf(window: Pixels, line: Box): Colours {
     const [rim, body]: number[][] = [[], []];
     const step = Math.max(1, Math.round(line.w / 48));
@@ -30,9 +30,13 @@ export function coloursOf(window: Pixels, line: Box): Colours {
         for (const share of [0, 0.08, 0.92, 1]) rim.push(Math.round(line.y + share * line.h) * window.width + x);
         for (const share of [0.3, 0.4, 0.5, 0.6, 0.7]) body.push(Math.round(line.y + share * line.h) * window.width + x);
     }
-    const background = medianColour(rim.map(index => colourAt(window, index)));
-    const far = quantile(body, 0.92, index => distanceAt(window, index, background));
-    return { background, ink: medianColour(body.filter(index => distanceAt(window, index, background) >= far).map(index => colourAt(window, index))) };
+    const [rimColours, bodyColours] = [rim, body].map(indexes => indexes.map(index => colourAt(window, index)));
+    const all = [...rimColours, ...bodyColours];
+    const usual = medianColour([...rimColours, ...all]);
+    const far = Uint16Array.from(bodyColours, colour => colourDistance(colour, usual)).sort()[Math.floor(0.92 * bodyColours.length)];
+    const ink = medianColour(bodyColours.filter(colour => colourDistance(colour, usual) >= far));
+    // The soft edges of the letters would tint the background.
+    return { ink, background: medianColour(all.filter(colour => colourDistance(colour, ink) >= 0.85 * colourDistance(usual, ink)).concat([usual])) };
 }
 
 export function inkBlobs({ data, width, height }: Pixels, { background, ink }: Colours): Run[][] {

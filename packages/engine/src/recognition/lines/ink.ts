@@ -56,7 +56,7 @@ function bodyOf(strokes: Stroke[]): Box {
 }
 
 /** The strokes of the line. It is followed past the detector's ends, which often leave out dots, dashes and marks. */
-function gatherLine(loose: Stroke[], seen: Box, isTaken: (stroke: Stroke) => boolean): Stroke[] {
+function gatherLine(loose: Stroke[], seen: Box, isColumn: boolean, isTaken: (stroke: Stroke) => boolean): Stroke[] {
     const inside = loose.filter(
         stroke => overlapX(stroke, seen) >= 0.5 * Math.min(stroke.w, seen.w) && overlapY(stroke, growBox(seen, 0, -0.06 * seen.h)) >= 0.6 * stroke.h,
     );
@@ -67,9 +67,12 @@ function gatherLine(loose: Stroke[], seen: Box, isTaken: (stroke: Stroke) => boo
     const own = inBand.filter(stroke => overlapX(stroke, seen) >= 0.5 * Math.min(stroke.w, seen.w));
     if (own.length === 0) return [];
     let reach = unionOf(own);
-    const beyond = inBand.filter(stroke => !own.includes(stroke) && stroke.area >= 3 && stroke.h < 1.3 * body.h && !isTaken(stroke));
+    const beyond = inBand.filter(stroke => !own.includes(stroke) && stroke.area >= 3 && stroke.h < 1.3 * body.h);
     for (const stroke of beyond.sort((a, b) => overlapX(b, reach) - overlapX(a, reach))) {
         if (-overlapX(stroke, reach) > MAX_GLYPH_GAP * body.h) continue;
+        // The detector often sees a long dash and its marks as a line of their own. Letters stay with the line that they were seen in.
+        const isMark = stroke.h < 0.3 * body.h || (stroke.h < 0.5 * body.h && stroke.w > 1.25 * stroke.h);
+        if (isTaken(stroke) && !(isColumn && isMark)) continue;
         own.push(stroke);
         reach = unionOf([reach, stroke]);
     }
@@ -110,7 +113,9 @@ export async function measureInk(picture: Picture, seen: Region, others: Box[], 
             foreignInk += inkWithin(blob, growBox(inWindow, -0.22 * inWindow.h));
         else if (stroke.area > 1) loose.push(stroke);
     }
-    const own = gatherLine(loose, inWindow, stroke => others.some(other => sharedArea(other, { ...centreOf(inFrame(stroke)), w: 1, h: 1 }) > 0));
+    const own = gatherLine(loose, inWindow, seen.angle > 45, stroke =>
+        others.some(other => sharedArea(other, { ...centreOf(inFrame(stroke)), w: 1, h: 1 }) > 0),
+    );
     if (foreignInk >= MAX_FOREIGN_INK * areaOf(own)) return unmeasured;
     const tight = unionOf(own);
     const mayGoOn = Math.min(tight.x, size.width - tight.x - tight.w) < inWindow.h;

@@ -1,6 +1,5 @@
-import { growBox, sharedArea } from '../../page';
 import type { Picture, Region } from '../../ports';
-import { boxInFrame, lineBox, redirect } from '../frames';
+import { boxInFrame, mayBeNear, redirect } from '../frames';
 import type { Job } from '../job';
 import { knob, trace } from '../knob';
 import type { Reader } from '../models/reader';
@@ -9,6 +8,7 @@ import { type Sighting, straightened } from './bend';
 import { directLines, slenderness } from './directions';
 import { measureInk } from './ink';
 import { CAREFUL, QUICK, QUICK_FOR_ALPHABETS, readLine, type StripShape, type TextLine } from './read-line';
+import { withoutRepeats } from './repeats';
 
 const SURE = knob('sure', 0.9);
 export const LEGIBLE = knob('legible', 0.7);
@@ -30,24 +30,6 @@ interface Attempt {
 
 const weightOf = (line: TextLine): number => slenderness(line.region);
 
-/** Of two lines over the same ink, the one that read more letters stays. */
-function withoutRepeats(lines: TextLine[]): TextLine[] {
-    const worthOf = (line: TextLine): number => (line.text.replace(/[^\p{L}\p{N}]|ー/gu, '').length + 0.1) * line.legibility ** 2;
-    const kept: TextLine[] = [];
-    for (const line of [...lines].sort((a, b) => worthOf(b) - worthOf(a))) {
-        const { angle, width, height } = line.region;
-        const isRepeat = (other: TextLine): boolean =>
-            other.region.height < 2.5 * height &&
-            sharedArea(
-                lineBox(line.region, angle),
-                Math.abs(other.region.angle - angle) < 20 ? lineBox(other.region, angle) : boxInFrame(other.region, angle),
-            ) >
-                0.7 * width * height;
-        if (!kept.some(isRepeat)) kept.push(line);
-    }
-    return kept;
-}
-
 /** Every line of the page, legible or not. */
 export async function readPage(
     picture: Picture,
@@ -58,14 +40,10 @@ export async function readPage(
 ): Promise<{ lines: TextLine[]; reader: Reader }> {
     // Longest first, so that the threads finish together.
     const seen = directLines(sightings).sort((a, b) => slenderness(b) - slenderness(a));
-    const bounds = seen.map(region => boxInFrame(region, 0));
 
     async function read(reader: Reader, region: Sighting, turn: number, shape?: StripShape): Promise<TextLine> {
         const turned = redirect(region, turn);
-        const near = growBox(bounds[seen.indexOf(region)], 4 * turned.height);
-        // The detector breaks a column at a dash or at dots, so a column may run on through the next one.
-        const isRival = (other: Region): boolean => other !== region && !(other.angle > 45 && region.angle > 45);
-        const others = seen.filter((other, index) => isRival(other) && sharedArea(near, bounds[index]) > 0).map(other => boxInFrame(other, turned.angle));
+        const others = seen.filter(other => other !== region && mayBeNear(region, other, 6 * region.height)).map(other => boxInFrame(other, turned.angle));
         const bend = turn === 0 ? region.bend : region.bend?.map(({ x, y }) => ({ x: -x, y: -y })).reverse();
         const view = bend ? straightened(picture, bend) : picture;
         const quick = hasSquareScript ? QUICK : QUICK_FOR_ALPHABETS;

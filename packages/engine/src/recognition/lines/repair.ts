@@ -1,7 +1,7 @@
 import { type Box, centreOf, unionOf } from '../../page';
 import { knob, trace } from '../knob';
 import type { Glyph, Transcript } from '../models/reader';
-import { bestOf } from '../numbers';
+import { bestOf, sum } from '../numbers';
 import { SQUARE_LETTER } from '../text/characters';
 import { fullKanaOf, smallKanaOf } from '../text/japanese';
 import { type Cell, distanceTo, gapBetween, isDot, middleOf } from './cells';
@@ -94,17 +94,30 @@ export function repairColumn({ glyphs: read, runnersUp }: Transcript, cells: Cel
     return [...glyphs.map(glyph => sized(glyph, shapes.get(glyph))), ...spare.flatMap(cell => recover(cell, runnersUp)), ...marks].sort((a, b) => a.at - b.at);
 }
 
+/** Close dots on the baseline run together into one flat stroke. */
+function dotsIn(cell: Cell): number {
+    const isRun = cell.h < 0.22 && cell.w > 1.7 * cell.h && cell.w < 0.9 && middleOf(cell) > 0.13;
+    return isRun ? Math.min(3, Math.round(cell.w / cell.h / 1.15)) : Number(isDot(cell));
+}
+
 /** Restores the dots that open or close a horizontal line. */
 export function repairRow({ glyphs }: Transcript, cells: Cell[]): Glyph[] {
     return [cells, [...cells].reverse()].reduce((repaired, fromEnd) => {
-        const count = fromEnd.findIndex(
-            (cell, index) =>
-                !isDot(cell) || (index > 0 && (gapBetween(cell, fromEnd[index - 1]) > 0.45 || Math.abs(middleOf(cell) - middleOf(fromEnd[0])) > 0.12)),
+        const isOnLine = (cell: Cell, index: number): boolean =>
+            index === 0 || (gapBetween(cell, fromEnd[index - 1]) < 0.45 && Math.abs(middleOf(cell) - middleOf(fromEnd[0])) < 0.12);
+        const dots = fromEnd.slice(
+            0,
+            Math.max(
+                0,
+                fromEnd.findIndex((cell, index) => dotsIn(cell) === 0 || !isOnLine(cell, index)),
+            ),
         );
+        const count = sum(dots.map(dotsIn));
+        trace('dots', glyphs.map(g => g.char).join(''), JSON.stringify(fromEnd.slice(0, 3).map(c => [c.x, c.w, c.h, middleOf(c)].map(v => +v.toFixed(2)))));
         if (count < 3) return repaired;
-        const span = unionOf(fromEnd.slice(0, count));
+        const span = unionOf(dots);
         const kept = repaired.filter(glyph => distanceTo(glyph.at, span) > (/[.…·。]/.test(glyph.char) ? 0.5 : -1));
-        const dots = glyphOver(span, '…'.repeat(Math.min(3, Math.round(count / 3))));
-        return fromEnd === cells ? [dots, ...kept] : [...kept, dots];
+        const ellipsis = glyphOver(span, '…'.repeat(Math.min(3, Math.round(count / 3))));
+        return fromEnd === cells ? [ellipsis, ...kept] : [...kept, ellipsis];
     }, glyphs);
 }

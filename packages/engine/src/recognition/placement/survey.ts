@@ -1,9 +1,9 @@
 import { wholeRegion } from '../../imaging';
-import { type Box, centreOf, growBox, overlapX, overlapY, sharedArea, unionOf } from '../../page';
+import { type Box, centreOf, growBox, overlapX, overlapY, unionOf } from '../../page';
 import type { Picture, Region } from '../../ports';
 import { medianColour } from '../colours';
-import { boxInFrame } from '../frames';
-import { type Passage, regionOf } from '../layout/passages';
+import { boxInFrame, mayBeNear } from '../frames';
+import type { Passage } from '../layout/passages';
 import { piecesOf } from '../lines/bend';
 import type { Colours } from '../lines/ink-window';
 import { angleBetween } from '../numbers';
@@ -13,7 +13,7 @@ import { type Room, surveyRoom } from './room';
 const LEAST_TILT = { row: 1.5, column: 5 };
 /** In ems, beyond one pixel. */
 const COVER_MARGIN = 0.1;
-const NEIGHBOURHOOD = 12;
+const NEIGHBOURHOOD = 10;
 
 /** A passage with what lies around it. */
 export interface Survey extends Passage, Colours {
@@ -29,7 +29,7 @@ export interface Survey extends Passage, Colours {
     inBalloon: boolean;
 }
 
-function tiltOf({ angle, vertical }: Passage): number {
+function tiltOf({ region: { angle }, vertical }: Passage): number {
     const tilt = angleBetween(vertical ? 90 : 0, angle);
     return Math.abs(tilt) < LEAST_TILT[vertical ? 'column' : 'row'] ? 0 : tilt;
 }
@@ -53,8 +53,9 @@ export async function surveyPassage(picture: Picture, passage: Passage, all: Pas
     const covers = coversOf(passage);
     const upright = unionOf(lines.map(line => boxInFrame(line.region, tilt)));
     const colours = { background: medianColour(lines.map(line => line.background)), ink: medianColour(lines.map(line => line.ink)) };
-    const near = growBox(upright, NEIGHBOURHOOD * em + upright.h);
-    const neighbours = all.flatMap(other => (other === passage ? [] : boxInFrame(regionOf(other), tilt))).filter(other => sharedArea(other, near) > 0);
+    const neighbours = all
+        .filter(other => other !== passage && mayBeNear(other.region, passage.region, NEIGHBOURHOOD * em))
+        .map(other => boxInFrame(other.region, tilt));
     const spreadsBothWays = vertical || passage.centred;
     const room = await surveyRoom(picture, {
         ...colours,

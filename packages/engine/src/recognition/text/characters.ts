@@ -23,3 +23,8 @@ export function widthInEms(text: string): number {
 export function heightInEms(text: string): number {
     return SQUARE_LETTER.test(text) ? 0.92 : (TALL.test(text) ? 0.76 : 0.55) + (HANGING.test(text) ? 0.2 : /[,;]/.test(text) ? 0.13 : 0);
 }
+
+/** Letters and digits, without the long vowel mark, which also serves as a dash. */
+export function countLetters(text: string): number {
+    return text.replace(/[^\p{L}\p{N}]|ー/gu, '').length;
+}

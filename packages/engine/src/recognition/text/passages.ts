@@ -10,6 +10,8 @@ const LAST_PRICE = new RegExp(`([\\s.·…_-]*)(${PRICE}|${AMOUNT})$`, 'u');
 export const ENDS_SENTENCE = /[.!?。！？…][”"’»」』）)]*$/u;
 export const ENDS_MID_SENTENCE = /(?:[,，、;；]|\p{L}-)$/u;
 export const HAS_PUNCTUATION = /[.,](?:\s|$)|[!?。、，！？…]/u;
+/** Dots that lead the eye to a price. */
+export const LEADER = /\s?\.?…[….\s]*$/u;
 export const STARTS_ITEM = /^(?:[•·●○■□◆◇▪※*★☆►▶①-⑳【]|[-–]\s|\(?\d{1,2}[.)）、](?!\d)|\[\d{1,3}\]|\(?[a-z]\)\s)/u;
 
 export const isPrice = (text: string): boolean => BARE_PRICE.test(text);
