@@ -3,7 +3,6 @@ import { Fault, type LanguageCode, LANGUAGES, type Script } from '@facing/contra
 import type { TextBlock } from '../page';
 import type { Picture } from '../ports';
 import type { Job } from './job';
-import { trace } from './knob';
 import { splitPrice, unstackDishes } from './layout/menus';
 import { layOutPage } from './layout/page';
 import { joinRows, splitBridge, withoutIcon } from './layout/rows';

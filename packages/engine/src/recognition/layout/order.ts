@@ -1,5 +1,4 @@
 import { type Box, centreOf, overlapX, overlapY } from '../../page';
-import { knob } from '../knob';
 import { bestOf, sum } from '../numbers';
 
 export interface Placed {
@@ -16,7 +15,7 @@ export function orderInPanel<Item extends { box: Box }>(items: Item[], rightToLe
         const above = b.y - a.y;
         if (overlapX(a, b) > 0.5 * Math.min(a.w, b.w)) return above > 0;
         if (overlapY(a, b) > (rightToLeft ? 0 : 0.3 * Math.min(a.h, b.h))) return ahead > 0;
-        return ahead * (rightToLeft ? knob('diag', 1) : 0.2) + above > 0;
+        return ahead * (rightToLeft ? 1 : 0.2) + above > 0;
     };
     const leads = new Map(items.map(item => [item, items.filter(other => other !== item && precedes(item.box, other.box)).length]));
     return [...items].sort((a, b) => (leads.get(b) ?? 0) - (leads.get(a) ?? 0) || a.box.y - b.box.y);

@@ -2,7 +2,6 @@ import { type BlockRole, type Box, overlapY, type TextBlock, unionOf } from '../
 import type { Picture } from '../../ports';
 import { boxInFrame } from '../frames';
 import type { Job } from '../job';
-import { trace } from '../knob';
 import type { TextLine } from '../lines/read-line';
 import { bestOf, quantile, sum } from '../numbers';
 import { placementOf } from '../placement/placement';

@@ -1,7 +1,6 @@
 import { wholeRegion } from '../../imaging';
 import { type Box, centreOf, type Point } from '../../page';
 import type { Picture } from '../../ports';
-import { knob, trace } from '../knob';
 import { clamp } from '../numbers';
 
 // A comic page is cut again and again along its longest panel border, which may slant.
@@ -11,12 +10,14 @@ const MAX_VIEW_HEIGHT = 8000;
 const SAMPLES = 40;
 /** A border is ink this many view pixels from the gutter's light. */
 const REACH = 2;
-const EDGE_CONTRAST = knob('contrast', 70);
-const LIGHT = knob('light', 190);
+const EDGE_CONTRAST = 70;
+const LIGHT = 190;
 /** The cost of a sample that is off a border: little where a balloon or margin may hide it, in full where artwork runs through. */
-const MISS = { light: knob('ml', 0.45), dark: 1 };
-const MAX_COST = knob('cost', 0.3);
+const MISS = { light: 0.45, dark: 1 };
+const MAX_COST = 0.3;
 const PERFECT_COST = 0.08;
+/** A page is read row by row, so a border down it must be this much clearer than one across. */
+const ROWS_FIRST = 0.1;
 const MAX_SLANT = { across: 0.35, down: 0.45 };
 
 /** Top left, top right, bottom right, bottom left. */
@@ -87,13 +88,8 @@ function cutPanels<Item extends { box: Box }>(view: View, [topLeft, topRight, bo
     if (items.length < 2) return [items];
     const boxes = items.map(item => item.box);
     const across = bestCut(view, [topLeft, bottomLeft, topRight, bottomRight], boxes, true, MAX_COST);
-    const down = bestCut(view, [topLeft, topRight, bottomLeft, bottomRight], boxes, false, across ? across.cost - knob('pref', 0.1) : MAX_COST);
+    const down = bestCut(view, [topLeft, topRight, bottomLeft, bottomRight], boxes, false, across ? across.cost - ROWS_FIRST : MAX_COST);
     const cut = down ?? across;
-    trace(
-        'cut',
-        items.length,
-        JSON.stringify({ across, down }, (_, v) => (typeof v === 'number' ? +v.toFixed(2) : v)),
-    );
     if (!cut) return [items];
     const part = (quad: Quad, isLeftOfCut: boolean): Item[][] =>
         cutPanels(

@@ -2,10 +2,9 @@ import { type Box, centreOf, unionOf } from '../../page';
 import type { Region } from '../../ports';
 import { colourDistance } from '../colours';
 import { lineBox, regionFromFrame } from '../frames';
-import { knob } from '../knob';
 import type { TextLine } from '../lines/read-line';
 import { angleBetween, bestOf, quantile } from '../numbers';
-import { SQUARE_LETTER, UNSPACED, widthInEms } from '../text/characters';
+import { countLetters, SQUARE_LETTER, UNSPACED, widthInEms } from '../text/characters';
 import { ENDS_MID_SENTENCE, ENDS_SENTENCE, HAS_PUNCTUATION, joinLines, LEADER, STARTS_ITEM } from '../text/passages';
 import type { Menu } from './menus';
 
@@ -37,6 +36,8 @@ const DISPLAY_SIZE = { mixedCase: 1.26, evenHeight: 1.12 };
 
 /** In ems. */
 const LOBE_SHIFT = 1.25;
+/** Of the usual distance between lines. */
+const PARAGRAPH_PITCH = 1.3;
 
 const endOf = (box: Box): number => box.x + box.w;
 const pitchOf = (a: Box, b: Box): number => centreOf(b).y - centreOf(a).y;
@@ -90,7 +91,12 @@ function breaksBefore(rows: Row[], vertical: boolean, running: boolean, isMenu: 
     const list = !vertical && !running && isList(rows, centred);
     const pitches = rows.slice(1).map((row, index) => pitchOf(rows[index], row));
     const usualPitch = quantile(pitches, 0.3, pitch => pitch);
-    const bodyEm = quantile(rows, 0.3, row => row.line.em);
+    const bodyEm = quantile(
+        rows,
+        0.3,
+        row => row.line.em,
+        row => Math.min(3, countLetters(row.line.text)) ** 2,
+    );
     const hasLowerCase = rows.some(row => /\p{Ll}/u.test(row.line.text));
     const isDisplay = ({ line: { text, em } }: Row): boolean => {
         const isExact = SQUARE_LETTER.test(text) || (hasLowerCase && /^\P{Ll}*\p{Lu}{3}\P{Ll}*$/u.test(text));
@@ -102,7 +108,7 @@ function breaksBefore(rows: Row[], vertical: boolean, running: boolean, isMenu: 
         if (isMenu && !ENDS_MID_SENTENCE.test(a.line.text) && !/^\p{Ll}/u.test(b.line.text) && !(running && a.w > 2 * RUNNING_WIDTH.horizontal)) return true;
         // Furigana pushes a balloon's columns apart.
         const sharesTop = vertical && !running && Math.abs(a.x - b.x) < 0.5;
-        if (pitchOf(a, b) > usualPitch * knob('pitch', 1.3) + 0.1 && !sharesTop) return true;
+        if (pitchOf(a, b) > usualPitch * PARAGRAPH_PITCH + 0.1 && !sharesTop) return true;
         if (!vertical && (colourDistance(a.line.ink, b.line.ink) > 220 || (!running && isDisplay(a) !== isDisplay(b)))) return true;
         if (running) return !wraps(rows, index);
         // The lobes of a joined balloon are each set by themselves.

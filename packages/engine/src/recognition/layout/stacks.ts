@@ -3,14 +3,13 @@ import type { Picture } from '../../ports';
 import { colourDistance, distanceAt } from '../colours';
 import { lineBox, mayBeNear, regionFromFrame } from '../frames';
 import type { Job } from '../job';
-import { knob } from '../knob';
 import type { TextLine } from '../lines/read-line';
 import { angleBetween, clamp } from '../numbers';
 import { SQUARE_LETTER } from '../text/characters';
 
 /** From the middle of one line to the middle of the next, in ems. */
-const MAX_PITCH = { vertical: knob('pv', 2.05), square: 2.05, alphabetic: 1.85 };
-const MAX_SIZE_RATIO = knob('ratio', 1.45);
+const MAX_PITCH = { vertical: 2.05, square: 2.05, alphabetic: 1.85 };
+const MAX_SIZE_RATIO = 1.45;
 const MAX_TURN = 12;
 const OTHER_BACKGROUND = 150;
 

@@ -4,14 +4,13 @@ import { regionOfBox } from '../../imaging';
 import type { Size } from '../../page';
 import type { Picture, Region } from '../../ports';
 import type { Job } from '../job';
-import { knob, trace } from '../knob';
 import { type Detector, DETECTOR_STEP, type TextMap } from '../models/detector';
-import { quantile, sum } from '../numbers';
+import { quantile } from '../numbers';
 import { followBend, type Sighting } from './bend';
 import { blobArea, enclose, findBlobs } from './blobs';
 
 /** The pixels of a first look at one page. Japanese lettering is larger than that of alphabets, and needs fewer. */
-const FIRST_PIXELS = { japanese: knob('pixels', 340_000), other: 1_150_000 };
+const FIRST_PIXELS = { japanese: 340_000, other: 1_150_000 };
 /** A longer picture is a strip of several pages. */
 const MAX_PAGE_ASPECT = 2.4;
 const FIRST_MAX_SCALE = 1.25;
@@ -21,12 +20,12 @@ const MAX_MAP_PIXELS = 48_000_000;
 const TILE_PIXELS = 1_200_000;
 const TILE_MAX_SIDE = 1536;
 const TILE_MARGIN = 2 * DETECTOR_STEP;
-const MIN_STRENGTH = knob('strength', 0.45);
+const MIN_STRENGTH = 0.45;
 const MIN_AREA = 8;
 /** Lines thinner than this, in the detector's pixels, run together or get lost. */
-const TOO_THIN = knob('thin', 13);
-const COMFORTABLE = knob('comf', 18);
-const MARGINS = { ends: knob('me', 1.2), besideRow: knob('mr', 1.15), besideColumn: knob('mc', 0.65) };
+const TOO_THIN = 13;
+const COMFORTABLE = 18;
+const MARGINS = { ends: 1.2, besideRow: 1.15, besideColumn: 0.65 };
 
 interface Stretch {
     start: number;
@@ -96,7 +95,6 @@ export async function sightLines(picture: Picture, detector: Detector, language:
     const scale = Math.min(FIRST_MAX_SCALE, Math.sqrt(FIRST_PIXELS[language === 'ja' ? 'japanese' : 'other'] / pagePixels), closest);
     let found = await sight(picture, scale, detector, job);
     const finest = quantile(found, 0.25, region => thicknessOf(region) * (region.height > region.width ? 1.2 : 1), lengthOf) * scale;
-    trace('first', found.length, 'finest', finest.toFixed(1), 'chars', sum(found.map(one => lengthOf(one) / thicknessOf(one))).toFixed(0));
     if (finest < TOO_THIN) {
         // Where nothing was found, the print may be too fine to see at all.
         const closer = Math.min(closest, finest > 0 ? (scale * COMFORTABLE) / finest : Math.min(1, Math.sqrt(FIRST_PIXELS.other / pagePixels)));

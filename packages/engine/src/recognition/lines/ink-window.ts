@@ -1,12 +1,11 @@
 import type { Box } from '../../page';
 import type { Pixels } from '../../ports';
 import { type Colour, colourAt, colourDistance, medianColour } from '../colours';
-import { knob } from '../knob';
 import { sum } from '../numbers';
 import { blobArea, blobBox, findBlobs, type Run } from './blobs';
 
 /** How far from the background's colour towards the ink's a pixel must be. Thin strokes are paler than thick ones. */
-const INK_THRESHOLD = knob('inkT', 0.42);
+const INK_THRESHOLD = 0.42;
 
 /** A connected patch of ink. */
 export interface Stroke extends Box {

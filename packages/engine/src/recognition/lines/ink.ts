@@ -2,19 +2,18 @@ import { type Box, centreOf, growBox, overlapX, overlapY, sharedArea, unionOf } 
 import type { Picture, Region } from '../../ports';
 import { colourDistance } from '../colours';
 import { lineBox, regionFromFrame } from '../frames';
-import { knob } from '../knob';
 import { quantile, sum } from '../numbers';
 import { type Colours, coloursOf, inkBlobs, inkWithin, type Stroke, strokeOf } from './ink-window';
 
 // The window in which a line is examined, in thicknesses of the line as the detector saw it.
-const PIXELS_PER_THICKNESS = knob('ppt', 28);
+const PIXELS_PER_THICKNESS = 28;
 const WINDOW = { above: 0.65, below: 0.3, ends: 2 };
 const MAX_WINDOW_WIDTH = 2400;
 const MAX_WIDENINGS = 2;
 const MIN_CONTRAST = 60;
 /** More ink than this share from outside means that the line lies on artwork. */
 const MAX_FOREIGN_INK = 0.2;
-const MAX_GLYPH_GAP = knob('ggap', 0.7);
+const MAX_GLYPH_GAP = 0.7;
 
 /** A line measured by its ink, which is exact where the detector's outline is rough. */
 export interface Lettering extends Colours {
@@ -69,7 +68,7 @@ function gatherLine(loose: Stroke[], seen: Box, isColumn: boolean, isTaken: (str
     let reach = unionOf(own);
     const beyond = inBand.filter(stroke => !own.includes(stroke) && stroke.area >= 3 && stroke.h < 1.3 * body.h);
     for (const stroke of beyond.sort((a, b) => overlapX(b, reach) - overlapX(a, reach))) {
-        if (-overlapX(stroke, reach) > MAX_GLYPH_GAP * body.h) continue;
+        if (-overlapX(stroke, reach) > MAX_GLYPH_GAP * Math.max(body.h, isColumn ? 0 : 0.8 * seen.h)) continue;
         // The detector often sees a long dash and its marks as a line of their own. Letters stay with the line that they were seen in.
         const isMark = stroke.h < 0.3 * body.h || (stroke.h < 0.5 * body.h && stroke.w > 1.25 * stroke.h);
         if (isTaken(stroke) && !(isColumn && isMark)) continue;

@@ -3,7 +3,6 @@ import type { Reading } from '@facing/contract';
 import type { Point } from '../../page';
 import type { Picture, Region } from '../../ports';
 import { lineBox } from '../frames';
-import { knob } from '../knob';
 import type { Glyph, Reader, Transcript } from '../models/reader';
 import { angleBetween, clamp, sum } from '../numbers';
 import { HAN, heightInEms, SQUARE_LETTER, widthInEms } from '../text/characters';
@@ -35,13 +34,13 @@ export interface StripShape {
 }
 
 /** The recognizer's cost is the strip's area. A tight, low strip reads clean print as well as a full one does. */
-export const QUICK: StripShape = { height: knob('H', 36), stretch: knob('W', 28), margin: knob('py', 0.14) };
+export const QUICK: StripShape = { height: 36, stretch: 28, margin: 0.14 };
 /** Narrow letters need more room than square characters. */
-export const QUICK_FOR_ALPHABETS: StripShape = { height: knob('H3', 36), stretch: knob('W3', 38), margin: 0.14 };
-export const CAREFUL: StripShape = { height: 48, stretch: knob('W2', 42), margin: knob('py2', 0.3) };
+export const QUICK_FOR_ALPHABETS: StripShape = { height: 36, stretch: 38, margin: 0.14 };
+export const CAREFUL: StripShape = { height: 48, stretch: 42, margin: 0.3 };
 /** How much of its em a column's ink is wide. */
-const COLUMN_FILL = { kanji: knob('emk', 0.95), kana: knob('emn', 0.86) };
-const END_MARGIN = knob('px', 0.3);
+const COLUMN_FILL = { kanji: 0.95, kana: 0.86 };
+const END_MARGIN = 0.3;
 const STEP_WIDTH = 8;
 const MAX_STRIP_WIDTH = 4000;
 /** A text this much narrower than its line has lost characters, or is in a script that the recognizer skips. */

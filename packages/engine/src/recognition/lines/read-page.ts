@@ -1,7 +1,6 @@
 import type { Picture, Region } from '../../ports';
 import { boxInFrame, mayBeNear, redirect } from '../frames';
 import type { Job } from '../job';
-import { knob, trace } from '../knob';
 import type { Reader } from '../models/reader';
 import { bestOf, sum } from '../numbers';
 import { type Sighting, straightened } from './bend';
@@ -10,8 +9,8 @@ import { measureInk } from './ink';
 import { CAREFUL, QUICK, QUICK_FOR_ALPHABETS, readLine, type StripShape, type TextLine } from './read-line';
 import { withoutRepeats } from './repeats';
 
-const SURE = knob('sure', 0.9);
-export const LEGIBLE = knob('legible', 0.7);
+const SURE = 0.9;
+export const LEGIBLE = 0.7;
 /** How many of the longest lines decide which recognizer reads the page, and which way up it is. */
 const SAMPLE_LINES = 6;
 /** A later choice must read the sample this much better than an earlier one. */
@@ -54,7 +53,6 @@ export async function readPage(
         const sample = seen.slice(0, SAMPLE_LINES);
         const lines = await job.each(sample, region => read(reader, region, turn));
         const score = sum(lines.map(line => line.legibility * weightOf(line))) / sum(lines.map(weightOf));
-        trace('attempt', turn, score.toFixed(2));
         return { reader, turn, score, lines: new Map(sample.map((region, index) => [region, lines[index]])) };
     }
 
@@ -81,13 +79,6 @@ export async function readPage(
         if (isDoubtful(SURE) && (isPrint || !isDoubtful(0.5))) tries.push(await read(reader, region, turn, CAREFUL));
         if (isDoubtful(LEGIBLE) && isPrint && slenderness(region) < 2.2) tries.push(await read(reader, region, region.angle > 45 ? turn - 90 : turn + 90));
         if (isDoubtful(LEGIBLE) && isPrint && slenderness(region) > 3 && region.angle > 45) tries.push(await read(reader, region, turn + 180));
-        trace(
-            'line',
-            Math.round(region.centre.x),
-            Math.round(region.centre.y),
-            Math.round(region.angle),
-            tries.map(line => `${line.text} ${line.legibility.toFixed(2)} em${line.em.toFixed(0)} s${line.strokes.length}`).join(' | '),
-        );
         return bestOf(tries, line => line.legibility - (line.region.angle === tries[0].region.angle ? 0 : 0.2));
     }
 

@@ -1,5 +1,4 @@
 import { type Box, centreOf, unionOf } from '../../page';
-import { knob, trace } from '../knob';
 import type { Glyph, Transcript } from '../models/reader';
 import { bestOf, sum } from '../numbers';
 import { SQUARE_LETTER } from '../text/characters';
@@ -10,7 +9,7 @@ import { bracketOf, type Mark, markAt } from './column-marks';
 // The recognizer drops marks and small kana, above all in vertical text, or takes them for others. Their ink is plain enough to put that right.
 // Positions are in ems.
 
-const SMALL_KANA = { atMost: knob('small', 0.77), offCentre: knob('off', -0.03), surelyFull: 0.9 };
+const SMALL_KANA = { atMost: 0.77, offCentre: -0.03, surelyFull: 0.9 };
 const MISREAD_MARK = /[\p{P}\p{S}ー一二1lIi]/u;
 const BRACKET = /[\p{Ps}\p{Pe}]/u;
 const KATAKANA = /\p{Script=Katakana}/u;
@@ -113,7 +112,6 @@ export function repairRow({ glyphs }: Transcript, cells: Cell[]): Glyph[] {
             ),
         );
         const count = sum(dots.map(dotsIn));
-        trace('dots', glyphs.map(g => g.char).join(''), JSON.stringify(fromEnd.slice(0, 3).map(c => [c.x, c.w, c.h, middleOf(c)].map(v => +v.toFixed(2)))));
         if (count < 3) return repaired;
         const span = unionOf(dots);
         const kept = repaired.filter(glyph => distanceTo(glyph.at, span) > (/[.…·。]/.test(glyph.char) ? 0.5 : -1));

@@ -1,12 +1,11 @@
 import type { Size } from '../../page';
 import type { Pixels, VisionRuntime } from '../../ports';
-import { knob } from '../knob';
 import { ELEMENT, type GraphWrapping, wrapModel } from './onnx-graph';
 import { pixelFeed, pixelInput } from './pixel-input';
 
 /** The detector takes sides that are a multiple of this. */
 export const DETECTOR_STEP = 32;
-const TEXT_THRESHOLD = knob('thr', 0.2);
+const TEXT_THRESHOLD = 0.2;
 
 /** One byte a pixel. */
 export interface TextMap extends Size {
