@@ -54,6 +54,10 @@ describe('Japanese', () => {
         expect(genders).toEqual({ ノクト: 'male', ミュゼ: 'female' });
     });
 
+    it('takes no loanword or laughter for a name, however often it is a subject', async () => {
+        expect((await castOf('ja', `${'ドアが開いた。スマホが鳴った。'.repeat(4)}\n「ハハハハ」`)).originals).toEqual([]);
+    });
+
     it('presumes no man where the text speaks of a woman', async () => {
         const walk = 'ノクトは歩いた。'.repeat(10);
         expect((await castOf('ja', walk)).genders).toEqual({ ノクト: 'male' });
@@ -93,9 +97,9 @@ describe('Korean', () => {
             강도윤이 물었다.
             "아무것도 아니야, 오빠."
             "서연아, 거짓말하지 마."
-            고양이가 울었다. 카르델 공작은 김 부인에게 검을 건넸다.`,
+            고양이가 울었다. 카르델 공작은 최 부인에게 검을 건넸다.`,
         );
-        expect(genders).toEqual({ 서연: 'female', 강도윤: 'male', 카르델: 'male', '김 부인': 'female' });
+        expect(genders).toEqual({ 서연: 'female', 강도윤: 'male', 카르델: 'male', '최 부인': 'female' });
         expect(speakers).toEqual(['', '강도윤', '', '서연', '강도윤', '']);
     });
 });

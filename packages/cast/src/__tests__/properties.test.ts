@@ -8,7 +8,7 @@ import { castOf, term } from './cast-of';
 const PIECES = [
     ...['"', '“', '”', '«', '»', '「', '」', "'", '— ', ', ', '. ', '。', '：', ' ', '(', '$&', '.*', '\\', '%', '\ud83d', '😀', '・', '·'],
     ...['Nora ', 'Mr. ', 'Dr. ', 'Quill', 'de ', 'said ', 'she ', 'I ', 'the Duchess ', 'constructor', '__proto__', 'Bey '],
-    ...['Зотова ', 'сказал ', 'князь ', 'Ильич', '健太', 'さん', 'リン', 'は言った', '王', '太太', '陈默', '笑道', '서연', '이가 ', '김 부인'],
+    ...['Зотова ', 'сказал ', 'князь ', 'Ильич', '健太', 'さん', 'リン', 'は言った', '王', '太太', '陈默', '笑道', '서연', '이가 ', '최 부인'],
 ];
 const prose = fc.array(fc.constantFrom(...PIECES), { maxLength: 24 }).map(pieces => pieces.join(''));
 const name = fc.array(fc.constantFrom(...PIECES), { minLength: 1, maxLength: 3 }).map(pieces => pieces.join(''));

@@ -42,6 +42,10 @@ describe('who speaks', () => {
         expect(await speakersOf('en', 'Nora read "The Tide" twice that week.')).toEqual(['']);
     });
 
+    it('credits a line to whoever gives their name in it', async () => {
+        expect((await speakersOf('en', `"Who is there?" asked Nora.\n"My name is Torvane."`))[1]).toBe('Torvane');
+    });
+
     it('uses the passages before', async () => {
         const context = ['"Tea?" asked Felix.', '"Please," said Nora.'];
         expect(await speakersOf('en', '"Milk?"\n"No."', { context })).toEqual(['Felix', 'Nora']);
@@ -58,6 +62,10 @@ describe('a first-person narrator', () => {
         const { speakers, names } = await castOf('en', `"Morning, Clara," said Felix.\n"You look awful," I said.\n"Thanks."\n"Sit down."`);
         expect(speakers).toEqual(['Felix', 'Clara', 'Felix', 'Clara']);
         expect(names.find(name => name.original === 'Clara')?.epithets).toEqual(['I']);
+    });
+
+    it('may give her own name', async () => {
+        expect(await speakersOf('en', `My name is Clara Quill, and I hate mornings.\n"Go away," I said.`)).toEqual(['', 'Clara Quill']);
     });
 
     it('is remembered in a chapter that does not name her', async () => {

@@ -52,7 +52,8 @@ export function collectForms(passages: Passage[], tags: (Tag | undefined)[]): Ch
                 forms.set(name.text, form);
                 if (name.title) form.names = [name];
                 form.mentions.push({ reference, passage, part });
-                form.personhood += (reference.personhood ?? 0) + (speaking.get(reference) ?? 0);
+                form.personhood +=
+                    (reference.personhood ?? 0) + (speaking.get(reference) ?? 0) + (reference.introduces && name.personhood >= 0 ? PERSON.hint : 0);
                 if (reference.epithet) form.epithets.add(reference.epithet);
                 addEvidence(form, reference.lean);
                 const noun = appositionOf(passages[passage].text, part.references, at);

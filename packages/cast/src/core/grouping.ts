@@ -1,7 +1,7 @@
 import { type GlossaryTerm, REQUEST_LIMITS } from '@facing/contract';
 import { formsOf } from '@facing/contract/names';
 
-import { capitalize, maxBy, pushTo } from './collections';
+import { maxBy, pushTo } from './collections';
 import { PERSON } from './evidence';
 import { fitOf } from './fit';
 import type { Character, PersonName, Profile } from './types';
@@ -53,12 +53,6 @@ export function groupForms(forms: Character[], known: GlossaryTerm[], profile: P
     }
     for (const character of characters) for (const name of character.names) index(character, name);
 
-    // The glossary may know Dr. Hale as "the Doctor" only.
-    const knownByRole = ({ epithets, mentions }: Character): Character | undefined =>
-        [...epithets]
-            .flatMap(epithet => byText.get(capitalize(epithet)) ?? [])
-            .find(holder => holder.names.length === 1 && holder.mentions.length > 0 && mentions.length > 1);
-
     const unlisted: Character[] = [];
     for (const form of forms) {
         const listed = byText.get(form.names[0].text);
@@ -73,7 +67,7 @@ export function groupForms(forms: Character[], known: GlossaryTerm[], profile: P
         if (name.role && byWord.get(name.role)?.some(holdsRole)) continue;
         const namesakes = new Set(keysOf(name).flatMap(key => byWord.get(key) ?? []));
         const fits = [...namesakes].map(character => ({ character, fit: fitOf(form, character, profile) })).filter(({ fit }) => fit > 0);
-        const owner = maxBy(fits, ({ character, fit }) => fit - 1 / (2 + character.mentions.length))?.character ?? knownByRole(form);
+        const owner = maxBy(fits, ({ character, fit }) => fit - 1 / (2 + character.mentions.length))?.character;
         const isStraySurname =
             form.mentions.length < FEWEST_OF_SURNAME && [...namesakes].some(({ names }) => name.lone && names.some(({ family }) => family === name.lone));
         if (owner) absorb(owner, form);

@@ -5,7 +5,7 @@ import type { Character, Passage } from './types';
 /** The epithet under which a glossary remembers who tells the story. */
 export const NARRATOR = 'I';
 
-const SCORE = { remembered: 6, addressedInReply: 2, addressed: 0.5, narrated: -1, acts: -3, enough: 2 } as const;
+const SCORE = { remembered: 6, namesSelf: 4, addressedInReply: 2, addressed: 0.5, narrated: -1, acts: -3, enough: 2 } as const;
 /** A line this little longer than a name is a cry, and may be any foreign word. */
 const CRY = 4;
 
@@ -21,7 +21,8 @@ export function findNarrator(passages: Passage[], tags: (Tag | undefined)[], cha
     for (const character of characters) {
         if (character.epithets.has(NARRATOR)) addTo(scores, character, SCORE.remembered);
         for (const { reference, passage, part } of character.mentions) {
-            if (!part.spoken) addTo(scores, character, reference.role === 'subject' ? SCORE.acts : SCORE.narrated);
+            if (reference.introduces && (!part.spoken || speaksAt(passage))) addTo(scores, character, SCORE.namesSelf);
+            else if (!part.spoken) addTo(scores, character, reference.role === 'subject' ? SCORE.acts : SCORE.narrated);
             else if (reference.role !== 'address' || !firstPerson || part.text.length <= reference.end - reference.start + CRY) continue;
             else if (speaksAt(passage)) addTo(scores, character, SCORE.acts);
             else addTo(scores, character, speaksAt(passage - 1) || speaksAt(passage + 1) ? SCORE.addressedInReply : SCORE.addressed);

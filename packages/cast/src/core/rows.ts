@@ -6,11 +6,17 @@ import type { Character, Passage, PersonName } from './types';
 
 const EXCERPT = 160;
 
-/** The fullest form that the chapter uses more than in passing. */
-export function originalOf({ term, names, mentions }: Character): string {
-    if (term) return term.original;
+function usesOf({ mentions }: Character): Map<string, number> {
     const uses = new Map<string, number>();
     for (const { reference } of mentions) addTo(uses, reference.name!.text);
+    return uses;
+}
+
+/** The fullest form, and of equally full ones the commonest. */
+export function originalOf(character: Character): string {
+    const { term, names } = character;
+    if (term) return term.original;
+    const uses = usesOf(character);
     const fullness = ({ given, middle, family, title }: PersonName): number => [given, middle, family].filter(Boolean).length + (title && !given ? 0.5 : 0);
     return maxBy(names, name => Math.max(1, fullness(name)) - 0.4 / (1 + (uses.get(name.text) ?? 0)))!.text;
 }
@@ -34,10 +40,11 @@ function exampleOf({ mentions }: Character, passages: Passage[]): string {
 
 /** What the review shows of a character. `line` is something that they say. */
 export function rowOf(character: Character, passages: Passage[], line: string, spell: (form: string) => string): FoundName {
-    const original = originalOf(character);
+    const [original, uses] = [originalOf(character), usesOf(character)];
     const spelled = (form: string): string => spell(form).slice(0, REQUEST_LIMITS.nameLength).trim() || form;
     const aliases = [...new Set(character.names.flatMap(name => [name.text, name.implies ?? name.text]))]
         .filter(text => text !== original)
+        .sort((a, b) => (uses.get(b) ?? 0) - (uses.get(a) ?? 0))
         .slice(0, REQUEST_LIMITS.aliases);
     return {
         original,

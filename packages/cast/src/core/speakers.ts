@@ -15,7 +15,7 @@ interface Reading {
     previous?: Reading;
 }
 
-const SCORE = { goesOn: 7, speaksTwice: -3.5, speaksAgain: 0.6, replies: 2.4, repliesWhenCalled: 3.4, callsLastSpeaker: 1.8, wrongAddress: -1.5 } as const;
+const SCORE = { goesOn: 7, speaksTwice: -2.5, speaksAgain: 0.6, replies: 2.4, repliesWhenCalled: 3.4, callsLastSpeaker: 1.8, wrongAddress: -1.5 } as const;
 /** Narration between two lines loosens turn-taking by this much a sentence. */
 const LOOSENS = 0.25;
 const READINGS_KEPT = 24;

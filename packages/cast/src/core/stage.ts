@@ -22,6 +22,7 @@ export interface Stage {
 const PRESENCE = { subject: 1, narrated: 0.4, addressed: 1.5, spokenOf: 0.02, guessed: 0.3 } as const;
 /** How many of the people last named a pronoun may go back to. */
 const IN_FOCUS = 6;
+const RECURRING = 2;
 const FOCUS_FADES = 0.6;
 const FOCUS_OF_OBJECT = 0.25;
 
@@ -56,6 +57,9 @@ export function setStage(passages: Passage[], characters: Character[], storytell
         return maxBy(fitting, actor => focus.get(actor)! * (actor.sex ? 1 : 0.5));
     };
 
+    // A stranger who keeps coming up is as present as anybody with a name.
+    const appearances = new Map<Actor, number>();
+    const recurs = (actor: Actor): boolean => appearances.get(actor)! >= RECURRING;
     const talkedAbout: Presence = passages.map(() => new Map());
     const presence = passages.map(({ parts }, index) => {
         const present = new Map<Actor, number>();
@@ -68,10 +72,11 @@ export function setStage(passages: Passage[], characters: Character[], storytell
                 const actor = actorOf.get(reference) ?? guess(reference, spoken);
                 if (!actor) continue;
                 actorOf.set(reference, actor);
+                if (reference.kind === 'noun' && reference.role === 'subject') addTo(appearances, actor);
                 if (spoken && reference.role !== 'address') talkedAbout[index].set(actor, 1);
                 const inNarration = reference.role === 'subject' ? PRESENCE.subject : PRESENCE.narrated;
                 const inSpeech = reference.role === 'address' ? PRESENCE.addressed : PRESENCE.spokenOf;
-                const certainty = reference.kind !== 'pronoun' && reference.kind !== 'narrator' && actor.character ? 1 : PRESENCE.guessed;
+                const certainty = reference.kind !== 'pronoun' && reference.kind !== 'narrator' && (actor.character || recurs(actor)) ? 1 : PRESENCE.guessed;
                 addTo(present, actor, (spoken ? inSpeech : inNarration) * certainty);
                 if (!spoken && actor !== narrator && (focus.has(actor) || focus.size < 2 * IN_FOCUS))
                     addTo(focus, actor, reference.role === 'subject' ? 1 : FOCUS_OF_OBJECT);

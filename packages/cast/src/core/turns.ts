@@ -30,6 +30,7 @@ const SCORE = {
     introduced: 1.6,
     reportedAfter: 4,
     actsAfter: 0.8,
+    namesSelf: 5,
     addressed: -7,
     spokenOf: -2.5,
     nobodyKnown: -1,
@@ -70,7 +71,9 @@ function cluesInLine(passage: Passage, stage: Stage): Pick<Turn, 'scores' | 'add
         const addresses = reference.role === 'address';
         if (addresses && !actor) clues.addresseeSex ??= sexOf(reference.lean ?? reference.name?.lean);
         if (addresses && actor) clues.addressee = actor;
-        if (actor) clues.scores.set(actor, Math.min(clues.scores.get(actor) ?? 0, addresses ? SCORE.addressed : SCORE.spokenOf));
+        if (actor && reference.introduces) clues.scores.set(actor, SCORE.namesSelf);
+        else if (actor && clues.scores.get(actor) !== SCORE.namesSelf)
+            clues.scores.set(actor, Math.min(clues.scores.get(actor) ?? 0, addresses ? SCORE.addressed : SCORE.spokenOf));
     }
     return clues;
 }
@@ -125,6 +128,7 @@ export function findTurns(passages: Passage[], tags: (Tag | undefined)[], stage:
         for (const actor of [
             ...(continues ? [] : topKeys(scene, CANDIDATES)),
             ...(tagged ? [tagged] : []),
+            ...topKeys(clues, 1),
             ...(continues ? turns.at(-1)!.scores.keys() : []),
             nobodyKnown,
         ]) {

@@ -44,7 +44,7 @@ export interface Reference extends Span {
     personhood?: number;
     /** A rank or trade: one that stands with a name, or a noun that may be a stranger's. */
     epithet?: string;
-    /** Somebody is presented by this name, so one mention is enough. */
+    /** The one who speaks or narrates gives this as their own name. */
     introduces?: boolean;
     /** "Our hero". */
     leads?: boolean;

@@ -75,6 +75,7 @@ function evidenceOf({ before, after }: Surroundings, role: Reference['role']): E
     const isPlace = /[在到往至]$/.test(before) || /^[府城国县州山寺庙街镇村]/.test(after);
     return {
         lean: (titled || leanOfNounBefore(before) || leanOfNounAfter(after) || leanOfSpouse(after) || (COURTESY_NAME.test(before) ? MALE : 0)) * USE.apposition,
+        introduces: /我(?:叫|是|的名字[叫是])$/.test(before) && !after.startsWith('的'),
         personhood:
             titled || KIN_FOLLOWS.test(after) ? PERSON.hint : role === 'subject' ? asSubject : role === 'address' ? USE.address : isPlace ? USE.inPlace : 0,
     };

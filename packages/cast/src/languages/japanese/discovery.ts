@@ -12,6 +12,8 @@ const KANJI_BEFORE_HONORIFIC = /(?<!\p{Script=Han})(\p{Script=Han}{2,3}?)(?:さ�
 const COMMON_BEFORE_HONORIFIC =
     /^[おご御]?(?:[奥皆客神仏姫嬢婆爺兄姉父母坊上殿貴諸細主暴若何同左模有赤]|.*[屋者員手人長]|みな|かみ|たく|おく|かあ|とう|にい|ねえ|じい|ばあ|おじ|おば|おっ|あか|苦労|疲れ|馳走|世話|互い|前|まえ|日|月|星|陰|かげ|気の毒|っか|ぼっ|坊っ)$/;
 const FAMILIAR_HONORIFIC = /^(?:さん|くん|君|ちゃん|さま|様(?![子々])|先輩|氏|嬢)/;
+/** Laughter, and the polite prefix alone or in "you". */
+const NO_NAME = /(.)\1\1|^[お御]前?$/;
 const NOT_SPEAKERS = setOf(
     '声 顔 目 眼 口 手 心 気 胸 頭 体 話 言葉 返事 今 今度 今日 後 時 事 方 音 名 名前 問題 理由 意味 答え 様子 表情 視線 電話 手紙 最後 最初 本当 実 一人',
 );
@@ -94,7 +96,7 @@ function katakanaPersonhood(tokens: Token[]): number {
 export function discoverNames(texts: string[], tokens: Token[][], analyse: (word: string) => Token[]): Map<string, number> {
     const names = new Map<string, number>();
     const propose = (name: string, personhood: number): void => {
-        if (name && !PERSON_WORDS.has(name) && !(/^[ぁ-ん]+$/.test(name) && COMMON_BEFORE_HONORIFIC.test(name)))
+        if (name && !PERSON_WORDS.has(name) && !NO_NAME.test(name) && !(/^[ぁ-ん]+$/.test(name) && COMMON_BEFORE_HONORIFIC.test(name)))
             names.set(name, Math.max(personhood, names.get(name) ?? -Infinity));
     };
     const speeches = new Map<string, number>();

@@ -19,7 +19,8 @@ const FOREIGN_ENDINGS = {
     male: /(?:ウス|オス|[トロコノドモポソ]ス|スキー|ヴィッ?チ|ベルト|[ァナハワ]ー?ル?ド)$/,
     female: /(?:[リシィニミフビ]ア|[ーリレィン]ナ|[ーン]ヌ|ーゼ|ッタ)$/,
 };
-const USE = { subject: 0.5, address: 0.7, inPlace: -1, apposition: 3 } as const;
+const HUMAN_ACT = /[思考見眺頷歩走座泣驚怒黙顔首手目眼息]|うなず|だま/;
+const USE = { acts: 0.7, subject: 0.15, address: 0.7, inPlace: -1, apposition: 3 } as const;
 
 /** In the classical written language 彼 stands for women too. */
 const CLASSICAL_WORDS = new Map<string, PersonWord>([...PERSON_WORDS, ['彼', { kind: 'pronoun' }]]);
@@ -63,13 +64,24 @@ function roleOf({ before, after, spoken }: Surroundings): Reference['role'] {
 function evidenceOf({ before, after }: Surroundings, role: Reference['role']): Evidence {
     const honorific = HONORIFIC.exec(after)?.[0] ?? '';
     const rest = after.slice(honorific.length);
-    const introduces = /^(?:でございます|と申し|とい[いう](?:ます|者|名))/.test(after);
+    const introduces =
+        /^(?:でございます|と申しま|と[い言]います)/.test(after) ||
+        (/(?:[俺僕私]|わたし|おれ|ぼく)(?:の名前?)?は、?$/.test(before) && /^(?:です|だ|[。、])/.test(after));
     // In 妹の友達 the noun owns what follows; only kinship and rank stand in apposition to a name.
     const described = (leanOfNounBefore(before) || leanOfNounAfter(rest) || leanOfSpouse(rest)) * USE.apposition;
-    const ofRole = role === 'subject' ? USE.subject : role === 'address' ? USE.address : /^(?:へ|で[^あすしも]|まで|に[行着住])/.test(rest) ? USE.inPlace : 0;
+    const ofRole =
+        role === 'subject'
+            ? HUMAN_ACT.test(after) || SPEECH_VERB.test(after)
+                ? USE.acts
+                : USE.subject
+            : role === 'address'
+              ? USE.address
+              : /^(?:へ|で[^あすしも]|まで|に[行着住])/.test(rest)
+                ? USE.inPlace
+                : 0;
     return {
         lean: (HONORIFICS.get(honorific) ?? 0) + described,
-        personhood: honorific || introduces ? PERSON.likely + PERSON.hint / 2 : ofRole + (described && role === 'subject' ? PERSON.hint : 0),
+        personhood: honorific || introduces ? PERSON.likely + PERSON.hint / 2 : ofRole + (described && role === 'subject' ? PERSON.likely : 0),
         introduces,
         epithet: PERSON_WORDS.get(honorific)?.epithet,
     };
@@ -105,6 +117,7 @@ function findReferences(paragraphs: Paragraph[], known: string[]): Reference[][]
 export const profile: Profile = {
     findReferences,
     parseName,
+    variantsOf: given => (/^[お御]../.test(given) ? [given.slice(1)] : []),
     reportsSpeech: sentence => SPEECH_VERB.test(sentence),
     quotative: /^(?:と(?!ころ|き|も|て|う|に|な|り)|って|そう[言い云])/,
     voiceOf: voiceReader(

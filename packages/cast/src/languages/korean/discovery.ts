@@ -43,7 +43,7 @@ function personhoodOf(stem: string, kind: ReturnType<typeof kindOf>, timesPerson
     if (kind === 'proper') return timesPersonal || timesSubject > 1 ? PERSON.hint : 0;
     if (kind === 'ordinary') return timesPersonal > 1 && timesSubject > 1 ? PERSON.unlikely : undefined;
     const isUsedAsName = timesPersonal ? timesSubject > 0 || kind === 'unknown' : timesSubject > 2 && (kind === 'unknown' || given.length === 2);
-    return isUsedAsName ? PERSON.hint / 2 : undefined;
+    return isUsedAsName ? PERSON.hint : undefined;
 }
 
 /** The forms that may be names, each with how much the form alone suggests a person. */
@@ -58,7 +58,7 @@ export function discoverNames(texts: string[]): Map<string, number> {
             if (title !== '님' && (spaced || title.length > 1 || title === '씨')) names.set(form, ALSO_DETERMINER.test(surname) ? -PERSON.hint : PERSON.likely);
         }
         for (const { 0: word, index } of text.matchAll(WORD)) {
-            const titled = TITLE_FOLLOWS.test(text.slice(index + word.length, index + word.length + 12));
+            const titled = !/[가는를의]$/.test(word) && TITLE_FOLLOWS.test(text.slice(index + word.length, index + word.length + 12));
             const { stem, familiar } = titled ? { stem: word, familiar: false } : stemOf(word, isOrdinary);
             if (titled || familiar || TO_A_PERSON.test(word)) addTo(personal, stem);
             if (stem !== word && /[은는이가아야]$/.test(word)) addTo(subjects, stem);

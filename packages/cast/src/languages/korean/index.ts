@@ -11,6 +11,8 @@ import { ENGLISH_TITLES, GIVEN_ENDINGS, LIKELY_ENDINGS, PARTICLE, PERSON_WORDS, 
 const TITLED = new RegExp(`^(${SURNAME.source.slice(1)}) ?(${TITLE})$`);
 const TITLE_AFTER = new RegExp(`^이? ?(${TITLE})님?(?=${PARTICLE}?(?![가-힣]))`);
 const PERSON_WORD = new RegExp(`(?<![가-힣])${anyOf(PERSON_WORDS.keys())}(?=${PARTICLE}(?![가-힣])|[,!?])`, 'g');
+/** The 이 that only a given name takes before its particle. */
+const FAMILIAR = /^이[는가를의도와](?![가-힣])/;
 const USE = { subject: 0.5, address: 1, toPerson: 1.5, inPlace: -1.5, apposition: 3 } as const;
 
 const NOUNS = nounLeans(PERSON_WORDS);
@@ -52,8 +54,17 @@ function evidenceOf({ before, after }: Surroundings, role: Reference['role']): E
     const ofParticle = /^이?(?:에게|한테|께서|더러)/.test(after) ? USE.toPerson : /^(?:에(?!게)|으?로)/.test(after) ? USE.inPlace : 0;
     return {
         lean: (TITLES.get(title) || leanOfNounBefore(before) || leanOfNounAfter(after) || leanOfSpouse(after)) * USE.apposition,
-        personhood: title ? PERSON.likely : role === 'subject' ? USE.subject : role === 'address' ? USE.address : ofParticle,
+        personhood: title
+            ? PERSON.likely
+            : FAMILIAR.test(after)
+              ? PERSON.hint
+              : role === 'subject'
+                ? USE.subject
+                : role === 'address'
+                  ? USE.address
+                  : ofParticle,
         epithet: PERSON_WORDS.get(title)?.epithet,
+        introduces: /^이?라고 (?:합니다|해요)/.test(after) || /(?:내|제) 이름은 $/.test(before),
     };
 }
 

@@ -1,4 +1,5 @@
-import { inflectionsOf } from '../../../../contract/src/names/inflection';
+import { inflectionsOf } from '@facing/contract/names';
+
 import { addTo, listOf, maxBy, memoize } from '../../core/collections';
 import { FEMALE, GENDER, MALE } from '../../core/evidence';
 import type { Lean } from '../../core/types';
@@ -37,7 +38,7 @@ export function createDecliner(surfaces: Set<string>, known: Set<string>, gramma
         const bases = new Set([surface]);
         for (let cut = 1; cut <= Math.min(LONGEST_ENDING, surface.length - 1); cut++) {
             for (const base of endings.map(ending => surface.slice(0, -cut) + ending)) {
-                if (!/ь[йьа]$/.test(base) && inflectionsOf(base.toLowerCase(), grammar.code).includes(surface.toLowerCase())) bases.add(base);
+                if (!/ь[йьа]$|иа$/.test(base) && inflectionsOf(base.toLowerCase(), grammar.code).includes(surface.toLowerCase())) bases.add(base);
             }
         }
         return [...bases];
@@ -50,7 +51,7 @@ export function createDecliner(surfaces: Set<string>, known: Set<string>, gramma
         const readings = (oblique ? basesOf(surface) : [surface]).map(base => {
             const { lean, personhood, part } = grammar.lexicon.lookUp(base);
             const others = Math.max(0, (support.get(base) ?? 0) - share(surface, base));
-            const asWritten = base === surface ? SCORE.asWritten + (oblique ? SCORE.undeclined : 0) : 0;
+            const asWritten = base === surface ? SCORE.asWritten + (oblique || (!part && NEVER_NOMINATIVE.test(base)) ? SCORE.undeclined : 0) : 0;
             const unheardOf = base !== surface && !part && !others && !known.has(base);
             const fit = Math.abs(lean) >= GENDER.likely && lean * sex < 0 ? SCORE.wrongSex : 0;
             return {

@@ -1,4 +1,5 @@
-import { inflectionsOf } from '../../../../contract/src/names/inflection';
+import { inflectionsOf } from '@facing/contract/names';
+
 import { listOf, memoize, pairsOf, setOf, tableOf } from '../../core/collections';
 import { FEMALE, MALE } from '../../core/evidence';
 import type { Lean, Reference } from '../../core/types';

@@ -70,7 +70,21 @@ function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar,
     const use = personhoodOfUse(words, run, role, grammar);
     const agrees = role === 'subject' && verb && name.personhood > 0 ? USE.acts : 0;
     const lean = sex * (GENDER.enough + GENDER.hint) + (role === 'subject' ? verb * USE.agreement : 0);
-    return { ...span, kind: 'name', role, name, lean, epithet, personhood: name.personhood <= PERSON.unlikely && use === USE.acts ? 0 : use + agrees };
+    const leadIn = words
+        .slice(Math.max(0, first - 3), first)
+        .map(word => word.written.toLowerCase())
+        .join(' ');
+    const introduces = !words[first].before.trim() && !words[last].possessive && grammar.table.selfNaming?.test(leadIn);
+    return {
+        ...span,
+        kind: 'name',
+        role,
+        name,
+        lean,
+        epithet,
+        introduces,
+        personhood: name.personhood <= PERSON.unlikely && use === USE.acts ? 0 : use + agrees,
+    };
 }
 
 function wordReference(words: Word[], at: number, clauseTaken: boolean, grammar: Grammar): Reference | undefined {

@@ -17,7 +17,8 @@ export interface Usage {
 
 /** Headings capitalise any word. */
 function isHeading(words: Word[]): boolean {
-    return words.length <= LONGEST_HEADING && !/[.,!?…:;"”»’'—]/.test(words.at(-1)?.after ?? '') && words.every(word => word.capital || word.text.length < 5);
+    if (words.length > LONGEST_HEADING || !words.every(word => word.capital || word.text.length < 5)) return false;
+    return words[0]?.lower === 'chapter' || !/[.,!?…:;"”»’'—]/.test(words.at(-1)?.after ?? '');
 }
 
 export function usageOf(paragraphs: Word[][], knownWords: string[]): Usage {
@@ -98,6 +99,7 @@ export function findRuns(words: Word[], usage: Usage, grammar: Grammar): Run[] {
         if (!run.core.length && run.titles.length > 1 && run.titles.at(-1)!.capital && grammar.personWords.get(run.titles[0].lower)?.title)
             run.core.push(run.titles.pop()!);
         if (!run.core.length && !run.titles.some(title => title.capital && !title.opensSentence)) continue;
+        if (run.core.length && run.core.every(word => word.text.length === 1)) continue;
         run.last = at - 1;
         runs.push(run);
         first = run.last;

@@ -31,6 +31,8 @@ export interface LanguageTable {
     /** A regular expression's source for whole words. */
     speechVerbs: string;
     reaction?: RegExp;
+    /** The words with which people give their own name. */
+    selfNaming?: RegExp;
     articles?: string;
     /** Words that may come between a verb or a comma and the name: "said poor Tom", "yes, my dear Tom". */
     modifiers: string;
@@ -86,6 +88,8 @@ export interface SpacedLanguage {
 }
 
 export interface Word extends Span {
+    /** With any clitic. */
+    written: string;
     text: string;
     lower: string;
     /** The punctuation and spaces on each side. */

@@ -37,6 +37,7 @@ export function wordsOf(paragraph: Paragraph, grammar: Grammar): Word[] {
         words.push({
             start: index + elided,
             end: index + elided + bare.length,
+            written: whole,
             text: bare,
             lower,
             before,

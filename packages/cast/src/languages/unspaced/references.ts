@@ -1,6 +1,8 @@
 import type { LanguageCode } from '@facing/contract';
 import { createNameMatcher } from '@facing/contract/names';
 
+import { pushTo } from '../../core/collections';
+import { PERSON } from '../../core/evidence';
 import { speechCursor } from '../../core/quotes';
 import type { Paragraph, PersonName, Reference, Span } from '../../core/types';
 
@@ -28,14 +30,32 @@ export interface Reader {
 }
 
 const REACH = 16;
+const FEWEST_ACTS = 3;
 
 export function spansOf(text: string, pattern: RegExp): Span[] {
     return Array.from(text.matchAll(pattern), found => ({ start: found.index, end: found.index + found[0].length }));
 }
 
+/** Things are subjects too, so however often an ordinary word is one, that makes no person of it. */
+function weighed(name: PersonName, evidence: Evidence): Evidence {
+    const { personhood = 0 } = evidence;
+    return name.personhood < 0 && personhood > 0 && personhood < PERSON.hint ? { ...evidence, personhood: 0 } : evidence;
+}
+
+/** These languages repeat "Mother" or "the old woman" where English has a name, so a noun that keeps acting is somebody of its own. */
+function markStandingNouns(paragraphs: Paragraph[], references: Reference[][]): void {
+    const uses = new Map<string, Reference[]>();
+    references.forEach((line, index) =>
+        line.forEach(reference => reference.kind === 'noun' && pushTo(uses, paragraphs[index].text.slice(reference.start, reference.end), reference)),
+    );
+    for (const [noun, occurrences] of uses) {
+        if (occurrences.filter(({ role }) => role === 'subject').length >= FEWEST_ACTS) for (const reference of occurrences) reference.epithet = noun;
+    }
+}
+
 export function readReferences(paragraphs: Paragraph[], reader: Reader): Reference[][] {
     const findNames = createNameMatcher(reader.names, reader.code);
-    return paragraphs.map((paragraph, index) => {
+    const found = paragraphs.map((paragraph, index) => {
         const { text } = paragraph;
         const isSpoken = speechCursor(paragraph);
         const spans: (Span & { owner?: PersonName })[] = [...findNames(text), ...reader.findWords(text, index)];
@@ -46,9 +66,11 @@ export function readReferences(paragraphs: Paragraph[], reader: Reader): Referen
             if (previous && (start < previous.end || (!name && previous.name && !text.slice(previous.end, start).trim()))) continue;
             const around = { before: text.slice(Math.max(0, start - REACH), start), after: text.slice(end, end + REACH), spoken: isSpoken(start) };
             const role = reader.roleOf(around);
-            if (name) references.push({ start, end, kind: 'name', name, role, ...reader.evidenceOf(around, role) });
+            if (name) references.push({ start, end, kind: 'name', name, role, ...weighed(name, reader.evidenceOf(around, role)) });
             else if (!around.spoken || role === 'address') references.push({ start, end, role, ...reader.words.get(text.slice(start, end))! });
         }
         return references;
     });
+    markStandingNouns(paragraphs, found);
+    return found;
 }

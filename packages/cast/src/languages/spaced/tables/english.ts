@@ -37,6 +37,7 @@ export const ENGLISH: LanguageTable = {
     reaction:
         /\b(?:no (?:answer|reply)|(?:not|n['’]t) (?:answer|reply|speak|respond)|silent|said nothing|(?:replied|answered|said|assured \w+) that|bowed|assented)\b/,
     articles: 'the a an',
+    selfNaming: /(?:^| )(?:my name is|my name['’]s|call me|i am|i['’]m)$/,
     modifiers: 'my his her our your their dear dearest darling poor old young little good sweet other elder younger',
     prepositions: 'to of for with by from on upon about like towards toward against than without behind beside over between after before under past around',
     placePrepositions: 'in into near at through across',
@@ -45,7 +46,8 @@ export const ENGLISH: LanguageTable = {
         place gardens garden cottage farm manor tower palace temple company society club guild sect clan day eve`,
     placeOpeners: 'st saint north south east west new cape fort port lake mount river isle hotel castle',
     notNames: `god heaven heavens christ jesus providence almighty christmas easter bible chapter book part volume majesty highness excellency honour honor
-        monday tuesday wednesday thursday friday saturday sunday january february september october november december july oh ah ok okay`,
+        monday tuesday wednesday thursday friday saturday sunday january february september october november december july oh ah ok okay
+ is was are it you we they yes no and but or that this what who how why not`,
     particles: 'de van von der du la le di da del bin ibn des',
     clitics: /['’](?:s|ll|d|m|ve|re)$|-(?:san|kun|chan|sama|senpai|sensei|dono|ssi|nim|like)(?:['’]s)?$/,
 };

@@ -22,6 +22,7 @@ export const GERMAN: LanguageTable = {
     placeWords: 'straße platz berg see stadt sankt',
     notNames: 'gott gottes himmel christus weihnachten ihnen ihr kapitel',
     particles: 'von van',
+    selfNaming: /(?:^| )(?:ich heiße|mein name ist|ich bin)$/,
     capitalizesNouns: true,
 };
 

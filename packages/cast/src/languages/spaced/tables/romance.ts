@@ -13,6 +13,7 @@ export const SPANISH: LanguageTable = {
     speechVerbs:
         'dijo dije dice (?:pregunt|contest|exclam|grit|susurr|murmur|replic|explic|continu|coment|pens|afirm|observ|agreg)[óéa] (?:respond|añad|insist|repit|interrump)(?:ió|í|e) repuso',
     articles: 'el la los las un una',
+    selfNaming: /(?:^| )(?:me llamo|mi nombre es)$/,
     modifiers: 'mi su querido querida pobre viejo vieja',
     prepositions: 'a al de del con para por sin sobre hacia',
     placePrepositions: 'en desde',
@@ -53,6 +54,7 @@ export const FRENCH: LanguageTable = {
     firstPerson: 'je moi',
     speechVerbs: `di[ts] fi[ts] (?:répond|repr)i[ts] répond (?:demand|s['’]écri|cri|murmur|ajout|répliqu|continu|expliqu|s['’]exclam|chuchot|répét|soupir|déclar|lanç|pens)(?:a|ai|e)`,
     articles: 'le la les un une',
+    selfNaming: /(?:^| )(?:je m['’]appelle|mon nom est)$/,
     modifiers: 'mon ma son sa cher chère pauvre vieux vieille petit petite jeune',
     prepositions: 'à de du avec pour par sans sur vers chez',
     placePrepositions: 'en dans au',
@@ -74,6 +76,7 @@ export const ITALIAN: LanguageTable = {
     speechVerbs:
         '(?:diss|chies|rispos|aggiuns|ripres|fec|interrupp)[ei] dice chiede risponde (?:domand|esclam|grid|sussurr|mormor|replic|spieg|continu|comment|pens|osserv|url)(?:ò|ai|a)',
     articles: 'il lo la i gli le un una',
+    selfNaming: /(?:^| )(?:mi chiamo)$/,
     modifiers: 'mio mia suo sua caro cara povero povera vecchio vecchia',
     prepositions: 'a ad al di del da con per su senza verso',
     placePrepositions: 'in nel nella',
