@@ -11,6 +11,8 @@ const KINDS = {
     danger: { mode: 'contained', fill: 'coral', text: 'on-coral' },
 } as const satisfies Record<string, { mode: string; fill: ColourName | null; text: ColourName }>;
 
+const SMALL_LABEL = { fontSize: TYPE_SCALE.caption.fontSize, letterSpacing: 0.6 };
+
 export interface ActionButtonProps {
     label: string;
     onPress: () => void;
@@ -45,10 +47,10 @@ export function ActionButton({ label, onPress, kind = 'main', icon, busy, disabl
                 fill && { flexGrow: 1 },
                 raised && { boxShadow: `${METRICS.lift}px ${METRICS.lift}px 0 ${palette['lime-haze']}` },
             ]}
-            contentStyle={{ minHeight: small ? METRICS.target : METRICS.control, paddingHorizontal: small ? 6 : 0 }}
+            contentStyle={{ minHeight: small ? METRICS.target : METRICS.control, paddingHorizontal: small ? 2 : 0 }}
             labelStyle={{ fontSize: 18 }}
         >
-            <AppText variant="action" colour={disabled ? 'ink-faint' : look.text} style={small && { fontSize: TYPE_SCALE.caption.fontSize }}>
+            <AppText variant="action" colour={disabled ? 'ink-faint' : look.text} style={small && SMALL_LABEL}>
                 {label}
             </AppText>
         </Button>

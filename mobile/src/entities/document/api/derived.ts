@@ -21,7 +21,7 @@ export async function reindexPage(sql: Sql, documentId: string, index: number): 
 /** Brings a document's totals, and the status of its chapters (or just one), in line with its pages. */
 export async function tallyDocument(sql: Sql, documentId: string, chapterId: string | null = null): Promise<void> {
     await sql.run(
-        `UPDATE documents SET (wordCount, progress) = (SELECT total(words), total(status = 'translated') / count(*) FROM pages WHERE documentId = ?1) WHERE id = ?1`,
+        `UPDATE documents SET (wordCount, progress) = (SELECT total(words), total(status = 'translated') / count(*) FROM pages WHERE documentId = documents.id) WHERE id = ?`,
         documentId,
     );
     await sql.run(
@@ -33,7 +33,7 @@ export async function tallyDocument(sql: Sql, documentId: string, chapterId: str
                 WHEN max(pages.queued) THEN 'translating'
                 ELSE 'untranslated'
             END FROM pages WHERE chapterId = chapters.id
-        ) WHERE documentId = ?1 AND (?2 IS NULL OR id = ?2)`,
+        ) WHERE documentId = ? AND id = coalesce(?, id)`,
         documentId,
         chapterId,
     );

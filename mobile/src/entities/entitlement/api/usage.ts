@@ -25,8 +25,9 @@ export async function saveUsage(usage: UsageDay): Promise<void> {
 
 async function addUsage(date: string, pages: number, words: number, shortcutUses: number): Promise<void> {
     await db.run(
-        `INSERT INTO usage_days VALUES (?1, ?2, ?3, ?4)
-         ON CONFLICT DO UPDATE SET localPages = localPages + ?2, localWords = localWords + ?3, shortcutUses = shortcutUses + ?4`,
+        `INSERT INTO usage_days VALUES (?, ?, ?, ?)
+         ON CONFLICT DO UPDATE SET
+            localPages = localPages + excluded.localPages, localWords = localWords + excluded.localWords, shortcutUses = shortcutUses + excluded.shortcutUses`,
         date,
         pages,
         words,

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 /** The longest day, when summer time ends. */
 const LONGEST_DAY_MS = 25 * 3_600_000;
 
@@ -14,15 +12,13 @@ export interface Calendar {
     dayBegan: number;
 }
 
-const localDate = (time: number): string => dayjs(time).format('YYYY-MM-DD');
-
-export function startCalendar(wall: number): Calendar {
-    return { wall, now: wall, day: localDate(wall), dayBegan: wall };
+export function startCalendar(wall: number, today: string): Calendar {
+    return { wall, now: wall, day: today, dayBegan: wall };
 }
 
-export function advanceCalendar(calendar: Calendar, wall: number): Calendar {
+/** `today` is the local date that the device's clock shows. */
+export function advanceCalendar(calendar: Calendar, wall: number, today: string): Calendar {
     const now = calendar.now + Math.max(0, wall - calendar.wall);
-    const today = localDate(wall);
     // A clock that was wrongly ahead must not hold one day open until the real date catches up.
     const turned = today > calendar.day || (today < calendar.day && now - calendar.dayBegan >= LONGEST_DAY_MS);
     return turned ? { wall, now, day: today, dayBegan: now } : { ...calendar, wall, now };

@@ -1,4 +1,5 @@
 import { PASS_HOURS } from '@facing/contract';
+import dayjs from 'dayjs';
 
 import type { PaidTier } from '@/shared/billing';
 import { vault } from '@/shared/secrets';
@@ -37,7 +38,9 @@ export const useEntitlement = persistedStore<Entitlement>('entitlement', {
 /** Reads the clock. Every decision starts here, and screens follow it through the store. */
 export function tick(): Calendar {
     const before = useEntitlement.getState().calendar;
-    const calendar = before ? advanceCalendar(before, Date.now()) : startCalendar(Date.now());
+    const clock = dayjs();
+    const today = clock.format('YYYY-MM-DD');
+    const calendar = before ? advanceCalendar(before, clock.valueOf(), today) : startCalendar(clock.valueOf(), today);
     useEntitlement.setState({ calendar });
     return calendar;
 }

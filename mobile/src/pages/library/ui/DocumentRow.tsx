@@ -49,10 +49,10 @@ export const DocumentRow = memo(function DocumentRow({ document, onRename, onDel
                 renderRightActions={() => <DeleteEdge />}
                 onSwipeableOpenStartDrag={() => (swiped.current = true)}
                 onSwipeableOpen={askToDelete}
+                onSwipeableClose={() => (swiped.current = false)}
             >
                 <View className="flex-row rounded border border-line bg-surface">
                     <Touchable
-                        onPressIn={() => (swiped.current = false)}
                         onPress={() => !swiped.current && router.push(documentRoute(document))}
                         onLongPress={() => !swiped.current && onRename(document)}
                         className="flex-1 flex-row gap-3 py-3 pl-3"

@@ -1,0 +1,2 @@
+export * from './api/entries';
+export type * from './model/types';
