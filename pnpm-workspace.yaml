@@ -3,6 +3,10 @@ packages:
     - api
     - extension
     - packages/*
+    # These have manifests because npm reads the root's for an install from git, and knows no `workspace:`.
+    - bench
+    - e2e
+    - scripts
 
 onlyBuiltDependencies:
     - '@shopify/react-native-skia'
@@ -15,6 +19,7 @@ ignoredBuiltDependencies:
     - onnxruntime-node
     - protobufjs
     - sharp
+    - spawn-sync
 
 ignoredOptionalDependencies:
     - '@node-llama-cpp/*-cuda*'

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 
 import type { FontFace, Fonts } from '@facing/engine/typesetting';
 
-const FILES: Record<FontFace, string> = {
+export const FONT_FOLDERS: Record<FontFace, string> = {
     NunitoSans_400Regular: 'nunito-sans/400Regular',
     NunitoSans_700Bold: 'nunito-sans/700Bold',
     NotoSansJP_400Regular: 'noto-sans-jp/400Regular',
@@ -13,5 +13,5 @@ const FILES: Record<FontFace, string> = {
 };
 
 export const nodeFonts: Fonts = {
-    read: face => readFile(createRequire(import.meta.url).resolve(`@expo-google-fonts/${FILES[face]}/${face}.ttf`)),
+    read: face => readFile(createRequire(import.meta.url).resolve(`@expo-google-fonts/${FONT_FOLDERS[face]}/${face}.ttf`)),
 };
