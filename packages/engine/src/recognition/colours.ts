@@ -16,7 +16,11 @@ export function distanceAt({ data }: Pixels, index: number, colour: Colour): num
 }
 
 export function medianColour(colours: readonly Colour[]): Colour {
-    const median = (channel: number): number => Uint8Array.from(colours, colour => colour[channel]).sort()[colours.length >> 1];
+    const median = (channel: number): number => {
+        const values = new Uint8Array(colours.length);
+        for (let index = 0; index < values.length; index++) values[index] = colours[index][channel];
+        return values.sort()[values.length >> 1];
+    };
     return [median(0), median(1), median(2)];
 }
 

@@ -1,12 +1,13 @@
 import { type Size, toRadians } from '@facing/engine/page';
 import type { Pixels, Region } from '@facing/engine/ports';
 
-const OPAQUE = 0xff000000;
-const WHITE = 0xffffffff;
+// Pixels are signed words, which stay small integers for the compiler.
+const OPAQUE = 0xff << 24;
+const WHITE = -1;
 const RED_AND_BLUE = 0x00ff00ff;
 const GREEN = 0x0000ff00;
 
-const wordsOf = ({ data }: Pixels): Uint32Array => new Uint32Array(data.buffer, data.byteOffset, data.length / 4);
+const wordsOf = ({ data }: Pixels): Int32Array => new Int32Array(data.buffer, data.byteOffset, data.length / 4);
 
 /** Blends two pixels, all channels at once; `weight` runs from 0 to 256. */
 function blend(a: number, b: number, weight: number): number {

@@ -2,7 +2,7 @@ import type { Picture, Region } from '../../ports';
 import { boxInFrame, mayBeNear, redirect } from '../frames';
 import type { Job } from '../job';
 import type { Reader } from '../models/reader';
-import { bestOf, sum } from '../numbers';
+import { bestOf, quantile, sum } from '../numbers';
 import { type Sighting, straightened } from './bend';
 import { directLines, slenderness } from './directions';
 import { measureInk } from './ink';
@@ -11,6 +11,8 @@ import { withoutRepeats } from './repeats';
 
 const SURE = 0.9;
 export const LEGIBLE = 0.7;
+const HOPELESS = 0.4;
+const ARTWORK_SIZE = 3;
 /** How many of the longest lines decide which recognizer reads the page, and which way up it is. */
 const SAMPLE_LINES = 6;
 /** A later choice must read the sample this much better than an earlier one. */
@@ -72,13 +74,18 @@ export async function readPage(
 
     const { reader, turn, lines: sampled } = await chooseAttempt();
 
+    const usualThickness = quantile(seen, 0.5, region => region.height, slenderness);
+
     async function readWell(region: Region): Promise<TextLine> {
         const tries = [sampled.get(region) ?? (await read(reader, region, turn))];
         const isDoubtful = (bar: number): boolean => tries.every(line => line.legibility < bar);
-        const isPrint = tries[0].strokes.length > 0 || slenderness(region) > 2.5;
-        if (isDoubtful(SURE) && (isPrint || !isDoubtful(0.5))) tries.push(await read(reader, region, turn, CAREFUL));
-        if (isDoubtful(LEGIBLE) && isPrint && slenderness(region) < 2.2) tries.push(await read(reader, region, region.angle > 45 ? turn - 90 : turn + 90));
-        if (isDoubtful(LEGIBLE) && isPrint && slenderness(region) > 3 && region.angle > 45) tries.push(await read(reader, region, turn + 180));
+        const [shape, runsDown] = [slenderness(region), region.angle > 45];
+        // Something huge and illegible among ordinary lines is artwork, and not worth another try.
+        const isArtwork = isDoubtful(LEGIBLE) && (region.height > ARTWORK_SIZE * usualThickness || (tries[0].strokes.length === 0 && shape < 2.5));
+        if (isArtwork) return tries[0];
+        if (isDoubtful(SURE) && (!isDoubtful(HOPELESS) || shape > 5)) tries.push(await read(reader, region, turn, CAREFUL));
+        if (isDoubtful(LEGIBLE) && shape < 2.2) tries.push(await read(reader, region, runsDown ? turn - 90 : turn + 90));
+        if (isDoubtful(LEGIBLE) && shape > 3 && runsDown) tries.push(await read(reader, region, turn + 180));
         return bestOf(tries, line => line.legibility - (line.region.angle === tries[0].region.angle ? 0 : 0.2));
     }
 

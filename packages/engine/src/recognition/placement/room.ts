@@ -92,7 +92,7 @@ export function bestBoxIn(rows: Box[], y: number, score: (box: Box) => number): 
         0,
         rows.findIndex(row => row.y + row.h > y),
     );
-    const step = Math.ceil(rows.length / 40);
+    const step = Math.ceil(rows.length / 28);
     const narrowing = (side: Box[]): { left: number; right: number; row: Box }[] => {
         let [left, right] = [-Infinity, Infinity];
         const limits = side.map(row => ({ left: (left = Math.max(left, row.x)), right: (right = Math.min(right, row.x + row.w)), row }));
