@@ -56,14 +56,9 @@ const STAGES: Record<string, (() => Promise<Tally>)[]> = {
     native: [() => vitest('--config', 'scripts/native/vitest.config.ts')],
     browser: [
         () =>
-            suite(
-                countPlaywright,
-                'playwright',
-                ['test', '--config', 'e2e/playwright.config.ts', '--project=acceptance', '--project=journeys', '--reporter=list,json'],
-                {
-                    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT },
-                },
-            ),
+            suite(countPlaywright, 'playwright', ['test', '--config', 'e2e/playwright.config.ts', '--reporter=list,json'], {
+                env: { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT },
+            }),
     ],
 };
 const NEED_TOOLS = ['packages', 'browser'];
