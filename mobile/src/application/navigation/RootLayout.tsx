@@ -9,6 +9,7 @@ import { usePalette } from '@/shared/theme';
 import { Toasts } from '@/shared/ui';
 
 import { ImportStatus } from '@/features/import-document';
+import { Inbox } from '@/widgets/inbox';
 
 import { Providers } from '../providers/Providers';
 import { StartupGate } from '../startup/StartupGate';
@@ -33,6 +34,7 @@ export function RootLayout(): ReactElement {
             <PageRendererHost />
             <StartupGate>
                 <Screens />
+                <Inbox />
                 <ImportStatus />
                 <Toasts />
             </StartupGate>

@@ -1,4 +1,5 @@
 export * from './model/arrivals';
-export { importAndOpen, importArrival, reportImportFailure } from './model/importing';
+export { type Imported, storeItem } from './model/import-files';
+export * from './model/importing';
 export * from './ui/ImportSheet';
 export * from './ui/ImportStatus';

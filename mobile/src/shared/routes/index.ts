@@ -5,6 +5,9 @@ export const ROUTES = {
     /** Plans over the screen whose lock opened it. */
     unlock: '/unlock',
     testSettings: '/test-settings',
+    shortcutHelp: '/shortcut',
+    shortcutLimit: '/screen/limit',
+    shortcutResult: (documentId: string) => `/screen/${documentId}` as const,
     viewer: (documentId: string) => `/viewer/${documentId}` as const,
     book: (documentId: string) => `/book/${documentId}` as const,
     glossary: (documentId: string) => `/glossary/${documentId}` as const,

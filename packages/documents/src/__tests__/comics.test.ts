@@ -64,6 +64,7 @@ describe('pictures and comics', () => {
             kind: 'comic',
             title: 'Episode 1',
             strip: true,
+            capture: true,
             pageCount: 2,
         });
         const good = { version: 1, title: '', pageUrl: 'https://example.com/', slices: ['a.png'] };

@@ -56,7 +56,8 @@ export async function openCapture(archive: Archive, manifestEntry: Entry, imagin
     checkSize("The capture's manifest", manifestEntry.size, MAX_MANIFEST_BYTES);
     const { title, slices } = parseManifest(decodeText(await archive.read(manifestEntry), 'utf-8'));
     if (!slices.every(name => archive.find(name))) throw corrupt("The capture's manifest lists a picture that is missing.");
-    return asStrip(await comicOf(archive, slices.map(archive.need), { title: title.trim() || null }, imaging), imaging);
+    const strip = asStrip(await comicOf(archive, slices.map(archive.need), { title: title.trim() || null }, imaging), imaging);
+    return { ...strip, summary: { ...strip.summary, capture: true } };
 }
 
 function parseManifest(json: string): CaptureManifest {

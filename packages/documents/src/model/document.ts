@@ -22,6 +22,8 @@ export interface DocumentSummary {
     chapters: ChapterOutline[];
     /** The pages are slices of one tall strip. */
     strip?: boolean;
+    /** Made by the browser extension. */
+    capture?: boolean;
 }
 
 export type ExportFormat = 'pdf' | 'png' | 'epub' | 'fb2' | 'docx' | 'pptx' | 'txt' | 'md';

@@ -8,6 +8,8 @@ import { desk, engine, files, type StoredFile } from '@/shared/device';
 import { usePreferences } from '@/shared/store';
 
 import { addDocument, discardFiles, type DocumentKind, folderOf, type LibraryDocument, LONGEST_TITLE, rememberPassword } from '@/entities/document';
+import { allows, currentTier } from '@/entities/entitlement';
+import { addEntry } from '@/entities/inbox-entry';
 
 const NOVEL_KINDS: DocumentKind[] = ['epub', 'fb2', 'txt'];
 /** A title page or a licence says little about the rest, so a book's language is judged where its prose begins. */
@@ -17,6 +19,8 @@ const PROSE_CHARS = 200;
 export type Incoming = { uri: string } | { bytes: Uint8Array };
 
 export interface ImportRequest {
+    /** The document's, where the caller has to know it beforehand. */
+    id?: string;
     /** One file, or several pictures. */
     items: Incoming[];
     /** Used when the file states no title. */
@@ -30,6 +34,18 @@ export interface ImportRequest {
 }
 
 export type Imported = Pick<LibraryDocument, 'id' | 'layout'>;
+
+export function storeItem(item: Incoming, path: string): Promise<void> {
+    return 'uri' in item ? files.copyIn(item.uri, path) : files.write(path, item.bytes);
+}
+
+/** Here, because a capture is known by its content, whichever way it came. The inbox opens it after a purchase. */
+async function keepLockedCapture(id: string, file: StoredFile, title: string): Promise<never> {
+    await desk.close(file);
+    const entry = { key: id, documentId: id, sentAt: Date.now(), title, fileCount: 1 };
+    await addEntry({ ...entry, kind: 'capture', waitsFor: 'plan' }, path => files.move(file.paths[0], path));
+    throw new Fault('TIER_REQUIRED', 'Browser captures need a paid plan.');
+}
 
 async function inspect(file: StoredFile, askPassword: ImportRequest['askPassword']): Promise<DocumentSummary> {
     for (;;) {
@@ -79,17 +95,20 @@ async function languageOfBook(pages: PageContent[], stated: string | null): Prom
     }
 }
 
-/** Makes a document of the files, or throws a Fault and leaves nothing behind. */
+/** Makes a document of the files, or throws a Fault and leaves nothing behind but a capture that waits for a plan. */
 export async function importFiles(request: ImportRequest): Promise<Imported> {
-    const id = randomUUID();
+    const id = request.id ?? randomUUID();
     const filed = { id, filePath: folderOf(id), fileNames: request.items.map((_, index) => `source-${index}`) };
     const file: StoredFile = { folder: filed.filePath, paths: filed.fileNames.map(name => `${filed.filePath}/${name}`) };
     try {
         for (const [index, item] of request.items.entries()) {
             stopIfCancelled(request.signal);
-            await ('uri' in item ? files.copyIn(item.uri, file.paths[index]) : files.write(file.paths[index], item.bytes));
+            await storeItem(item, file.paths[index]);
         }
         const summary = await inspect(file, request.askPassword);
+        const title = (summary.title?.trim() || request.title).slice(0, LONGEST_TITLE);
+        if (request.kind === 'screen' && summary.kind !== 'image') throw new Fault('FILE_UNSUPPORTED', 'A screenshot must be a picture.');
+        if (summary.capture && !allows(currentTier(), 'capture')) await keepLockedCapture(id, file, title);
         if (file.password) await rememberPassword(id, file.password);
         const isBook = summary.layout === 'flowing';
         const contents = isBook ? await readBook(file, summary.pageCount, request) : [];
@@ -97,7 +116,7 @@ export async function importFiles(request: ImportRequest): Promise<Imported> {
         const { targetLang, defaultEngine } = usePreferences.getState();
         const details = {
             kind,
-            title: (summary.title?.trim() || request.title).slice(0, LONGEST_TITLE),
+            title,
             sourceLang: isBook ? await languageOfBook(contents, summary.languageTag) : null,
             targetLang,
             // A damaged cover is no reason to refuse the rest, but a lone picture is its own cover.

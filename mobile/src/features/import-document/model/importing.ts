@@ -1,22 +1,26 @@
 import { router } from 'expo-router';
-import { type FaultRecord, isFault, recordFault } from '@facing/contract';
+import { isFault } from '@facing/contract';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
+
+import { describeFault } from '@/shared/i18n';
 
 import { documentRoute } from '@/entities/document';
 
 import type { Arrival } from './arrivals';
-import { type Imported, importFiles } from './import-files';
+import { type Imported, importFiles, type ImportRequest } from './import-files';
 
 const PROGRESS_STEP = 0.02;
 
 interface Importing {
     running: { title: string; fraction: number; cancel(): void } | null;
     question: { wasWrong: boolean; answer(password: string | null): void } | null;
-    failures: { title: string; fault: FaultRecord }[];
+    failures: { title: string; message: string }[];
+    /** The sheet of captures that are kept for later is open. */
+    showsKept: boolean;
 }
 
-export const useImporting = create<Importing>(() => ({ running: null, question: null, failures: [] }));
+export const useImporting = create<Importing>(() => ({ running: null, question: null, failures: [], showsKept: false }));
 
 const oneAtATime = pLimit(1);
 
@@ -26,12 +30,17 @@ function askPassword(wasWrong: boolean): Promise<string | null> {
     );
 }
 
-export function reportImportFailure(title: string, error: unknown): void {
-    useImporting.setState(({ failures }) => ({ failures: [...failures, { title, fault: recordFault(error) }] }));
+export function reportRefusal(title: string, message: string): void {
+    useImporting.setState(({ failures }) => ({ failures: [...failures, { title, message }] }));
 }
 
-/** Imports with `<ImportStatus />` showing the progress, the password prompt and any failure. Null when it failed or was cancelled. */
-export function importArrival(arrival: Arrival & { kind?: 'screen' }): Promise<Imported | null> {
+export function reportImportFailure(title: string, error: unknown): void {
+    if (isFault(error, 'TIER_REQUIRED')) useImporting.setState({ showsKept: true });
+    else if (!isFault(error, 'CANCELLED')) reportRefusal(title, describeFault(error));
+}
+
+/** Imports with `<ImportStatus />` showing the progress and the password prompt. */
+export function importInView(arrival: Arrival & Pick<ImportRequest, 'id' | 'kind'>): Promise<Imported> {
     return oneAtATime(async () => {
         const controller = new AbortController();
         const show = (fraction: number): void => useImporting.setState({ running: { title: arrival.title, fraction, cancel: () => controller.abort() } });
@@ -39,12 +48,17 @@ export function importArrival(arrival: Arrival & { kind?: 'screen' }): Promise<I
         show(0);
         try {
             return await importFiles({ ...arrival, signal: controller.signal, onProgress, askPassword });
-        } catch (error) {
-            if (!isFault(error, 'CANCELLED')) reportImportFailure(arrival.title, error);
-            return null;
         } finally {
             useImporting.setState({ running: null });
         }
+    });
+}
+
+/** Shows a failure too. Null when it failed or was cancelled. */
+export function importArrival(arrival: Arrival): Promise<Imported | null> {
+    return importInView(arrival).catch((error: unknown) => {
+        reportImportFailure(arrival.title, error);
+        return null;
     });
 }
 

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { wordFault } from '@/shared/i18n';
 import { ActionButton, AppText, Notice, ProgressLine, Sheet, TextField } from '@/shared/ui';
 
 import { useImporting } from '../model/importing';
@@ -49,8 +48,8 @@ export function ImportStatus(): ReactElement | null {
     }
     return (
         <Sheet open={failures.length > 0} title={t('faults:cannotOpen')} onClose={dismiss}>
-            {failures.map(({ title, fault }, index) => (
-                <Notice key={index} failure message={wordFault(fault)} detail={title} />
+            {failures.map(({ title, message }, index) => (
+                <Notice key={index} failure message={message} detail={title} />
             ))}
             <ActionButton label={t('import.understood')} kind="outline" onPress={dismiss} />
         </Sheet>

@@ -16,13 +16,14 @@ const LAYOUTS: BilingualLayout[] = ['side', 'interleaved'];
 const THEMES: Preferences['theme'][] = ['system', 'dark', 'light'];
 
 export function SettingsPage(): ReactElement {
-    const { t } = useTranslation(['settings', 'common']);
+    const { t } = useTranslation(['settings', 'common', 'inbox']);
     const preferences = usePreferences();
     const online = useAbility('online');
     return (
         <Screen place="tab" label={t('common:appName')} title={t('common:settings')}>
             <LanguageField label={t('common:translateInto')} value={preferences.targetLang} onChange={targetLang => prefer({ targetLang })} />
             <PackList />
+            <LinkRow icon="scan-outline" title={t('inbox:shortcut.title')} detail={t('inbox:help.row')} onPress={() => router.push(ROUTES.shortcutHelp)} />
             <PillGroup<EngineChoice>
                 label={t('defaultEngine')}
                 value={online ? preferences.defaultEngine : 'local'}

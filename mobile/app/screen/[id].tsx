@@ -1,0 +1,1 @@
+export { ShortcutResultPage as default } from '@/pages/shortcut-result';

@@ -1,0 +1,1 @@
+export { ShortcutLimitPage as default } from '@/pages/shortcut-result';

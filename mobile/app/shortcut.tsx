@@ -1,0 +1,1 @@
+export { ShortcutHelpPage as default } from '@/pages/shortcut-help';

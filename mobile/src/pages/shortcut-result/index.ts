@@ -1,0 +1,2 @@
+export * from './ui/ShortcutLimitPage';
+export * from './ui/ShortcutResultPage';

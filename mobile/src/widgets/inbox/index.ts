@@ -1,0 +1,2 @@
+export * from './ui/Inbox';
+export * from './ui/KeptCapturesRow';
