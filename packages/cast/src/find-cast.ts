@@ -1,4 +1,4 @@
-import { countWords, type FoundName, type GlossaryTerm, type LanguageCode, type Reading, REQUEST_LIMITS } from '@facing/contract';
+import { countWords, type FoundName, type GlossaryTerm, type LanguageCode, type Reading, REQUEST_LIMITS, stripMarkers } from '@facing/contract';
 import { formsOf } from '@facing/contract/names';
 
 import { mergeByReplies } from './core/addresses';
@@ -6,7 +6,7 @@ import { memoize } from './core/collections';
 import { PERSON } from './core/evidence';
 import { collectForms } from './core/forms';
 import { groupForms } from './core/grouping';
-import { findNarrator, NARRATOR } from './core/narrator';
+import { identifyNarrator } from './core/narrator';
 import { toPassage } from './core/passages';
 import { findSpeech } from './core/quotes';
 import { originalOf, rowOf } from './core/rows';
@@ -49,7 +49,7 @@ const PASSER_BY = 3;
 export async function findCast({ texts, src, dst, known = [], context = [], readings = [], dismissed = [] }: CastRequest): Promise<Cast> {
     const [language, spell] = await Promise.all([loadProfile(src), loadSpeller(src, dst, readings)]);
     const profile = { ...language, variantsOf: language.variantsOf && memoize(language.variantsOf) };
-    const paragraphs = findSpeech([...context, ...texts], profile);
+    const paragraphs = findSpeech([...context, ...texts].map(stripMarkers), profile);
     const references = profile.findReferences(paragraphs, known.flatMap(formsOf));
     const passages = paragraphs.map((paragraph, index) => toPassage(paragraph, references[index]));
     const tags = findTags(passages, profile);
@@ -57,8 +57,7 @@ export async function findCast({ texts, src, dst, known = [], context = [], read
     const unwanted = new Set(dismissed);
     const forms = collectForms(passages, tags).filter(({ names: [{ text }] }) => !unwanted.has(text) && text.length <= REQUEST_LIMITS.nameLength);
     const candidates = mergeByReplies(groupForms(forms, known, profile), tags, profile);
-    const narrator = findNarrator(passages, tags, candidates);
-    if (narrator) narrator.epithets = new Set([NARRATOR, ...narrator.epithets]);
+    const narrator = identifyNarrator(passages, tags, candidates);
     const isShort = texts.reduce((words, text) => words + countWords(text), 0) <= SHORT_TEXT;
     const characters = candidates.filter(character => character.personhood >= (isShort ? PERSON.likely : PERSON.enough) || character === narrator);
 

@@ -89,6 +89,11 @@ describe('with a glossary', () => {
         expect([originals, speakers]).toEqual([[], ['']]);
     });
 
+    it('reads through the markers of emphasis, and shows none', async () => {
+        const { names } = await castOf('en', '"<s1>Go</s1>," said <s2>Felix</s2>.');
+        expect(names).toMatchObject([{ original: 'Felix', speakerHint: '"Go,"', example: '"Go," said Felix.' }]);
+    });
+
     it('fills the review row', async () => {
         const { names } = await castOf('en', `Nora Quill carried the lamp down to the flooded cellar.\n"Mind the step," said Nora.`, { dst: 'ru' });
         expect(names).toMatchObject([

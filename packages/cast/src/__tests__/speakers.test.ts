@@ -68,6 +68,12 @@ describe('a first-person narrator', () => {
         expect(await speakersOf('en', `My name is Clara Quill, and I hate mornings.\n"Go away," I said.`)).toEqual(['', 'Clara Quill']);
     });
 
+    it('is nobody whom an earlier chapter named in the third person', async () => {
+        const [nora] = (await castOf('en', `Nora came in.\n"Sit," I said.`)).names;
+        const known = [term('Nora', { epithets: nora.epithets })];
+        expect(await speakersOf('en', `"Come here, Nora," said Felix.\n"She is out," I said.`, { known })).toEqual(['Felix', '']);
+    });
+
     it('is remembered in a chapter that does not name her', async () => {
         const known = [term('Clara', { epithets: ['I'] }), term('Felix')];
         expect(await speakersOf('en', `"Well?" said Felix.\n"Nothing," I said.`, { known })).toEqual(['Felix', 'Clara']);

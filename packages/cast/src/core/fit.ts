@@ -42,7 +42,10 @@ function contradicts(form: Character, character: Character, profile: Profile): b
     const otherGiven = name.given !== undefined && names.some(other => other.given) && !names.some(other => other.given && areAkin(other, name, profile));
     // Major Hale is not called Mr. John Hale.
     const otherRank =
-        name.title === 'mr' && name.given !== undefined && character.epithets.size > 0 && names.every(other => other.lone && other.lone === name.family);
+        name.title === 'mr' &&
+        name.given !== undefined &&
+        [...character.epithets].some(epithet => epithet === epithet.toLowerCase()) &&
+        names.every(other => other.lone && other.lone === name.family);
     return otherGiven || otherRank || differ(provenSex(form), provenSex(character)) || clashes('middle') || clashes('family') || clashes('title');
 }
 

@@ -3,14 +3,16 @@ import type { Tag } from './tags';
 import type { Character, Passage } from './types';
 
 /** The epithet under which a glossary remembers who tells the story. */
-export const NARRATOR = 'I';
+const NARRATOR = 'I';
+/** And the one for those whom that narrator has named in the third person, and who are therefore somebody else. */
+const NOT_NARRATOR = 'not I';
 
-const SCORE = { remembered: 6, namesSelf: 4, addressedInReply: 2, addressed: 0.5, narrated: -1, acts: -3, enough: 2 } as const;
+const SCORE = { remembered: 6, namesSelf: 4, addressedInReply: 2, addressed: 0.5, narrated: -1.5, narratedBefore: -7, acts: -3, enough: 2 } as const;
 /** A line this little longer than a name is a cry, and may be any foreign word. */
 const CRY = 4;
 
-/** Who tells a first-person story: somebody whom others address when "I" speaks, and whom the narration does not name. */
-export function findNarrator(passages: Passage[], tags: (Tag | undefined)[], characters: Character[]): Character | undefined {
+/** Who tells a first-person story: somebody whom others address when "I" speaks, and whom the narration does not name. The finding is noted in the characters' epithets. */
+export function identifyNarrator(passages: Passage[], tags: (Tag | undefined)[], characters: Character[]): Character | undefined {
     const speaksAt = (index: number): boolean => tags[index]?.reference.kind === 'narrator';
     const words = passages.flatMap(({ parts }) => parts.flatMap(part => (part.spoken ? [] : part.references.filter(({ kind }) => kind === 'narrator'))));
     if (!words.length) return undefined;
@@ -20,6 +22,7 @@ export function findNarrator(passages: Passage[], tags: (Tag | undefined)[], cha
     const scores = new Map<Character, number>();
     for (const character of characters) {
         if (character.epithets.has(NARRATOR)) addTo(scores, character, SCORE.remembered);
+        if (character.epithets.has(NOT_NARRATOR)) addTo(scores, character, SCORE.narratedBefore);
         for (const { reference, passage, part } of character.mentions) {
             if (reference.introduces && (!part.spoken || speaksAt(passage))) addTo(scores, character, SCORE.namesSelf);
             else if (!part.spoken) addTo(scores, character, reference.role === 'subject' ? SCORE.acts : SCORE.narrated);
@@ -29,5 +32,10 @@ export function findNarrator(passages: Passage[], tags: (Tag | undefined)[], cha
         }
     }
     const best = maxBy(scores.keys(), character => scores.get(character)!);
-    return best && scores.get(best)! >= SCORE.enough ? best : undefined;
+    const narrator = best && scores.get(best)! >= SCORE.enough ? best : undefined;
+    for (const character of characters) {
+        const acts = firstPerson && character.mentions.some(({ part, reference }) => !part.spoken && reference.role === 'subject');
+        if (character === narrator || acts) character.epithets = new Set([character === narrator ? NARRATOR : NOT_NARRATOR, ...character.epithets]);
+    }
+    return narrator;
 }

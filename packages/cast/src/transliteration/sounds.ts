@@ -9,8 +9,6 @@ import { anyOf, memoize, pairsOf } from '../core/collections';
  */
 export type Sounds = string;
 
-export const VOWEL = /[aeiouU]/;
-
 const USUAL = 'sh:S zh:Z ch:C kh:h ph:f th:t ck:k qu:kw q:k x:ks c:k ts:c j:J';
 const SOFT_C = 'ce:se ci:si cy:si';
 

@@ -59,7 +59,7 @@ function isNameWord(word: Word, next: Word | undefined, insideRun: boolean, usag
     );
 }
 
-export function isTitle(word: Word, grammar: Grammar): boolean {
+function isTitle(word: Word, grammar: Grammar): boolean {
     const kind = grammar.personWords.get(word.lower)?.kind;
     return kind !== undefined && kind !== 'person';
 }
