@@ -14,6 +14,8 @@ const RANGES_OF: Record<Script, string[]> = {
     chinese: [RANGES.han],
     korean: [RANGES.hangul],
 };
+/** In these, an apostrophe after a name is the English possessive, copied. */
+const WITHOUT_APOSTROPHES: LanguageCode[] = ['es', 'pt', 'cs', 'id', 'ru'];
 /** How much later than in the source a name may come, in words. */
 const WORDS_OF_SLACK = 3;
 
@@ -26,6 +28,7 @@ function literal(text: string): string {
 
 /** The source's letters that the target does not have, for a character class. */
 function foreignLetters({ src, dst }: LanguagePair): string {
+    if (src === 'en' && WITHOUT_APOSTROPHES.includes(dst)) return "'’";
     return RANGES_OF[LANGUAGES[src].script].filter(range => !RANGES_OF[LANGUAGES[dst].script].includes(range)).join('');
 }
 
