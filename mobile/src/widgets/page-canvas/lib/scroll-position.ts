@@ -9,6 +9,8 @@ export interface Column {
     rowOf: (page: number) => { y: number; height: number };
 }
 
+export const viewOf = (page: number): PagesInView => ({ page, firstPage: page, lastPage: page });
+
 function pageAt({ pageCount, rowOf }: Column, y: number): number {
     let [low, high] = [0, pageCount - 1];
     while (low < high) {

@@ -1,6 +1,6 @@
 import { stopIfCancelled } from '@facing/contract';
-import { createQueue } from '@facing/engine/queue';
 import type { Size } from '@facing/engine/page';
+import { createQueue } from '@facing/engine/queue';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { desk, files } from '@/shared/device';

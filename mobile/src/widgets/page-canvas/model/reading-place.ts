@@ -5,6 +5,7 @@ import { toastFault } from '@/shared/ui';
 import { type LibraryDocument, type Position, savePosition } from '@/entities/document';
 import { usePagesInView } from '@/features/translate-document';
 
+import { viewOf } from '../lib/scroll-position';
 import type { FlowProps, PagesInView } from './types';
 
 const SAVE_DELAY_MS = 300;
@@ -19,7 +20,7 @@ interface ReadingPlace {
 export function useReadingPlace({ id, lastPosition, pageCount }: LibraryDocument): ReadingPlace {
     const first = Math.min(lastPosition.page, pageCount - 1);
     const position = useRef({ ...lastPosition, page: first });
-    const [view, setView] = useState({ page: first, firstPage: first, lastPage: first });
+    const [view, setView] = useState(viewOf(first));
     const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
     const save = useCallback(() => void savePosition(id, position.current).catch(toastFault), [id]);
     usePagesInView(id, view.firstPage, view.lastPage);

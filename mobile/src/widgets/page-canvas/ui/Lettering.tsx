@@ -12,10 +12,10 @@ const BLEED = 0.3;
 
 const familyOf = (face: FontFace): string => `${face}, sans-serif`;
 
-function linesOf({ order, lines, fontSize, centred }: TypesetBlock, paint: TextProps): ReactElement[] {
+function linesOf({ lines, fontSize, centred }: TypesetBlock, paint: TextProps): ReactElement[] {
     return lines.map(({ text, runs, box, baseline, angle, pivot }, at) => (
         <Text
-            key={`${order}.${at}`}
+            key={at}
             x={centred ? box.x + box.w / 2 : box.x}
             y={baseline}
             textAnchor={centred ? 'middle' : 'start'}
@@ -35,8 +35,8 @@ function linesOf({ order, lines, fontSize, centred }: TypesetBlock, paint: TextP
     ));
 }
 
-const coversOf = ({ order, covers, background }: TypesetBlock): ReactElement[] =>
-    covers.map((cover, at) => <Polygon key={`${order}.${at}`} points={cover.map(({ x, y }) => `${x},${y}`).join(' ')} fill={background} />);
+const coversOf = ({ covers, background }: TypesetBlock): ReactElement[] =>
+    covers.map((cover, at) => <Polygon key={at} points={cover.map(({ x, y }) => `${x},${y}`).join(' ')} fill={background} />);
 
 const haloOf = (block: TypesetBlock): ReactElement[] =>
     block.halo > 0 ? linesOf(block, { fill: block.background, stroke: block.background, strokeWidth: 2 * block.halo, strokeLinejoin: 'round' }) : [];
@@ -52,15 +52,15 @@ interface LetteringProps {
 /** The translations, over covers that hide the source lettering. */
 export const Lettering = memo(function Lettering({ blocks, scale, sharpness }: LetteringProps): ReactElement[] {
     const set = blocks.filter(block => block.lines.length > 0);
-    return clustersOf(set, block => growBox(block.bounds, block.fontSize * BLEED)).map(({ box, items }) => {
+    return clustersOf(set, block => growBox(block.bounds, block.fontSize * BLEED)).map(({ box, items }, at) => {
         const place = scaledBox(box, scale);
         const drawn = { ...place, w: place.w * sharpness, h: place.h * sharpness };
         return (
-            <View key={items[0].order} style={[placedAt(drawn), { transformOrigin: [0, 0, 0], transform: [{ scale: 1 / sharpness }] }]}>
+            <View key={at} style={[placedAt(drawn), { transformOrigin: [0, 0, 0], transform: [{ scale: 1 / sharpness }] }]}>
                 <Svg width={drawn.w} height={drawn.h} viewBox={`${box.x} ${box.y} ${box.w} ${box.h}`}>
-                    {items.flatMap(coversOf)}
-                    {items.flatMap(haloOf)}
-                    {items.flatMap(block => linesOf(block, { fill: block.ink }))}
+                    {items.map(coversOf)}
+                    {items.map(haloOf)}
+                    {items.map(block => linesOf(block, { fill: block.ink }))}
                 </Svg>
             </View>
         );

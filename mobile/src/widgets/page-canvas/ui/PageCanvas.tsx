@@ -11,6 +11,7 @@ import type { LibraryDocument } from '@/entities/document';
 import { InspectBlockSheet, type PickedBlock } from '@/features/inspect-block';
 import { correctSource, translateAgain } from '@/features/translate-document';
 
+import { viewOf } from '../lib/scroll-position';
 import { usePagePicture } from '../model/page-picture';
 import { useReadingPlace } from '../model/reading-place';
 import { type Stage, StageContext } from '../model/stage';
@@ -60,7 +61,8 @@ function MeasuredCanvas({
     const [picked, setPicked] = useState<PickedBlock | null>(null);
     const [firstPage] = useState(page);
     const { data: usualSize = PORTRAIT, isPending } = usePagePicture(document, firstPage);
-    useImperativeHandle(ref, () => ({ seek: next => pages.current?.seek(next) }));
+    // Until the first page is drawn there is no flow to move, only its starting place.
+    useImperativeHandle(ref, () => ({ seek: next => (pages.current ? pages.current.seek(next) : onMove({ page: next, offset: 0 }, viewOf(next))) }));
     useEffect(() => onPage?.(page), [page, onPage]);
 
     const { id } = document;

@@ -26,7 +26,7 @@ export function PageFace({ translated, ...artwork }: PageFaceProps): ReactElemen
     const { index, picture, width } = artwork;
     const { document, zoom } = useStage();
     const page = usePage(document.id, index);
-    const { own, carried } = useLettering(document, index, picture.width);
+    const { own, carried } = useLettering(document, index, picture);
     const hasWideFace = useWideFace(document.targetLang);
     const scale = width / picture.width;
     const sharpness = Math.min(MAX_SHARPNESS, Math.ceil(zoom.settledScale));

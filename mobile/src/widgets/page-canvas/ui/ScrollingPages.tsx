@@ -14,7 +14,7 @@ const HELD_MS = 300;
 const UNMEASURED = { y: 0, height: 0 };
 
 export function ScrollingPages({ ref, start, onMove, onScroll }: FlowProps): ReactElement {
-    const { document, display, viewport, insets, zoom } = useStage();
+    const { document, display, viewport, paneWidth, insets, zoom } = useStage();
     const { pageCount, strip } = document;
     const list = useRef<FlashListRef<number>>(null);
     const [firstIndex] = useState(start.page);
@@ -89,7 +89,7 @@ export function ScrollingPages({ ref, start, onMove, onScroll }: FlowProps): Rea
             keyExtractor={String}
             renderItem={row}
             initialScrollIndex={firstIndex || undefined}
-            drawDistance={viewport.height}
+            drawDistance={paneWidth}
             maxItemsInRecyclePool={0}
             scrollEnabled={zoom.settledScale === 1}
             showsVerticalScrollIndicator={false}

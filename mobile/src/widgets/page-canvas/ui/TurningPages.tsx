@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, type SharedValue, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { OFFSET_STEPS } from '../lib/scroll-position';
+import { OFFSET_STEPS, viewOf } from '../lib/scroll-position';
 import { useStage } from '../model/stage';
 import type { FlowHandle, FlowProps } from '../model/types';
 import { Spread } from './Spread';
@@ -71,7 +71,7 @@ export function TurningPages({ ref, start, reversed, onMove, onScroll }: FlowPro
 
     const startOffsetOf = (index: number): number => (index === opening.page ? opening.offset : 0);
     const offset = startOffsetOf(page);
-    useEffect(() => onMove({ page, offset }, { page, firstPage: page, lastPage: page }), [page, offset, onMove]);
+    useEffect(() => onMove({ page, offset }, viewOf(page)), [page, offset, onMove]);
 
     useImperativeHandle(ref, () => ({
         seek: next => {
@@ -112,7 +112,7 @@ export function TurningPages({ ref, start, reversed, onMove, onScroll }: FlowPro
                             ref={index === page ? leaf : undefined}
                             index={index}
                             startOffset={startOffsetOf(index)}
-                            onOffset={index === page ? scrolled => onMove({ page, offset: scrolled }, { page, firstPage: page, lastPage: page }) : undefined}
+                            onOffset={index === page ? scrolled => onMove({ page, offset: scrolled }, viewOf(page)) : undefined}
                             onScroll={onScroll}
                         />
                     </Sliding>

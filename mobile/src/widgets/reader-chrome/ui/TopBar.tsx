@@ -32,7 +32,7 @@ export function TopBar({ title, subtitle, actions, onChapters, onOptions }: TopB
         <View className="flex-row items-center gap-2 p-2">
             <SquareButton icon="chevron-back" label={t('common:back')} onPress={goBack} />
             {onChapters ? (
-                <Touchable aria-label={t('openChapters', { title })} onPress={onChapters} className="flex-1 justify-center px-1">
+                <Touchable aria-label={t('openChapters', { title, subtitle })} onPress={onChapters} className="flex-1 justify-center px-1">
                     {heading}
                 </Touchable>
             ) : (

@@ -1,7 +1,17 @@
 import { stopIfCancelled } from '@facing/contract';
 import type { Box, PageContent, Size, TranslatedBlock } from '@facing/engine/page';
 import type { Imaging } from '@facing/engine/ports';
-import { carryOver, type Fonts, type PlainText, turned, type TypesetBlock, typesetPage, typesetPlain, typesetToFill } from '@facing/engine/typesetting';
+import {
+    carryOver,
+    type Fonts,
+    type PlainText,
+    turned,
+    type TypesetBlock,
+    typesetPage,
+    typesetPlain,
+    type TypesetSlice,
+    typesetToFill,
+} from '@facing/engine/typesetting';
 
 import type { ExportJob, FixedDocument } from '../../model';
 
@@ -90,16 +100,21 @@ function composeSheet(view: Box, page: PageContent<TranslatedBlock> | null, set:
 /** Lays out the export one page at a time, reporting progress and stopping when the job is cancelled. */
 export async function* composePages(file: FixedDocument, job: ExportJob, tallest = Infinity): AsyncGenerator<ComposedPage, undefined> {
     const { pageCount, strip } = file.summary;
-    let above: { size: Size; set: TypesetBlock[] } | undefined;
-    for (let index = 0; index < pageCount; index++) {
+    async function typesetAt(index: number): Promise<TypesetSlice & { page: PageContent<TranslatedBlock> | null }> {
         stopIfCancelled(job.signal);
         const page = await job.page(index);
-        const size = await file.pageSize(index);
-        const set = page && job.content !== 'recognized' ? typesetPage(page, job) : [];
-        const carried = strip && above ? carryOver(above.set, above.size.height, size.width / above.size.width) : [];
+        return { ...(await file.pageSize(index)), page, set: page && job.content !== 'recognized' ? typesetPage(page, job) : [] };
+    }
+
+    let above: TypesetSlice | null = null;
+    let slice = await typesetAt(0);
+    for (let index = 0; index < pageCount; index++) {
+        const below = index + 1 < pageCount ? await typesetAt(index + 1) : null;
+        const { page, set, ...size } = slice;
+        const carried = strip ? carryOver(size, above, below) : [];
         const occupied = [...set.map(block => block.bounds), ...(page?.blocks ?? []).map(block => block.bbox)];
         yield { index, size, sheets: cutViews(size, occupied, tallest).map(view => composeSheet(view, page, set, carried, job)) };
-        above = { size, set };
+        [above, slice] = [slice, below ?? slice];
         job.onProgress?.((index + 1) / pageCount);
     }
 }

@@ -124,8 +124,11 @@ it('keeps an ink that reads well, and replaces one that does not', () => {
     expect(contrast(inkOn('#e05050', '#ffffff'), '#e05050')).toBeGreaterThan(4.5);
 });
 
-it('carries a block that crosses the end of a slice onto the next', () => {
-    const blocks = set([blockIn(FRAME, 'Above'), blockIn({ ...FRAME, y: 1380 }, words(8))]);
-    const carried = carryOver(blocks, 1400, 0.5);
-    expect(carried.map(block => [block.order, block.fontSize, block.lines[0].box.y])).toEqual([[1, 10, -10]]);
+it('carries the blocks that cross the edges of a slice onto it', () => {
+    const slice = { width: 1000, height: 1400, set: set([-30, 600, 1380].map(y => blockIn({ ...FRAME, y }, words(8)))) };
+    const carried = carryOver({ width: 500, height: 300 }, slice, slice);
+    expect(carried.map(block => [block.order, block.fontSize, block.lines[0].box.y])).toEqual([
+        [2, 10, -10],
+        [0, 10, 285],
+    ]);
 });
