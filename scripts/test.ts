@@ -14,7 +14,7 @@ interface Tally {
 }
 
 const REPORT = join(CACHE, 'test-report.json');
-const PROJECTS = ['mobile', 'api', 'extension', 'scripts', ...readdirSync(join(ROOT, 'packages')).map(name => `packages/${name}`)];
+const PROJECTS = ['mobile', 'api', 'extension', 'scripts', 'bench', ...readdirSync(join(ROOT, 'packages')).map(name => `packages/${name}`)];
 
 const sum = (tallies: Tally[], field: keyof Tally): number => tallies.reduce((total, tally) => total + tally[field], 0);
 

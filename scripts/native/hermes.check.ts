@@ -6,14 +6,12 @@ import { createNodeText } from '@facing/node-host/text-model';
 import { createNodeVision } from '@facing/node-host/vision';
 import { describe, expect, it } from 'vitest';
 
-import { HERMES, type Outcome, runOnHermes } from './hermes/run-on-hermes';
+import { EMPTY_GRAPH, HERMES, type Outcome, runOnHermes } from './hermes/run-on-hermes';
 import { sampleBooks, samplePage } from './hermes/samples';
-import { recording, type Tape } from './hermes/tape';
+import { freeze, recording, type Tape } from './hermes/tape';
 import { type Inputs, type Models, workloads } from './hermes/workloads';
 
 const THREADS = { threads: 2 };
-/** An ONNX file with one input, one output and nothing between. The tape answers for the real graph. */
-const EMPTY_GRAPH = Buffer.from('3a0a5a030a017862030a0179', 'hex');
 
 /** The two engines' `Math` differs in the last bits. */
 const rounded = (value: unknown): unknown =>
@@ -48,7 +46,8 @@ async function runOnBoth(): Promise<{ onNode: Map<string, unknown>; onHermes: Ou
     for (const [name, work] of Object.entries(workloads(inputs, models))) onNode.set(name, await work());
     await Promise.all([textModel, ...sessions].map(model => model.release()));
 
-    return { onNode, onHermes: await runOnHermes({ ...inputs, packFiles: { detector: EMPTY_GRAPH, reader: EMPTY_GRAPH, dictionary } }, tape, onNode.size) };
+    const constants = { FROZEN_INPUTS: freeze({ ...inputs, packFiles: { detector: EMPTY_GRAPH, reader: EMPTY_GRAPH, dictionary } }), TAPE: tape };
+    return { onNode, onHermes: await runOnHermes({ entry: new URL('hermes/main.ts', import.meta.url), constants, outcomes: onNode.size }) };
 }
 
 describe.runIf(HERMES)('on Hermes', async () => {

@@ -1,14 +1,23 @@
 import { execFileSync } from 'node:child_process';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { join, parse } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { runInNewContext } from 'node:vm';
 
 import { build, type Plugin } from 'esbuild';
 
 import { CACHE, MOBILE, ROOT } from '../../lib/paths';
-import { freeze, type Tape } from './tape';
-import type { Inputs } from './workloads';
+
+export interface Program {
+    entry: URL;
+    /** Set as globals before it. */
+    constants: Record<string, unknown>;
+    /** How many outcomes it prints. One named `main` is always the last. */
+    outcomes?: number;
+    /** As a release does. On a large script it takes far longer than the run. */
+    optimize?: boolean;
+}
 
 export interface Outcome {
     name: string;
@@ -20,6 +29,9 @@ export interface Outcome {
 const BUILDS: Record<string, string> = { 'linux x64': 'linux64-bin', 'darwin x64': 'osx-bin', 'darwin arm64': 'osx-bin' };
 const BUILD = BUILDS[`${process.platform} ${process.arch}`];
 export const HERMES = BUILD && join(ROOT, 'node_modules/hermes-engine-cli', BUILD, 'hermes');
+
+/** An ONNX file with one input, one output and nothing between. A recording answers for the real graph. */
+export const EMPTY_GRAPH = Buffer.from('3a0a5a030a017862030a0179', 'hex');
 
 const fromMobile = createRequire(join(MOBILE, 'package.json'));
 
@@ -44,9 +56,18 @@ const nativeTwins: Plugin = {
         bundler.onLoad({ filter: /@exodus.*\.browser\.js$/ }, async ({ path }) => ({ contents: await readFile(path.replace(/browser\.js$/, 'native.js')) })),
 };
 
-async function bundle(): Promise<string> {
+/** This compiler takes many minutes to optimize the language detector's table as a literal. */
+const tableAsJson: Plugin = {
+    name: 'table-as-json',
+    setup: bundler =>
+        bundler.onLoad({ filter: /eld.src.ngrams/ }, async ({ path }) => ({
+            contents: `export const ngramsData = JSON.parse(${JSON.stringify(JSON.stringify((await import(path)).ngramsData))});`,
+        })),
+};
+
+async function bundle(entry: URL): Promise<string> {
     const { outputFiles } = await build({
-        entryPoints: [join(import.meta.dirname, 'main.ts')],
+        entryPoints: [fileURLToPath(entry)],
         bundle: true,
         write: false,
         format: 'iife',
@@ -55,7 +76,7 @@ async function bundle(): Promise<string> {
         target: 'es2022',
         conditions: ['react-native'],
         mainFields: ['react-native', 'browser', 'main'],
-        plugins: [nativeTwins],
+        plugins: [nativeTwins, tableAsJson],
         define: { global: 'globalThis' },
     });
     return lower(outputFiles[0].text);
@@ -78,13 +99,13 @@ async function patternsBuiltBy(script: string, workloadCount: number): Promise<R
     );
 }
 
-export async function runOnHermes(inputs: Inputs, tape: Tape, workloadCount: number): Promise<Outcome[]> {
-    const script = `var FROZEN_INPUTS = ${JSON.stringify(freeze(inputs))}, TAPE = ${JSON.stringify(tape)};\n${await bundle()}`;
-    const path = join(CACHE, 'hermes.js');
+export async function runOnHermes({ entry, constants, outcomes = 1, optimize }: Program): Promise<Outcome[]> {
+    const declarations = Object.entries(constants).map(([name, value]) => `var ${name} = ${JSON.stringify(value)};\n`);
+    const script = declarations.join('') + (await bundle(entry));
+    const path = join(CACHE, `hermes-${parse(entry.pathname).name}.js`);
     await mkdir(CACHE, { recursive: true });
-    await writeFile(path, `var LOWERED_PATTERNS = ${JSON.stringify(await patternsBuiltBy(script, workloadCount))}; ${script}`);
-    // Optimizing so large a script takes far longer than running it.
-    execFileSync(`${HERMES}c`, ['-w', '-O0', '-emit-binary', '-out', `${path}.hbc`, path]);
+    await writeFile(path, `var LOWERED_PATTERNS = ${JSON.stringify(await patternsBuiltBy(script, outcomes))}; ${script}`);
+    execFileSync(`${HERMES}c`, ['-w', optimize ? '-O' : '-O0', '-emit-binary', '-out', `${path}.hbc`, path]);
     const output = execFileSync(HERMES, [`${path}.hbc`], { encoding: 'utf8', maxBuffer: Infinity });
     return output
         .trim()
