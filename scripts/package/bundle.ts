@@ -1,7 +1,7 @@
 import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 
-import { build, type Metafile } from 'esbuild';
+import { build, type Metafile, type Plugin } from 'esbuild';
 
 import { COPIED_RUNTIMES } from './copies';
 import { manifestOf } from './installed';
@@ -14,6 +14,25 @@ const WORKER = 'packages/node-host/src/vision/session-worker.mjs';
 const PREAMBLE = `#!/usr/bin/env node
 import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);`;
+
+/**
+ * In a split bundle, `import()` of a CommonJS library gives only a default export. A module that exports `then` decides what its import
+ * resolves to, so one stands between and hands over the library's whole namespace.
+ */
+const wholeNamespaces: Plugin = {
+    name: 'whole-namespaces',
+    setup({ onResolve, onLoad, resolve }) {
+        onResolve({ filter: /^[@a-z]/ }, async ({ kind, path, resolveDir }) => {
+            if (kind !== 'dynamic-import') return undefined;
+            const found = await resolve(path, { kind: 'import-statement', resolveDir });
+            return found.external || found.errors.length > 0 ? undefined : { namespace: 'whole', path, pluginData: found.path };
+        });
+        onLoad({ filter: /./, namespace: 'whole' }, ({ pluginData: file }) => ({
+            contents: `import * as library from ${JSON.stringify(file)}; export const then = resolve => resolve(library);`,
+            resolveDir: dirname(file),
+        }));
+    },
+};
 
 async function noticeOf(folder: string): Promise<string> {
     const { name, version, license = '' } = manifestOf(folder);
@@ -42,6 +61,7 @@ export async function bundleCommands(workspace: string, dist: string): Promise<v
         charset: 'utf8',
         external: [...Object.keys(manifestOf(workspace).dependencies ?? {}), ...Object.keys(COPIED_RUNTIMES)],
         banner: { js: PREAMBLE },
+        plugins: [wholeNamespaces],
         metafile: true,
         logLevel: 'error',
     });
