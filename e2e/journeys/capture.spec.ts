@@ -38,7 +38,7 @@ test('100 lazy slices are captured from the top, without banners, thumbnails or 
     expect(manifest).toMatchObject({ title: '塔の上 / Episode 3', pageUrl: address });
     expect(manifest.slices.at(-1)).toBe('0100.png');
     expect(download.suggestedFilename()).toMatch(/^塔の上 . Episode 3\.cbz$/);
-    await expect(panel(reader.tab)).toContainText('Pictures captured: 100');
+    await expect(panel(reader.tab)).toContainText('Pictures: 100');
     expect(await reader.tab.evaluate(() => scrollY)).toBe(9_000);
 });
 
@@ -131,7 +131,7 @@ test('it shows its progress, runs once however often it is pressed, and saves no
     const downloads = [];
     tab.on('download', download => downloads.push(download));
     await press();
-    await expect(panel(tab)).toContainText('Pictures captured: 3');
+    await expect(panel(tab)).toContainText('Pictures: 3');
     await press();
     expect(await tab.getByRole('progressbar').evaluate(bar => bar.position)).toBeGreaterThan(0.3);
 

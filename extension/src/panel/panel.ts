@@ -1,6 +1,6 @@
 import { browser } from 'wxt/browser';
 
-import { loadFonts, STYLE } from './style';
+import { adoptStyle, loadFonts, STYLE } from './style';
 
 export const PANEL_TAG = 'facing-page-capture';
 const BRAND = 'Facing Page';
@@ -47,12 +47,14 @@ export class Panel {
         loadFonts();
         this.sheet.setAttribute('aria-label', browser.i18n.getMessage('name'));
         this.progress.setAttribute('aria-label', browser.i18n.getMessage('name'));
-        this.host.attachShadow({ mode: 'open' }).append(element('style', '', STYLE), this.sheet);
+        const [root, style] = [this.host.attachShadow({ mode: 'open' }), element('style', '', STYLE)];
+        root.append(style, this.sheet);
         document.documentElement.append(this.host);
+        if (!style.sheet) adoptStyle(root);
     }
 
     get top(): number {
-        return this.host.isConnected ? this.sheet.getBoundingClientRect().top : innerHeight;
+        return this.host.isConnected ? Math.min(this.sheet.getBoundingClientRect().top, innerHeight) : innerHeight;
     }
 
     showWork(heading: string, hint: string, cancel: () => void): void {

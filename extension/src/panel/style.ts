@@ -31,6 +31,7 @@ h2 { color: var(--ink); font-size: 16px; line-height: 22px; font-weight: 800; }
 .brand, button { font-weight: 800; letter-spacing: 1.2px; text-transform: uppercase; }
 .brand { color: var(--lime-ink); font-size: 11px; line-height: 16px; }
 .warning { color: var(--coral); }
+[role="alert"] { display: grid; gap: 8px; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px ${METRICS.gutter}px; }
 .row > div { flex: 1; }
 .choices { margin-top: 8px; }
@@ -47,3 +48,10 @@ progress::-webkit-progress-bar { background: var(--line); }
 progress::-webkit-progress-value { background: var(--lime); }
 progress::-moz-progress-bar { background: var(--lime); }
 `;
+
+/** For a page whose content policy refuses a style element. Firefox lets us at the list only as the page sees it. */
+export function adoptStyle(root: ShadowRoot & { wrappedJSObject?: ShadowRoot }): void {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(STYLE);
+    (root.wrappedJSObject ?? root).adoptedStyleSheets.push(sheet);
+}
