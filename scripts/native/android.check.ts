@@ -7,6 +7,8 @@ describe('the Android project', () => {
         expect(androidPermissions()).toEqual([
             'android.permission.ACCESS_NETWORK_STATE',
             'android.permission.CAMERA',
+            'android.permission.FOREGROUND_SERVICE',
+            'android.permission.FOREGROUND_SERVICE_MEDIA_PROJECTION',
             'android.permission.INTERNET',
             'com.android.vending.BILLING',
         ]);

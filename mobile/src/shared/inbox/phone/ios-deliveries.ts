@@ -59,7 +59,6 @@ export async function iosDeliveries(): Promise<Delivery[]> {
     const group = Paths.appleSharedContainers[`group.${applicationId}`];
     if (!group) return opened;
     const captures = new Directory(group, DROP_FOLDER);
-    captures.create({ idempotent: true });
-    await BlobUtil.ios.excludeFromBackupKey(plainPath(captures.uri));
+    if (captures.exists) await BlobUtil.ios.excludeFromBackupKey(plainPath(captures.uri));
     return [...droppedIn(captures), ...opened, ...(await sharedInto(group))];
 }

@@ -1,0 +1,3 @@
+<resources>
+  <string name="translate_screen">Traduzir tela</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+  <string name="translate_screen">Translate screen</string>
+</resources>
