@@ -12,16 +12,17 @@ export interface Connection {
 }
 
 const INSTALL_FILE = 'install.json';
+/** A large model on a small computer takes this long over one request. */
+const OWN_BACKEND_SECONDS = 7_200;
 
+/** Not fetch, which gives up after five minutes. The text goes to the address given, never through a proxy from the environment. */
 async function post(url: string, body: unknown, headers: Record<string, string>): Promise<unknown> {
-    const response = await fetch(url, { method: 'POST', body: JSON.stringify(body), headers: { 'content-type': 'application/json', ...headers } }).catch(
-        (error: Error) => {
-            throw new Fault('OFFLINE', `Could not reach ${url} (${reasonOf(error.cause ?? error)}).`);
-        },
-    );
-    const answer: unknown = await response.json().catch(() => null);
-    if (!response.ok) throw faultOfRefusal(response.status, answer);
-    return answer;
+    const { default: axios } = await import('axios');
+    const { status, data } = await axios.post(url, body, { headers, proxy: false, validateStatus: null }).catch((error: Error) => {
+        throw new Fault('OFFLINE', `Could not reach ${url} (${reasonOf(error)}).`);
+    });
+    if (status !== 200) throw faultOfRefusal(status, data);
+    return data;
 }
 
 /** Like a phone, this computer has one pass, which starts at its first use. */
@@ -36,7 +37,7 @@ async function readInstall(): Promise<{ deviceId: string; passStart: string }> {
 export async function connect({ server, models, threads }: TranslateSettings): Promise<Connection> {
     if (!server) {
         const { startBackend } = await import('@facing/api');
-        const { url, close } = await startBackend({ port: 0, models, threads, unmetered: true });
+        const { url, close } = await startBackend({ port: 0, models, threads, unmetered: true, requestSeconds: OWN_BACKEND_SECONDS });
         const headers = { [HEADERS.installId]: randomUUID() };
         return { send: request => post(`${url}/translate`, request, headers), close };
     }
