@@ -1,16 +1,17 @@
-import { type ReactElement, useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-
-import type { Position } from '@/entities/document';
 
 import { locate, OFFSET_STEPS } from '../lib/scroll-position';
 import { useStage } from '../model/stage';
 import type { FlowProps } from '../model/types';
 import { Spread } from './Spread';
 
-/** Rows are measured as they appear, so after a jump the list is held at its place for this long. */
-const HELD_MS = 300;
+/**
+ * Rows are measured as they appear, and a new list makes jumps of its own, so the list is held at its place for a few steps.
+ * Steps, unlike a deadline, still come after those jumps when the thread is busy.
+ */
+const HOLD = { steps: 3, stepMs: 90 };
 const UNMEASURED = { y: 0, height: 0 };
 
 export function ScrollingPages({ ref, start, onMove, onScroll }: FlowProps): ReactElement {
@@ -18,7 +19,7 @@ export function ScrollingPages({ ref, start, onMove, onScroll }: FlowProps): Rea
     const { pageCount, strip } = document;
     const list = useRef<FlashListRef<number>>(null);
     const [firstIndex] = useState(start.page);
-    const place = useRef({ position: start, offset: 0, heldUntil: Infinity, sought: start.page });
+    const place = useRef({ position: start, offset: 0, held: true, sought: start.page });
     const pages = useMemo(() => Array.from({ length: pageCount }, (_, index) => index), [pageCount]);
     const room = viewport.height - insets.top - insets.bottom;
 
@@ -28,42 +29,43 @@ export function ScrollingPages({ ref, start, onMove, onScroll }: FlowProps): Rea
         const now = place.current;
         const row = rowOf(now.position.page);
         if (row.height === 0) return;
-        if (now.heldUntil === Infinity) now.heldUntil = Date.now() + HELD_MS;
-        const held = Date.now() < now.heldUntil;
-        if (held) {
+        if (now.held) {
             const last = rowOf(pageCount - 1);
             now.offset = Math.max(0, Math.min(row.y + (row.height * now.position.offset) / OFFSET_STEPS, last.y + last.height - room));
             list.current?.scrollToOffset({ offset: now.offset, animated: false });
         }
         const { position, view } = locate({ pageCount, rowOf }, now.offset, room);
-        if (!held && now.sought < 0) now.position = position;
+        if (!now.held && now.sought < 0) now.position = position;
         // Near the end a page cannot come to the top, yet it is the one that was asked for.
         onMove(now.position, now.sought > view.firstPage && now.sought <= view.lastPage ? { ...view, page: now.sought } : view);
     }, [pageCount, room, onMove]);
 
-    const hold = useCallback(
-        (position: Position) => {
-            Object.assign(place.current, { position, heldUntil: Infinity, sought: position.page });
-            follow();
-        },
-        [follow],
-    );
-
+    const [jumps, setJumps] = useState(0);
+    const [loaded, setLoaded] = useState(false);
     const shape = `${display === 'original' ? 'translated' : display} ${viewport.width}`;
     const [heldShape, setHeldShape] = useState(shape);
     if (shape !== heldShape) {
-        place.current.heldUntil = Infinity;
+        // Before the list lays out its rows anew, which would move the position.
+        place.current.held = true;
         setHeldShape(shape);
     }
-
-    // The list makes its own first jump a moment after it appears.
-    useEffect(() => {
-        const timer = setTimeout(follow, HELD_MS / 2);
+    useLayoutEffect(() => {
+        place.current.held = true;
+        follow();
+        const step = (left: number): void => {
+            follow();
+            if (left > 1) timer = setTimeout(step, HOLD.stepMs, left - 1);
+            else place.current.held = false;
+        };
+        let timer = loaded ? setTimeout(step, HOLD.stepMs, HOLD.steps) : undefined;
         return () => clearTimeout(timer);
-    }, [follow]);
+    }, [follow, shape, jumps, loaded]);
 
     useImperativeHandle(ref, () => ({
-        seek: page => hold({ page, offset: 0 }),
+        seek: page => {
+            Object.assign(place.current, { position: { page, offset: 0 }, sought: page, held: true });
+            setJumps(count => count + 1);
+        },
         scrollBy: distance => {
             place.current.offset = Math.max(0, Math.min(place.current.offset + distance, list.current!.getChildContainerDimensions().height - room));
             place.current.sought = -1;
@@ -96,15 +98,16 @@ export function ScrollingPages({ ref, start, onMove, onScroll }: FlowProps): Rea
             ListHeaderComponent={<View style={{ height: insets.top }} />}
             ListFooterComponent={<View style={{ height: insets.bottom }} />}
             onCommitLayoutEffect={follow}
-            onScrollBeginDrag={() => void (place.current.heldUntil = 0)}
+            onScrollBeginDrag={() => void (place.current.held = false)}
+            onLoad={() => setLoaded(true)}
             scrollEventThrottle={16}
             onScroll={event => {
                 const now = place.current;
                 const offset = event.nativeEvent.contentOffset.y;
-                if (Date.now() >= now.heldUntil && Math.abs(offset - now.offset) > 1) now.sought = -1;
+                if (!now.held && Math.abs(offset - now.offset) > 1) now.sought = -1;
                 // While zoomed, the pan is ahead of these events.
                 if (zoom.settledScale === 1) now.offset = offset;
-                if (Date.now() >= now.heldUntil) onScroll?.(event);
+                if (!now.held) onScroll?.(event);
                 follow();
             }}
         />
