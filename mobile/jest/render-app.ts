@@ -1,13 +1,15 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { renderRouter } from 'expo-router/testing-library';
 
 // Compiled here, outside any test's time limit.
 import '@/application';
 
-/** Starts the real routes. The router's helper fakes timers, which the database and the job runner need to be real. */
-export function renderApp(initialUrl = '/') {
-    const app = renderRouter('./app', { initialUrl });
-    // A task left on the fake clock would stall React's scheduler for good.
-    act(() => jest.runOnlyPendingTimers());
+/** The router's helper fakes timers just before it renders, and whatever the app put on that clock would never run. */
+function OnRealTimers({ children }) {
     jest.useRealTimers();
-    return app;
+    return children;
+}
+
+/** Starts the real routes. */
+export function renderApp(initialUrl = '/') {
+    return renderRouter('./app', { initialUrl, wrapper: OnRealTimers });
 }

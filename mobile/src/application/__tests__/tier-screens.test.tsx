@@ -18,7 +18,10 @@ import * as store from '../../../jest/store';
 jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: jest.fn() }));
 configure({ asyncUtilTimeout: 30_000 });
 
-const press = async (name, role = 'button') => fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+async function press(name, role = 'button') {
+    const controls = await screen.findAllByRole(role, { name });
+    await act(async () => fireEvent.press(controls.at(-1)));
+}
 
 function onFree() {
     prefer({ onboarded: true });
@@ -29,7 +32,7 @@ it('starts the pass in onboarding, asks before mobile data, and ends in an empty
     useNetworkState.mockReturnValue({ isConnected: true, type: 'CELLULAR' });
     renderApp();
     await screen.findByText('Your pass is on: 7 days left');
-    await press('Download the Japanese pack, 1.2 GB');
+    await press('Download 1.2 GB, Japanese');
     await screen.findByText('Use mobile data?');
     expect(packs.download).not.toHaveBeenCalled();
     await press('Download 1.2 GB');

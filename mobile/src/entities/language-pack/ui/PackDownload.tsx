@@ -21,6 +21,7 @@ export function PackDownload({ code, quiet }: { code: LanguageCode; quiet?: bool
     const [asking, setAsking] = useState(false);
     const pack = list?.find(candidate => candidate.code === code);
     const words = { language: languageName(code), size: formatSize(pack?.missingMb ?? 0) };
+    const label = pack?.missingMb ? t('pack.download', words) : t('pack.add');
     const problem = fault ? wordFault(fault) : error && describeFault(error);
 
     if (running) {
@@ -49,8 +50,8 @@ export function PackDownload({ code, quiet }: { code: LanguageCode; quiet?: bool
                 </AppText>
             ) : (
                 <ActionButton
-                    label={pack?.missingMb ? t('pack.download', words) : t('pack.add')}
-                    accessibilityLabel={t('pack.downloadNamed', words)}
+                    label={label}
+                    accessibilityLabel={`${label}, ${words.language}`}
                     icon="download-outline"
                     kind={quiet ? 'outline' : 'main'}
                     small

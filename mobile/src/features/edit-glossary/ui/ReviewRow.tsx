@@ -38,7 +38,8 @@ export const ReviewRow = memo(function ReviewRow({ entry, index, control }: Revi
                 </View>
                 <ActionButton
                     label={t(dismissed ? 'review.undo' : 'review.dismiss')}
-                    kind="quiet"
+                    kind="outline"
+                    icon={dismissed ? 'arrow-undo' : 'close'}
                     small
                     onPress={() => field.onChange({ choice, dismissed: !dismissed })}
                 />

@@ -19,7 +19,7 @@ interface TranslationOptionsProps {
 
 /** A document's engine, glossary and languages, for a reader's options sheet. */
 export function TranslationOptions({ document, onLeave }: TranslationOptionsProps): ReactElement {
-    const { t } = useTranslation(['job', 'common']);
+    const { t } = useTranslation(['job', 'common', 'book']);
     const [source, setSource] = useState(document.sourceLang);
     const [target, setTarget] = useState(document.targetLang);
     const sourceLang = source ?? document.sourceLang;
@@ -48,8 +48,12 @@ export function TranslationOptions({ document, onLeave }: TranslationOptionsProp
                     )}
                 </View>
             )}
-            {document.layout === 'fixed' && document.pageCount > 1 && document.progress < 1 && (
-                <ActionButton label={t('translateAll')} kind="outline" onPress={() => leaveFor(translatePages(document))} />
+            {document.pageCount > 1 && document.progress < 1 && (
+                <ActionButton
+                    label={t(document.layout === 'fixed' ? 'translateAll' : 'book:translateBook')}
+                    kind="outline"
+                    onPress={() => leaveFor(translatePages(document))}
+                />
             )}
         </View>
     );

@@ -48,10 +48,12 @@ function BookReader({ document, chapters }: { document: LibraryDocument; chapter
                 }
                 options={close => <TranslationOptions document={document} onLeave={close} />}
                 status={
-                    <View className="gap-2 p-2" style={{ pointerEvents: 'box-none' }}>
-                        <JobNotice document={document} page={page} />
+                    <>
+                        <View className="p-2" style={{ pointerEvents: 'box-none' }}>
+                            <JobNotice document={document} page={page} />
+                        </View>
                         {bars.shown && <TranslateButtons document={document} chapter={chapter} />}
-                    </View>
+                    </>
                 }
             >
                 {insets => (

@@ -9,6 +9,7 @@ import { ActionButton, ConfirmSheet, EmptyView, LoadingRows, Screen, toastFault 
 
 import type { LibraryDocument } from '@/entities/document';
 import { ImportSheet } from '@/features/import-document';
+import { KeptCapturesRow } from '@/widgets/inbox';
 
 import { deleteDocument, NO_FILTERS, useLibraryRows, useLibraryTotals } from '../model/library';
 import { DocumentRow } from './DocumentRow';
@@ -57,6 +58,7 @@ export function LibraryPage(): ReactElement {
             title={t('common:library')}
             aside={stocked && <ActionButton {...importAction} />}
         >
+            <KeptCapturesRow />
             {stocked && <LibraryFilters filters={filters} languages={totals.languages} onChange={change => setFilters({ ...filters, ...change })} />}
             {rows()}
             <ImportSheet open={importing} onClose={() => setImporting(false)} />
