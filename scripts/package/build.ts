@@ -30,4 +30,6 @@ async function buildFromClone(): Promise<void> {
     }
 }
 
-await (existsSync(join(ROOT, 'packages/cli/node_modules')) ? build(ROOT) : buildFromClone());
+if (existsSync(join(ROOT, 'packages/cli/node_modules'))) await build(ROOT);
+// npm runs this twice in its clone.
+else if (!existsSync(DIST)) await buildFromClone();
