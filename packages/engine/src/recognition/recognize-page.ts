@@ -7,12 +7,11 @@ import { splitPrice, unstackDishes } from './layout/menus';
 import { layOutPage } from './layout/page';
 import { joinRows, splitBridge, withoutIcon } from './layout/rows';
 import { sightLines } from './lines/cores';
-import { isInUnknownScript } from './lines/unknown-script';
 import { separateFurigana } from './lines/furigana';
 import type { TextLine } from './lines/read-line';
 import { LEGIBLE, type ReaderChoice, readPage } from './lines/read-page';
+import { isInUnknownScript } from './lines/unknown-script';
 import type { Detector } from './models/detector';
-
 import { KANA } from './text/characters';
 import { polishJapanese } from './text/japanese';
 

@@ -38,6 +38,7 @@ const DISPLAY_SIZE = { mixedCase: 1.26, evenHeight: 1.12 };
 const LOBE_SHIFT = 1.25;
 /** Of the usual distance between lines. */
 const PARAGRAPH_PITCH = 1.3;
+const OTHER_INK = 220;
 
 const endOf = (box: Box): number => box.x + box.w;
 const pitchOf = (a: Box, b: Box): number => centreOf(b).y - centreOf(a).y;
@@ -99,8 +100,9 @@ function breaksBefore(rows: Row[], vertical: boolean, running: boolean, isMenu: 
     );
     const hasLowerCase = rows.some(row => /\p{Ll}/u.test(row.line.text));
     const isDisplay = ({ line: { text, em } }: Row): boolean => {
-        const isExact = SQUARE_LETTER.test(text) || (hasLowerCase && /^\P{Ll}*\p{Lu}{3}\P{Ll}*$/u.test(text));
-        return em > DISPLAY_SIZE[isExact ? 'evenHeight' : 'mixedCase'] * bodyEm && /\p{L}.*\p{L}/u.test(text);
+        const isCapitals = hasLowerCase && /^\P{Ll}*\p{Lu}{3}\P{Ll}*$/u.test(text);
+        if (isCapitals && text.endsWith('!')) return true;
+        return em > DISPLAY_SIZE[isCapitals || SQUARE_LETTER.test(text) ? 'evenHeight' : 'mixedCase'] * bodyEm && /\p{L}.*\p{L}/u.test(text);
     };
     return index => {
         const [a, b] = [rows[index - 1], rows[index]];
@@ -109,7 +111,9 @@ function breaksBefore(rows: Row[], vertical: boolean, running: boolean, isMenu: 
         // Furigana pushes a balloon's columns apart.
         const sharesTop = vertical && !running && Math.abs(a.x - b.x) < 0.5;
         if (pitchOf(a, b) > usualPitch * PARAGRAPH_PITCH + 0.1 && !sharesTop) return true;
-        if (!vertical && (colourDistance(a.line.ink, b.line.ink) > 220 || (!running && isDisplay(a) !== isDisplay(b)))) return true;
+        // A letter or two is too little ink to tell a colour by.
+        const changesColour = colourDistance(a.line.ink, b.line.ink) > OTHER_INK && [a, b].every(row => countLetters(row.line.text) > 2);
+        if (!vertical && (changesColour || (!running && isDisplay(a) !== isDisplay(b)))) return true;
         if (running) return !wraps(rows, index);
         // The lobes of a joined balloon are each set by themselves.
         if (vertical) return Math.abs(a.x - b.x) > LOBE_SHIFT && offCentre(a, b) > 0.4;

@@ -2,7 +2,7 @@ import { type Box, centreOf, overlapX, overlapY, unionOf } from '../../page';
 import { colourDistance } from '../colours';
 import { lineBox, mayBeNear, regionFromFrame } from '../frames';
 import { cellsOf, gapBetween } from '../lines/cells';
-import { textOf, type TextLine } from '../lines/read-line';
+import { type TextLine, textOf } from '../lines/read-line';
 import { angleBetween, bestOf } from '../numbers';
 import { HAN } from '../text/characters';
 import { isPrice, joinLines } from '../text/passages';

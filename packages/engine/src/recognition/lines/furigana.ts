@@ -7,7 +7,7 @@ import { bestOf } from '../numbers';
 import { HAN } from '../text/characters';
 import type { Lettering } from './ink';
 import type { Stroke } from './ink-window';
-import { CAREFUL, readLine, textOf, type TextLine } from './read-line';
+import { CAREFUL, readLine, type TextLine, textOf } from './read-line';
 
 /** Of the size of the text that it explains. */
 const FURIGANA_SIZE = { least: 0.3, most: 0.68 };

@@ -34,9 +34,12 @@ export interface StripShape {
 }
 
 /** The recognizer's cost is the strip's area. A tight, low strip reads clean print as well as a full one does. */
-export const QUICK: StripShape = { height: 36, stretch: 28, margin: 0.14 };
-/** Narrow letters need more room than square characters. */
-export const QUICK_FOR_ALPHABETS: StripShape = { height: 36, stretch: 38, margin: 0.14 };
+export const QUICK = {
+    column: { height: 36, stretch: 24, margin: 0.14 },
+    squareRow: { height: 36, stretch: 28, margin: 0.14 },
+    // Narrow letters need more room than square characters.
+    alphabetic: { height: 36, stretch: 38, margin: 0.14 },
+} satisfies Record<string, StripShape>;
 export const CAREFUL: StripShape = { height: 48, stretch: 42, margin: 0.3 };
 /** How much of its em a column's ink is wide. */
 const COLUMN_FILL = { kanji: 0.95, kana: 0.86 };

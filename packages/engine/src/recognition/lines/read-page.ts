@@ -6,7 +6,7 @@ import { bestOf, quantile, sum } from '../numbers';
 import { type Sighting, straightened } from './bend';
 import { directLines, slenderness } from './directions';
 import { measureInk } from './ink';
-import { CAREFUL, QUICK, QUICK_FOR_ALPHABETS, readLine, type StripShape, type TextLine } from './read-line';
+import { CAREFUL, QUICK, readLine, type StripShape, type TextLine } from './read-line';
 import { withoutRepeats } from './repeats';
 
 const SURE = 0.9;
@@ -47,7 +47,7 @@ export async function readPage(
         const others = seen.filter(other => other !== region && mayBeNear(region, other, 6 * region.height)).map(other => boxInFrame(other, turned.angle));
         const bend = turn === 0 ? region.bend : region.bend?.map(({ x, y }) => ({ x: -x, y: -y })).reverse();
         const view = bend ? straightened(picture, bend) : picture;
-        const quick = hasSquareScript ? QUICK : QUICK_FOR_ALPHABETS;
+        const quick = QUICK[!hasSquareScript ? 'alphabetic' : turned.angle > 45 ? 'column' : 'squareRow'];
         return { ...(await readLine(view, reader, await measureInk(view, turned, others), turned, shape ?? quick)), bend };
     }
 

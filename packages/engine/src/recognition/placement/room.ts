@@ -4,7 +4,7 @@ import { type Colour, colourDistance } from '../colours';
 import { regionFromFrame } from '../frames';
 import { clamp } from '../numbers';
 
-const PIXELS_PER_EM = 10;
+const PIXELS_PER_EM = 8;
 const MAX_WINDOW_SIDE = 220;
 /** How far around a block its room is looked for, in ems. */
 const REACH = 5;
