@@ -3,27 +3,49 @@ import type { PageContent } from '@facing/engine/page';
 import { refresh } from '@/shared/api';
 import { assignments, db, insertRows, transaction } from '@/shared/db';
 
-import type { Page, PageRange, PageState } from '../model/types';
+import type { Block, Page, PageRange, PageState } from '../model/types';
 import { announceDocument, announcePage, KEYS } from './changes';
 import { reindexPage, tallyDocument } from './derived';
 import { type BlockRow, blockRow, pageId, type PageRow, toBlock, toPageState, wordsOf } from './rows';
 
-export async function loadPage(documentId: string, index: number): Promise<Page | null> {
-    const id = pageId(documentId, index);
-    const row = await db.first<PageRow>('SELECT * FROM pages WHERE id = ?', id);
-    if (!row) return null;
-    const blocks = row.read ? await db.all<BlockRow>('SELECT * FROM blocks WHERE pageId = ? ORDER BY "order"', id) : [];
-    return { ...toPageState(row), width: row.width, height: row.height, obstacles: JSON.parse(row.obstacles ?? '[]'), blocks: blocks.map(toBlock) };
+const PAGES_A_READ = 50;
+
+function pageRows(documentId: string, { firstPage, lastPage }: PageRange): Promise<PageRow[]> {
+    return db.all<PageRow>('SELECT * FROM pages WHERE documentId = ? AND "index" BETWEEN ? AND ? ORDER BY "index"', documentId, firstPage, lastPage);
 }
 
-export async function listPages(documentId: string, { firstPage, lastPage }: PageRange): Promise<PageState[]> {
-    const rows = await db.all<PageRow>(
-        'SELECT * FROM pages WHERE documentId = ? AND "index" BETWEEN ? AND ? ORDER BY "index"',
-        documentId,
-        firstPage,
-        lastPage,
-    );
-    return rows.map(toPageState);
+async function loadPages(documentId: string, range: PageRange): Promise<Page[]> {
+    const rows = await pageRows(documentId, range);
+    const blocks = new Map(rows.filter(row => row.read).map(row => [row.id, [] as Block[]]));
+    if (blocks.size > 0) {
+        const statement = 'SELECT * FROM blocks WHERE pageId IN (SELECT value FROM json_each(?)) ORDER BY pageId, "order"';
+        for (const block of await db.all<BlockRow & { pageId: string }>(statement, JSON.stringify([...blocks.keys()])))
+            blocks.get(block.pageId)!.push(toBlock(block));
+    }
+    return rows.map(row => ({
+        ...toPageState(row),
+        width: row.width,
+        height: row.height,
+        obstacles: JSON.parse(row.obstacles ?? '[]'),
+        blocks: blocks.get(row.id) ?? [],
+    }));
+}
+
+export async function loadPage(documentId: string, index: number): Promise<Page | null> {
+    return (await loadPages(documentId, { firstPage: index, lastPage: index }))[0] ?? null;
+}
+
+/** For going through a whole document: it loads many pages at a time. A page that has not been read is null. */
+export function readAhead(documentId: string): (index: number) => Promise<Page | null> {
+    let held: Page[] = [];
+    return async index => {
+        if (!held.some(page => page.index === index)) held = await loadPages(documentId, { firstPage: index, lastPage: index + PAGES_A_READ - 1 });
+        return held.find(page => page.index === index && page.read) ?? null;
+    };
+}
+
+export async function listPages(documentId: string, range: PageRange): Promise<PageState[]> {
+    return (await pageRows(documentId, range)).map(toPageState);
 }
 
 /** Shows that work has begun. It changes no total. */
