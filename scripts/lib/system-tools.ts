@@ -30,6 +30,7 @@ const IS_INSTALLED: Record<string, () => unknown> = {
     postgresql: () => existsSync(join(outputOf('pg_config', '--bindir'), 'initdb')),
     'python3-pip': () => which('pip', 'pip3'),
     qpdf: () => which('qpdf'),
+    unzip: () => which('unzip'),
 };
 
 const LLAMA_FOLDER = join(homedir(), '.cache/facing-page/llama.cpp');

@@ -14,5 +14,6 @@ export default async function prebuild(): Promise<void> {
     for (const name of await readdir(MOBILE)) if (!NOT_COPIED.includes(name)) await cp(join(MOBILE, name), join(PREBUILT, name), { recursive: true });
     await symlink(join(MOBILE, 'node_modules'), join(PREBUILT, 'node_modules'));
     const template = join(MOBILE, 'node_modules/expo/template.tgz');
-    await run('expo', ['prebuild', PREBUILT, '--no-install', '--template', template], { ...EXPO, env: { ...EXPO.env, NODE_ENV: 'production' } });
+    // The Safari target's plugin takes its paths from the working folder.
+    await run('expo', ['prebuild', '--no-install', '--template', template], { cwd: PREBUILT, env: { ...EXPO.env, NODE_ENV: 'production' } });
 }
