@@ -7,6 +7,7 @@ import { PERSON } from './core/evidence';
 import { collectForms } from './core/forms';
 import { groupForms } from './core/grouping';
 import { identifyNarrator } from './core/narrator';
+import { createPace } from './core/pace';
 import { toPassage } from './core/passages';
 import { findSpeech } from './core/quotes';
 import { originalOf, rowOf } from './core/rows';
@@ -31,6 +32,7 @@ export interface CastRequest {
     readings?: Reading[];
     /** Names that the user said are no character. */
     dismissed?: string[];
+    signal?: AbortSignal;
 }
 
 export interface Cast {
@@ -46,13 +48,16 @@ const SHORT_TEXT = 600;
 const PASSER_BY = 3;
 
 /** Finds the characters of a chapter, their genders, and who speaks each paragraph. */
-export async function findCast({ texts, src, dst, known = [], context = [], readings = [], dismissed = [] }: CastRequest): Promise<Cast> {
+export async function findCast({ texts, src, dst, known = [], context = [], readings = [], dismissed = [], signal }: CastRequest): Promise<Cast> {
+    const pace = createPace(signal);
     const [language, spell] = await Promise.all([loadProfile(src), loadSpeller(src, dst, readings)]);
     const profile = { ...language, variantsOf: language.variantsOf && memoize(language.variantsOf) };
+    await pace.rest();
     const paragraphs = findSpeech([...context, ...texts].map(stripMarkers), profile);
-    const references = profile.findReferences(paragraphs, known.flatMap(formsOf));
-    const passages = paragraphs.map((paragraph, index) => toPassage(paragraph, references[index]));
+    const references = await profile.findReferences(paragraphs, known.flatMap(formsOf), pace);
+    const passages = await pace.map(paragraphs, (paragraph, index) => toPassage(paragraph, references[index]));
     const tags = findTags(passages, profile);
+    await pace.rest();
 
     const unwanted = new Set(dismissed);
     const forms = collectForms(passages, tags).filter(({ names: [{ text }] }) => !unwanted.has(text) && text.length <= REQUEST_LIMITS.nameLength);
@@ -61,9 +66,10 @@ export async function findCast({ texts, src, dst, known = [], context = [], read
     const isShort = texts.reduce((words, text) => words + countWords(text), 0) <= SHORT_TEXT;
     const characters = candidates.filter(character => character.personhood >= (isShort ? PERSON.likely : PERSON.enough) || character === narrator);
 
+    await pace.rest();
     const stage = setStage(passages, characters, narrator);
-    const turns = findTurns(passages, tags, stage, profile);
-    const actors = decodeSpeakers(turns);
+    const turns = await findTurns(passages, tags, stage, profile, pace);
+    const actors = await decodeSpeakers(turns, pace);
     weighVoices({ passages, tags, turns, speakers: actors }, stage, profile);
     const speakers = new Map(actors.map((actor, at) => [turns[at].passage, actor.character]));
     const lines = new Map<Character | undefined, string>();
@@ -80,8 +86,9 @@ export async function findCast({ texts, src, dst, known = [], context = [], read
         );
     });
     const originals = new Map<Character | undefined, string>(cast.map(character => [character, originalOf(character)]));
+    const rows = await pace.map(cast, character => rowOf(character, passages, lines.get(character) ?? '', spell));
     return {
-        names: cast.map(character => rowOf(character, passages, lines.get(character) ?? '', spell)).sort((a, b) => b.count - a.count),
+        names: rows.sort((a, b) => b.count - a.count),
         speakers: texts.map((_, index) => originals.get(speakers.get(context.length + index)) ?? ''),
     };
 }

@@ -1,4 +1,5 @@
 import { differ } from './evidence';
+import type { Pace } from './pace';
 import type { Actor } from './stage';
 import type { Turn } from './turns';
 import type { Sex } from './types';
@@ -30,9 +31,10 @@ function scoreOfFollowing({ speaker, partner, called, partnerSex }: Reading, act
 }
 
 /** The likeliest speaker of every turn, judged over the whole conversation, so that a later tag settles the lines before it too. */
-export function decodeSpeakers(turns: Turn[]): Actor[] {
+export async function decodeSpeakers(turns: Turn[], pace: Pace): Promise<Actor[]> {
     let readings: Reading[] = [{ called: false, score: 0 }];
     for (const turn of turns) {
+        await pace.rest();
         const next: Reading[] = [];
         for (const [speaker, own] of turn.scores) {
             const byPartner = new Map<Actor | undefined, Reading>();

@@ -1,5 +1,6 @@
 import { addTo, topKeys } from './collections';
 import { differ, sexOf } from './evidence';
+import type { Pace } from './pace';
 import { CANDIDATES, sceneFinder } from './scene';
 import type { Actor, Stage } from './stage';
 import { firstSubject, leadingSubject, type Tag } from './tags';
@@ -102,7 +103,7 @@ function cluesAround(passages: Passage[], index: number, profile: Profile): [Ref
     ];
 }
 
-export function findTurns(passages: Passage[], tags: (Tag | undefined)[], stage: Stage, profile: Profile): Turn[] {
+export async function findTurns(passages: Passage[], tags: (Tag | undefined)[], stage: Stage, profile: Profile, pace: Pace): Promise<Turn[]> {
     const presence = stage.presence.map((present, index) => {
         const tag = tags[index];
         const speaker = tag?.kind === 'speech' && tag.reference.kind !== 'pronoun' ? stage.actorOf.get(tag.reference) : undefined;
@@ -141,10 +142,10 @@ export function findTurns(passages: Passage[], tags: (Tag | undefined)[], stage:
     };
 
     let gap = 0;
-    for (const [index, passage] of passages.entries()) {
+    await pace.map(passages, (passage, index) => {
         const { quotes, parts } = passage;
         if (quotes.length) turns.push(turnOf(passage, index, gap + Math.max(0, parts.findIndex(part => part.spoken) - LONGEST_BEAT)));
         gap = quotes.length ? Number(parts.length - 1 - parts.findLastIndex(part => part.spoken) > LONGEST_BEAT) : gap + parts.length;
-    }
+    });
     return turns;
 }

@@ -1,5 +1,7 @@
 import type { GlossaryTerm } from '@facing/contract';
 
+import type { Pace } from './pace';
+
 export type Sex = 'male' | 'female';
 
 /** Evidence of gender: above zero for male, below zero for female. */
@@ -83,7 +85,7 @@ export interface Character {
 /** What the core needs to know of a language. */
 export interface Profile {
     /** The references of each paragraph, in order and never overlapping. `known` are the forms that the glossary lists. */
-    findReferences(paragraphs: Paragraph[], known: string[]): Reference[][];
+    findReferences(paragraphs: Paragraph[], known: string[], pace: Pace): Promise<Reference[][]>;
     parseName(text: string): PersonName;
     /** Whether a sentence of narration reports speech. */
     reportsSpeech(sentence: string): boolean;

@@ -3,6 +3,7 @@ import { dict } from '@node-rs/jieba/dict.js';
 
 import { addTo, memoize } from '../../core/collections';
 import { PERSON } from '../../core/evidence';
+import type { Pace } from '../../core/pace';
 import { ACTION, FOREIGN, LEAD_IN, NOT_IN_NAMES, NOT_NAMES, PERSON_WORDS, SPEECH, SURNAME, TITLE } from './words';
 
 const jieba = Jieba.withDict(dict);
@@ -108,9 +109,9 @@ function dropOverlaps(names: Map<string, number>, occurrences: Map<string, numbe
 }
 
 /** The forms that may be names, each with how much the form alone suggests a person. */
-export function discoverNames(texts: string[], known: string[]): Map<string, number> {
+export async function discoverNames(texts: string[], known: string[], pace: Pace): Promise<Map<string, number>> {
     const tally: Tally = { occurrences: new Map(), cues: new Map(), bounded: new Map() };
-    for (const text of texts) for (const [clause] of text.matchAll(CLAUSE)) tallyClause(clause, tally);
+    for (const text of texts) await pace.map(text.matchAll(CLAUSE), ([clause]) => tallyClause(clause, tally));
     const tag = memoize(tagOf);
     const names = new Map<string, number>(known.map(form => [form, PERSON.enough]));
     for (const form of new Set([...tally.cues.keys(), ...tally.bounded.keys()])) {

@@ -1,5 +1,6 @@
 import { anyOf, listOf } from '../../core/collections';
 import { FEMALE, GENDER, MALE, PERSON } from '../../core/evidence';
+import type { Pace } from '../../core/pace';
 import type { Lean, Paragraph, PersonName, Profile, Reference } from '../../core/types';
 import { leanFinder, leansOf, nounLeans, voiceReader } from '../unspaced/person-words';
 import { type Evidence, type PersonWord, readReferences, spansOf, type Surroundings } from '../unspaced/references';
@@ -81,11 +82,13 @@ function evidenceOf({ before, after }: Surroundings, role: Reference['role']): E
     };
 }
 
-function findReferences(written: Paragraph[], known: string[]): Reference[][] {
-    const paragraphs = written.map(paragraph => ({ ...paragraph, text: simplified(paragraph.text) }));
+async function findReferences(written: Paragraph[], known: string[], pace: Pace): Promise<Reference[][]> {
+    const paragraphs = await pace.map(written, paragraph => ({ ...paragraph, text: simplified(paragraph.text) }));
     const texts = paragraphs.map(({ text }) => text);
     const modern = texts.some(text => MODERN.test(text)) || !texts.some(text => /道[：:]|曰/.test(text));
-    const names = new Map(Array.from(discoverNames(texts, known.map(simplified)), ([form, personhood]) => [form, { ...parseName(form), personhood }]));
+    const names = new Map(
+        Array.from(await discoverNames(texts, known.map(simplified), pace), ([form, personhood]) => [form, { ...parseName(form), personhood }]),
+    );
     for (const name of [...names.values()]) {
         const parts = name.text.length > 4 ? [name.given, name.family] : [name.given];
         for (const part of parts)
@@ -94,14 +97,18 @@ function findReferences(written: Paragraph[], known: string[]): Reference[][] {
         if (modern || !SURNAME.test(name.text) || TITLED.test(name.text) || name.lean < -GENDER.hint) continue;
         for (const form of [name, names.get(name.given ?? '') ?? name]) form.lean = MALE * GENDER.enough;
     }
-    const references = readReferences(paragraphs, {
-        code: 'zh',
-        names,
-        words: modern ? PERSON_WORDS : CLASSICAL_WORDS,
-        findWords: text => spansOf(text, PERSON_WORD),
-        roleOf,
-        evidenceOf,
-    });
+    const references = await readReferences(
+        paragraphs,
+        {
+            code: 'zh',
+            names,
+            words: modern ? PERSON_WORDS : CLASSICAL_WORDS,
+            findWords: text => spansOf(text, PERSON_WORD),
+            roleOf,
+            evidenceOf,
+        },
+        pace,
+    );
     presumeUnmarkedMen(paragraphs, references, /[女娘姐妹嫂婶姨妈母妻妇婆丫]/, modern ? /她/g : /丫[鬟头]|姑娘|奶奶|小姐/g);
     return references.map((line, index) =>
         line.map(reference =>

@@ -1,5 +1,6 @@
 import { addTo, setOf } from '../../core/collections';
 import { PERSON } from '../../core/evidence';
+import type { Pace } from '../../core/pace';
 import { isPersonName, type Token } from './tokenizer';
 import { HONORIFIC, PERSON_WORDS, SPEECH_VERB } from './words';
 
@@ -93,14 +94,14 @@ function katakanaPersonhood(tokens: Token[]): number {
 }
 
 /** The forms that may be names, each with how much the form alone suggests a person. */
-export function discoverNames(texts: string[], tokens: Token[][], analyse: (word: string) => Token[]): Map<string, number> {
+export async function discoverNames(texts: string[], tokens: Token[][], analyse: (word: string) => Token[], pace: Pace): Promise<Map<string, number>> {
     const names = new Map<string, number>();
     const propose = (name: string, personhood: number): void => {
         if (name && !PERSON_WORDS.has(name) && !NO_NAME.test(name) && !(/^[ぁ-ん]+$/.test(name) && COMMON_BEFORE_HONORIFIC.test(name)))
             names.set(name, Math.max(personhood, names.get(name) ?? -Infinity));
     };
     const speeches = new Map<string, number>();
-    texts.forEach((text, index) => {
+    await pace.map(texts, (text, index) => {
         for (const [word] of text.matchAll(KATAKANA_NAME)) propose(word, katakanaPersonhood(analyse(word)));
         for (const [, word] of text.matchAll(KANJI_BEFORE_HONORIFIC)) {
             if (

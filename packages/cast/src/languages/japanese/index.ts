@@ -1,5 +1,6 @@
 import { memoize } from '../../core/collections';
 import { FEMALE, GENDER, MALE, PERSON } from '../../core/evidence';
+import type { Pace } from '../../core/pace';
 import type { Lean, Paragraph, PersonName, Profile, Reference } from '../../core/types';
 import { westernNameOf } from '../../transliteration/western-names';
 import { givenNamesOf } from '../given-names';
@@ -7,7 +8,7 @@ import { leanFinder, nounLeans, voiceReader } from '../unspaced/person-words';
 import { type Evidence, type PersonWord, readReferences, type Surroundings } from '../unspaced/references';
 import { presumeUnmarkedMen } from '../unspaced/unmarked';
 import { discoverNames } from './discovery';
-import { isGivenName, isSurname, tokenize } from './tokenizer';
+import { isGivenName, isSurname, tokenize, tokenizeAll } from './tokenizer';
 import { HONORIFIC, HONORIFICS, PERSON_WORDS, SPEECH_VERB } from './words';
 
 const GIVEN_NAMES = givenNamesOf('ja');
@@ -87,11 +88,11 @@ function evidenceOf({ before, after }: Surroundings, role: Reference['role']): E
     };
 }
 
-function findReferences(paragraphs: Paragraph[], known: string[]): Reference[][] {
+async function findReferences(paragraphs: Paragraph[], known: string[], pace: Pace): Promise<Reference[][]> {
     const texts = paragraphs.map(({ text }) => text);
-    const tokens = texts.map(tokenize);
+    const tokens = await tokenizeAll(texts, pace);
     const analyse = memoize(tokenize);
-    const forms = discoverNames(texts, tokens, analyse);
+    const forms = await discoverNames(texts, tokens, analyse, pace);
     for (const form of known) forms.set(form, PERSON.enough);
     const names = new Map(Array.from(forms, ([form, personhood]) => [form, { ...parseName(form), personhood }]));
     for (const { given, family } of [...names.values()]) {
@@ -101,15 +102,19 @@ function findReferences(paragraphs: Paragraph[], known: string[]): Reference[][]
     const families = new Set([...names.values()].map(name => name.family));
     for (const name of names.values()) if (name.lone && !name.lean && !families.has(name.lone) && analyse(name.lone).every(isSurname)) name.lean = GENDER.hint;
 
-    const references = readReferences(paragraphs, {
-        code: 'ja',
-        names,
-        words: isClassical(texts) ? CLASSICAL_WORDS : PERSON_WORDS,
-        findWords: (_, index) =>
-            tokens[index].filter((token, at) => PERSON_WORDS.has(token.text) && !/^(?:ら|たち|達|等)$/.test(tokens[index][at + 1]?.text ?? '')),
-        roleOf,
-        evidenceOf,
-    });
+    const references = await readReferences(
+        paragraphs,
+        {
+            code: 'ja',
+            names,
+            words: isClassical(texts) ? CLASSICAL_WORDS : PERSON_WORDS,
+            findWords: (_, index) =>
+                tokens[index].filter((token, at) => PERSON_WORDS.has(token.text) && !/^(?:ら|たち|達|等)$/.test(tokens[index][at + 1]?.text ?? '')),
+            roleOf,
+            evidenceOf,
+        },
+        pace,
+    );
     presumeUnmarkedMen(paragraphs, references, /[女娘嬢婦姫妻姉妹母婆]/, /彼女|少女|女子|女の子|お嬢/g);
     return references;
 }

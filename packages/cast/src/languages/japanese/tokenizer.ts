@@ -1,5 +1,6 @@
 import lindera from 'lindera-wasm-nodejs-ipadic';
 
+import type { Pace } from '../../core/pace';
 import type { Span } from '../../core/types';
 
 export interface Token extends Span {
@@ -26,17 +27,24 @@ const builder = new lindera.TokenizerBuilder();
 builder.setDictionary('embedded://ipadic');
 const tokenizer = builder.build();
 
+function tokensOfPiece({ 0: piece, index }: RegExpExecArray): Token[] {
+    let end = 0;
+    return (tokenizer.tokenize(piece) as Analysed[]).map(word => {
+        const start = piece.indexOf(word.surface, end);
+        end = start + word.surface.length;
+        const tag = [word.partOfSpeech, word.partOfSpeechSubcategory1, word.partOfSpeechSubcategory2, word.partOfSpeechSubcategory3].join();
+        return { start: index + start, end: index + end, text: word.surface, tag, reading: word.reading === '*' ? undefined : word.reading };
+    });
+}
+
 export function tokenize(text: string): Token[] {
-    const tokens: Token[] = [];
-    for (const { 0: piece, index } of text.matchAll(PIECE)) {
-        let end = 0;
-        for (const word of tokenizer.tokenize(piece) as Analysed[]) {
-            const start = piece.indexOf(word.surface, end);
-            end = start + word.surface.length;
-            const tag = [word.partOfSpeech, word.partOfSpeechSubcategory1, word.partOfSpeechSubcategory2, word.partOfSpeechSubcategory3].join();
-            tokens.push({ start: index + start, end: index + end, text: word.surface, tag, reading: word.reading === '*' ? undefined : word.reading });
-        }
-    }
+    return [...text.matchAll(PIECE)].flatMap(tokensOfPiece);
+}
+
+/** The analyser is the slowest step, so it rests between sentences, however long a paragraph is. */
+export async function tokenizeAll(texts: string[], pace: Pace): Promise<Token[][]> {
+    const tokens: Token[][] = [];
+    for (const text of texts) tokens.push((await pace.map(text.matchAll(PIECE), tokensOfPiece)).flat());
     return tokens;
 }
 

@@ -3,6 +3,7 @@ import { Garu } from 'garu-ko';
 
 import { addTo, memoize } from '../../core/collections';
 import { PERSON } from '../../core/evidence';
+import type { Pace } from '../../core/pace';
 import { givenNamesOf } from '../given-names';
 import { PARTICLE, PERSON_WORDS, SURNAME, TITLE } from './words';
 
@@ -47,12 +48,13 @@ function personhoodOf(stem: string, kind: ReturnType<typeof kindOf>, timesPerson
 }
 
 /** The forms that may be names, each with how much the form alone suggests a person. */
-export function discoverNames(texts: string[]): Map<string, number> {
+export async function discoverNames(texts: string[], pace: Pace): Promise<Map<string, number>> {
     const kind = memoize(kindOf);
     const isOrdinary = (word: string): boolean => kind(word) === 'ordinary';
     const names = new Map<string, number>();
     const [subjects, personal] = [new Map<string, number>(), new Map<string, number>()];
     for (const text of texts) {
+        await pace.rest();
         for (const [form, surname, title] of text.matchAll(TITLED_SURNAME)) {
             const spaced = form.includes(' ');
             if (title !== '님' && (spaced || title.length > 1 || title === '씨')) names.set(form, ALSO_DETERMINER.test(surname) ? -PERSON.hint : PERSON.likely);
@@ -67,6 +69,7 @@ export function discoverNames(texts: string[]): Map<string, number> {
 
     for (const stem of new Set([...subjects.keys(), ...personal.keys()])) {
         if (PERSON_WORDS.has(stem) || COMMON_ENDING.test(stem) || names.has(stem) || stem.length > 6) continue;
+        await pace.rest();
         const personhood = personhoodOf(stem, kind(stem), personal.get(stem) ?? 0, subjects.get(stem) ?? 0);
         if (personhood !== undefined) names.set(stem, personhood);
     }

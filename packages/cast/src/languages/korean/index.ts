@@ -1,5 +1,6 @@
 import { anyOf } from '../../core/collections';
 import { GENDER, PERSON } from '../../core/evidence';
+import type { Pace } from '../../core/pace';
 import type { Lean, Paragraph, PersonName, Profile, Reference } from '../../core/types';
 import { westernNameOf } from '../../transliteration/western-names';
 import { leanOfEnding } from '../spaced/list-lexicon';
@@ -68,20 +69,24 @@ function evidenceOf({ before, after }: Surroundings, role: Reference['role']): E
     };
 }
 
-function findReferences(paragraphs: Paragraph[], known: string[]): Reference[][] {
+async function findReferences(paragraphs: Paragraph[], known: string[], pace: Pace): Promise<Reference[][]> {
     const texts = paragraphs.map(({ text }) => text);
-    const forms = discoverNames(texts);
+    const forms = await discoverNames(texts, pace);
     for (const form of known) forms.set(form, PERSON.enough);
     const names = new Map(Array.from(forms, ([form, personhood]) => [form, { ...parseName(form), personhood }]));
     for (const { given, personhood } of [...names.values()]) if (given && personhood >= PERSON.enough && !names.has(given)) names.set(given, parseName(given));
-    return readReferences(paragraphs, {
-        code: 'ko',
-        names,
-        words: texts.some(text => text.includes('그녀')) ? PERSON_WORDS : OLDER_WORDS,
-        findWords: text => spansOf(text, PERSON_WORD),
-        roleOf,
-        evidenceOf,
-    });
+    return readReferences(
+        paragraphs,
+        {
+            code: 'ko',
+            names,
+            words: texts.some(text => text.includes('그녀')) ? PERSON_WORDS : OLDER_WORDS,
+            findWords: text => spansOf(text, PERSON_WORD),
+            roleOf,
+            evidenceOf,
+        },
+        pace,
+    );
 }
 
 export const profile: Profile = {

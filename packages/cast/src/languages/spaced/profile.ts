@@ -17,7 +17,7 @@ export function spacedProfile(language: SpacedLanguage): Profile {
     const grammar = compileGrammar(language);
     const { table, speechVerb } = grammar;
     return {
-        findReferences: (paragraphs, known) => findReferences(paragraphs, known, withMemory(grammar)),
+        findReferences: (paragraphs, known, pace) => findReferences(paragraphs, known, withMemory(grammar), pace),
         parseName: text => parseName(text, grammar),
         reportsSpeech: sentence => speechVerb.test(sentence.slice(0, 60)),
         incise: table.hasIncises ? new RegExp(`(?<=[,!?…] )(?=\\p{Ll})${speechVerb.source}[^,.;:!?—–»]{0,80}[,.;:]?`, 'u') : undefined,

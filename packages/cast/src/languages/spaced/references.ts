@@ -1,5 +1,6 @@
 import { capitalize, setOf, tableOf } from '../../core/collections';
 import { GENDER, PERSON } from '../../core/evidence';
+import type { Pace } from '../../core/pace';
 import type { Paragraph, Reference } from '../../core/types';
 import { createDecliner, type Decliner } from './declension';
 import type { Grammar } from './grammar';
@@ -140,11 +141,11 @@ function referencesOf(words: Word[], runs: Run[], chapter: Chapter): Reference[]
     return references;
 }
 
-export function findReferences(paragraphs: Paragraph[], known: string[], grammar: Grammar): Reference[][] {
+export async function findReferences(paragraphs: Paragraph[], known: string[], grammar: Grammar, pace: Pace): Promise<Reference[][]> {
     const knownNames = known.map(form => form.split(/\s+/).filter(word => !grammar.personWords.has(word.toLowerCase().replace('.', ''))));
-    const words = paragraphs.map(paragraph => wordsOf(paragraph, grammar));
+    const words = await pace.map(paragraphs, paragraph => wordsOf(paragraph, grammar));
     const usage = usageOf(words, knownNames.flat());
-    const runs = words.map(line => findRuns(line, usage, grammar));
+    const runs = await pace.map(words, line => findRuns(line, usage, grammar));
     const cores = runs.flat().map(run => run.core.map(word => word.text));
     const chapter: Chapter = {
         grammar,
@@ -160,5 +161,5 @@ export function findReferences(paragraphs: Paragraph[], known: string[], grammar
         ]),
         decline: grammar.table.nominatives ? createDecliner(new Set(cores.flat()), new Set(knownNames.flat()), grammar) : undefined,
     };
-    return words.map((line, index) => referencesOf(line, runs[index], chapter));
+    return pace.map(words, (line, index) => referencesOf(line, runs[index], chapter));
 }

@@ -3,6 +3,7 @@ import { createNameMatcher } from '@facing/contract/names';
 
 import { pushTo } from '../../core/collections';
 import { PERSON } from '../../core/evidence';
+import type { Pace } from '../../core/pace';
 import { speechCursor } from '../../core/quotes';
 import type { Paragraph, PersonName, Reference, Span } from '../../core/types';
 
@@ -53,9 +54,9 @@ function markStandingNouns(paragraphs: Paragraph[], references: Reference[][]): 
     }
 }
 
-export function readReferences(paragraphs: Paragraph[], reader: Reader): Reference[][] {
+export async function readReferences(paragraphs: Paragraph[], reader: Reader, pace: Pace): Promise<Reference[][]> {
     const findNames = createNameMatcher(reader.names, reader.code);
-    const found = paragraphs.map((paragraph, index) => {
+    const found = await pace.map(paragraphs, (paragraph, index) => {
         const { text } = paragraph;
         const isSpoken = speechCursor(paragraph);
         const spans: (Span & { owner?: PersonName })[] = [...findNames(text), ...reader.findWords(text, index)];
