@@ -27,7 +27,8 @@ const TABLES = [
 ];
 const INDEXES = ['accounts_opened ON accounts (opened_at)', 'tokens_expiry ON tokens (expires_at)', 'charges_age ON charges (account_id, charged_at)'];
 
-const WAIT_MS = 10_000;
+/** Requests of one account take turns, so a burst of them waits a while for a connection. */
+const WAIT_MS = 60_000;
 /** A killed process's lock on the embedded database goes stale after this long. */
 const STALE_LOCK_MS = 5_000;
 
