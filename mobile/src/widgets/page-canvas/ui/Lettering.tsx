@@ -9,6 +9,8 @@ import { placedAt, scaledBox } from '../lib/targets';
 
 /** Accents and halos reach past a line's box; in ems. */
 const BLEED = 0.3;
+/** In points. A page that is scaled down blurs its letters past their covers. */
+const COVER_RIM = 1.5;
 
 const familyOf = (face: FontFace): string => `${face}, sans-serif`;
 
@@ -35,8 +37,10 @@ function linesOf({ lines, fontSize, centred }: TypesetBlock, paint: TextProps): 
     ));
 }
 
-const coversOf = ({ covers, background }: TypesetBlock): ReactElement[] =>
-    covers.map((cover, at) => <Polygon key={at} points={cover.map(({ x, y }) => `${x},${y}`).join(' ')} fill={background} />);
+const coversOf = ({ covers, background }: TypesetBlock, scale: number): ReactElement[] =>
+    covers.map((cover, at) => (
+        <Polygon key={at} points={cover.map(({ x, y }) => `${x},${y}`).join(' ')} fill={background} stroke={background} strokeWidth={COVER_RIM / scale} />
+    ));
 
 const haloOf = (block: TypesetBlock): ReactElement[] =>
     block.halo > 0 ? linesOf(block, { fill: block.background, stroke: block.background, strokeWidth: 2 * block.halo, strokeLinejoin: 'round' }) : [];
@@ -58,7 +62,7 @@ export const Lettering = memo(function Lettering({ blocks, scale, sharpness }: L
         return (
             <View key={at} style={[placedAt(drawn), { transformOrigin: [0, 0, 0], transform: [{ scale: 1 / sharpness }] }]}>
                 <Svg width={drawn.w} height={drawn.h} viewBox={`${box.x} ${box.y} ${box.w} ${box.h}`}>
-                    {items.map(coversOf)}
+                    {items.map(block => coversOf(block, scale))}
                     {items.map(haloOf)}
                     {items.map(block => linesOf(block, { fill: block.ink }))}
                 </Svg>
