@@ -3,7 +3,7 @@ import { Fault, type LanguageCode, LANGUAGES, type Script } from '@facing/contra
 import type { TextBlock } from '../page';
 import type { Picture } from '../ports';
 import type { Job } from './job';
-import { splitPrice, unstackDishes } from './layout/menus';
+import { splitPrice, unstackDishes, withoutPriceColumns } from './layout/menus';
 import { layOutPage } from './layout/page';
 import { joinRows, splitBridge, withoutIcon } from './layout/rows';
 import { sightLines } from './lines/cores';
@@ -35,7 +35,7 @@ export async function recognizePage(
     const isJapanese = language ? language === 'ja' : looksJapanese(found);
     const lines = isJapanese ? await separateFurigana(picture, reader, found, job) : found;
     if (language === null && isInUnknownScript(lines)) throw new Fault('LANGUAGE_UNKNOWN', 'The picture has text that no installed language pack reads.');
-    const legible = lines.filter(line => line.legibility >= LEGIBLE);
+    const legible = withoutPriceColumns(lines.filter(line => line.legibility >= LEGIBLE));
     const pieces = legible
         .flatMap(line => splitBridge(line, legible))
         .map(withoutIcon)

@@ -1,7 +1,7 @@
 import { centreOf, overlapX, overlapY, turnPoint } from '../../page';
 import { lineBox, mayBeNear } from '../frames';
 import type { TextLine } from '../lines/read-line';
-import { bestOf } from '../numbers';
+import { angleBetween, bestOf } from '../numbers';
 import { HAN, UNSPACED } from '../text/characters';
 import { isPrice, lastPriceOf } from '../text/passages';
 import { partOf } from './rows';
@@ -60,6 +60,13 @@ function charactersOf(column: TextLine): TextLine[] {
         const region = { centre: turnPoint({ x: glyph.at, y: y + h / 2 }, angle), width: column.em, height: column.em, angle: angle - 90 };
         return { ...column, region, vertical: false, text: glyph.char, glyphs: [{ ...glyph, at: centreOf(lineBox(region, region.angle)).x }] };
     });
+}
+
+/** Prices one under another that the detector took for one line. Its reading is a jumble, so they are left as they are in the picture. */
+export function withoutPriceColumns(lines: TextLine[]): TextLine[] {
+    const runsDown = (line: TextLine): boolean => Math.abs(angleBetween(0, line.region.angle)) > 45;
+    if (lines.filter(runsDown).length > 0.3 * lines.length) return lines;
+    return lines.filter(line => !runsDown(line) || line.text.replace(/\D/g, '').length < Math.max(4, 0.6 * line.text.length));
 }
 
 /**

@@ -34,7 +34,10 @@ function looksLikeComic(picture: Picture, passages: Survey[]): boolean {
 function isStray({ text, lines, enclosed, inBalloon, em }: Survey, isComic: boolean, bodyEm: number): boolean {
     const letters = countLetters(text);
     const isClear = lines.every(line => line.strokes.length > 0 && line.legibility > 0.9);
-    if (!isComic) return letters === 0 || (letters < 3 && lines[0].legibility < (isClear && (letters === 2 || isPrice(text)) ? 0.9 : 0.97));
+    if (!isComic)
+        return (
+            letters === 0 || (letters < 3 && lines[0].legibility < (/\p{Lo}{2}/u.test(text) ? 0.8 : isClear && (letters === 2 || isPrice(text)) ? 0.9 : 0.97))
+        );
     if (!/\p{L}/u.test(text.replace(/[ー一二]/g, ''))) return !(enclosed && /[!?！？]|^…+$/.test(text) && em < 3 * bodyEm) && !(inBalloon && letters > 2);
     if (letters >= 4 || (inBalloon && em < 2 * bodyEm && (isClear || letters > 1))) return false;
     if (enclosed && /[!?！？…ー]$/.test(text) && lines.every(line => line.legibility > 0.85)) return false;
