@@ -46,7 +46,7 @@ export async function assembleServer(settings: Settings, { translate, unmetered,
     const perMinute = (uses: number): RateLimit => createRateLimit(meter ? uses : Number.MAX_SAFE_INTEGER, MINUTE_SECONDS);
     const answer = createTranslations({
         ledger: meter?.ledger ?? UNMETERED_LEDGER,
-        findCast: ({ glossary, ...request }) => findCast({ ...request, known: glossary }),
+        findCast: ({ glossary, ...request }, signal) => findCast({ ...request, known: glossary, signal }),
         translate,
         limitRequests: perMinute(settings.requestsPerMinute),
         limitNames: perMinute(settings.namesPerMinute),

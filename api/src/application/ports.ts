@@ -53,7 +53,7 @@ export interface Cast {
     speakers: string[];
 }
 
-export type FindCast = (request: TranslateRequest) => Promise<Cast>;
+export type FindCast = (request: TranslateRequest, signal: AbortSignal) => Promise<Cast>;
 
 /** One answer for each text, null where it failed its checks. */
 export type TranslatePassages = (request: TranslateRequest, signal?: AbortSignal) => Promise<(string | null)[]>;

@@ -64,11 +64,11 @@ export function createTranslations(dependencies: TranslationDependencies): Answe
         await limitNames(account.id);
         const { charsWeekLeft } = await ledger.balance(account);
         if (charsWeekLeft < countSourceChars(request.texts)) throw allowanceEmpty(charsWeekLeft);
-        return { translations: [], failed: [], charsUsed: 0, charsWeekLeft, ...(await namesLine(() => findCast(request), signal)) };
+        return { translations: [], failed: [], charsUsed: 0, charsWeekLeft, ...(await namesLine(() => findCast(request, signal), signal)) };
     };
 
     async function translateWithCast(request: TranslateRequest, signal: AbortSignal): Promise<Omit<TranslateResponse, 'charsUsed' | 'charsWeekLeft'>> {
-        const cast = request.glossary && (await findCast(request));
+        const cast = request.glossary && (await findCast(request, signal));
         const speakers = request.speakers ?? cast?.speakers;
         const answers = await translate({ ...request, speakers }, signal);
         return {
