@@ -7,7 +7,7 @@ import { PRODUCT_IDS } from '@facing/contract';
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 
 import { packs } from '@/shared/device';
-import { prefer } from '@/shared/store';
+import { prefer } from '@/shared/preferences';
 
 import { currentTier, saveUsage, usageToday, useEntitlement } from '@/entities/entitlement';
 

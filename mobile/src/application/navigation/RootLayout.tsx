@@ -4,7 +4,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PageRendererHost } from '@/shared/page-renderer';
-import { usePreferences } from '@/shared/store';
+import { usePreferences } from '@/shared/preferences';
 import { usePalette } from '@/shared/theme';
 import { Toasts } from '@/shared/ui';
 

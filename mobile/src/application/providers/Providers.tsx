@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { queryClient } from '@/shared/api';
-import { usePreferences } from '@/shared/store';
+import { usePreferences } from '@/shared/preferences';
 import { Themed } from '@/shared/theme';
 
 export function Providers({ children }: { children: ReactNode }): ReactElement {

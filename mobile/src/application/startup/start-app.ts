@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { prepareDevice } from '@/shared/device';
 import { speak } from '@/shared/i18n';
-import { usePreferences } from '@/shared/store';
+import { usePreferences } from '@/shared/preferences';
 
 import { sweepOrphanFiles } from '@/entities/document';
 import { tick, useEntitlement } from '@/entities/entitlement';

@@ -3,7 +3,7 @@ import type { DocumentSummary } from '@facing/documents/model';
 import type { PageContent } from '@facing/engine/page';
 
 import { assignments, db, insertRows, transaction } from '@/shared/db';
-import type { EngineChoice } from '@/shared/store';
+import type { EngineChoice } from '@/shared/preferences';
 
 import { foldText } from '../lib/fold-text';
 import type { DocumentKind, LibraryDocument, Position } from '../model/types';

@@ -2,7 +2,7 @@ import type { FaultRecord, LanguageCode } from '@facing/contract';
 import type { FileKind } from '@facing/documents/model';
 import type { PageContent, TranslatedBlock } from '@facing/engine/page';
 
-import type { EngineChoice } from '@/shared/store';
+import type { EngineChoice } from '@/shared/preferences';
 
 export type DocumentKind = FileKind | 'screen';
 

@@ -2,8 +2,8 @@ import { PASS_HOURS } from '@facing/contract';
 import dayjs from 'dayjs';
 
 import type { PaidTier } from '@/shared/billing';
+import { persistedStore } from '@/shared/preferences';
 import { vault } from '@/shared/secrets';
-import { persistedStore } from '@/shared/store';
 
 import { advanceCalendar, type Calendar, startCalendar } from './calendar';
 import { type Ability, allows, resolveTier, type Tier } from './rules';

@@ -5,7 +5,7 @@ import { DETECTION_CHARS, languageOfDetection } from '@facing/engine/detection';
 import type { PageContent } from '@facing/engine/page';
 
 import { desk, engine, files, type StoredFile } from '@/shared/device';
-import { usePreferences } from '@/shared/store';
+import { usePreferences } from '@/shared/preferences';
 
 import { addDocument, discardFiles, type DocumentKind, folderOf, type LibraryDocument, LONGEST_TITLE, rememberPassword } from '@/entities/document';
 import { allows, currentTier } from '@/entities/entitlement';

@@ -1,4 +1,4 @@
-import type { EngineChoice } from '@/shared/store';
+import type { EngineChoice } from '@/shared/preferences';
 
 import type { DocumentKind, LibraryDocument } from '@/entities/document';
 import { allows, type Tier } from '@/entities/entitlement';

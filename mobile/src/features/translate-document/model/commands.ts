@@ -1,6 +1,6 @@
 import { type LanguageCode, LANGUAGES } from '@facing/contract';
 
-import type { EngineChoice } from '@/shared/store';
+import type { EngineChoice } from '@/shared/preferences';
 
 import {
     changeDocument,

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import type { EngineChoice } from '@/shared/preferences';
 import { openPlans } from '@/shared/routes';
-import type { EngineChoice } from '@/shared/store';
 import { AppText, Notice, PillGroup, toastFault } from '@/shared/ui';
 
 import type { LibraryDocument } from '@/entities/document';

@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { describeFault } from '@/shared/i18n';
-import { usePreferences } from '@/shared/store';
+import { usePreferences } from '@/shared/preferences';
 import { ActionButton, EmptyView } from '@/shared/ui';
 
 import { type Chapter, DOCUMENT_KEYS, type LibraryDocument, listBlocks, type PlacedBlock, type Position } from '@/entities/document';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import type { BilingualLayout, ReadingMode } from '@/shared/store';
+import type { BilingualLayout, ReadingMode } from '@/shared/preferences';
 import type { ColourName } from '@/shared/theme';
 import { ActionButton, AppText, toastFault } from '@/shared/ui';
 

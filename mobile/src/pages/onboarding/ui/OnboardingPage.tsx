@@ -4,7 +4,7 @@ import type { LanguageCode } from '@facing/contract';
 import { useTranslation } from 'react-i18next';
 
 import { formatSpan } from '@/shared/i18n';
-import { prefer, usePreferences } from '@/shared/store';
+import { prefer, usePreferences } from '@/shared/preferences';
 import { ActionButton, AppText, FacingPages, LanguageField, Notice, Screen, toastFault } from '@/shared/ui';
 
 import { startPass, useEntitlement, usePassMsLeft } from '@/entities/entitlement';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { config } from '@/shared/config';
 import { INTERFACE_LANGUAGES, type InterfaceLanguage } from '@/shared/i18n';
+import { type BilingualLayout, type EngineChoice, prefer, type Preferences, usePreferences } from '@/shared/preferences';
 import { openPlans, ROUTES } from '@/shared/routes';
-import { type BilingualLayout, type EngineChoice, prefer, type Preferences, usePreferences } from '@/shared/store';
 import { AppText, LanguageField, LinkRow, PillGroup, Screen } from '@/shared/ui';
 
 import { useAbility } from '@/entities/entitlement';

@@ -7,7 +7,7 @@ import { TEST_BLOCK_TEXTS } from '@facing/engine/testing';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { desk, files } from '@/shared/device';
-import { prefer } from '@/shared/store';
+import { prefer } from '@/shared/preferences';
 
 import { useEntitlement } from '@/entities/entitlement';
 import { arrivalsOfFiles, importArrival } from '@/features/import-document';

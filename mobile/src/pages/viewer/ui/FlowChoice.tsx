@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type PageFlow, prefer } from '@/shared/store';
+import { type PageFlow, prefer } from '@/shared/preferences';
 import { PillGroup } from '@/shared/ui';
 
 const FLOWS: PageFlow[] = ['scroll', 'left-to-right', 'right-to-left'];

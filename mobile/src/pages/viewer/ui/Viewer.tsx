@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { languageName } from '@/shared/i18n';
-import { usePreferences } from '@/shared/store';
+import { usePreferences } from '@/shared/preferences';
 
 import { type LibraryDocument, useChapters } from '@/entities/document';
 import { ExportButton } from '@/features/export-document';

@@ -10,7 +10,7 @@ import { act, configure, fireEvent, screen, waitFor } from '@testing-library/rea
 import { db } from '@/shared/db';
 import { files } from '@/shared/device';
 import { redirectSystemPath } from '@/shared/inbox';
-import { prefer } from '@/shared/store';
+import { prefer } from '@/shared/preferences';
 
 import { recordPurchase, saveUsage, usageToday, useEntitlement } from '@/entities/entitlement';
 import { listEntries, saveEntry } from '@/entities/inbox-entry';

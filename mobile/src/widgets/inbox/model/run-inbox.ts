@@ -3,8 +3,8 @@ import { type Href, router } from 'expo-router';
 import pLimit from 'p-limit';
 
 import { onKnock } from '@/shared/inbox';
+import { usePreferences } from '@/shared/preferences';
 import { ROUTES } from '@/shared/routes';
-import { usePreferences } from '@/shared/store';
 import { toastFault } from '@/shared/ui';
 
 import { documentRoute } from '@/entities/document';

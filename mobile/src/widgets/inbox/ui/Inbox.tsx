@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { type Href, router, usePathname } from 'expo-router';
 
+import { usePreferences } from '@/shared/preferences';
 import { ROUTES } from '@/shared/routes';
-import { usePreferences } from '@/shared/store';
 
 import { useAbility } from '@/entities/entitlement';
 

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Size } from '@facing/engine/page';
 
-import type { BilingualLayout } from '@/shared/store';
+import type { BilingualLayout } from '@/shared/preferences';
 
 import type { LibraryDocument } from '@/entities/document';
 

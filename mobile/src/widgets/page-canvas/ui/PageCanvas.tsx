@@ -4,7 +4,7 @@ import type { Size } from '@facing/engine/page';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { type PageFlow, type ReadingMode, usePreferences } from '@/shared/store';
+import { type PageFlow, type ReadingMode, usePreferences } from '@/shared/preferences';
 import { toastFault } from '@/shared/ui';
 
 import type { LibraryDocument } from '@/entities/document';

@@ -1,4 +1,4 @@
-import { type ReadingMode, usePreferences } from '@/shared/store';
+import { type ReadingMode, usePreferences } from '@/shared/preferences';
 
 import { useAbility } from '@/entities/entitlement';
 

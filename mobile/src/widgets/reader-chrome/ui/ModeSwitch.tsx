@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { prefer, type ReadingMode } from '@/shared/preferences';
 import { openPlans } from '@/shared/routes';
-import { prefer, type ReadingMode } from '@/shared/store';
 import { PillGroup } from '@/shared/ui';
 
 import { useAbility } from '@/entities/entitlement';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type BilingualLayout, prefer, usePreferences } from '@/shared/store';
+import { type BilingualLayout, prefer, usePreferences } from '@/shared/preferences';
 import { PillGroup, Sheet } from '@/shared/ui';
 
 const LAYOUTS: BilingualLayout[] = ['side', 'interleaved'];
