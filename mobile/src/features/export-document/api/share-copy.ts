@@ -6,7 +6,7 @@ import { desk, files } from '@/shared/device';
 import { handOff } from '@/shared/hand-off';
 import { i18n } from '@/shared/i18n';
 
-import { type LibraryDocument, loadPage, storedFileOf } from '@/entities/document';
+import { type LibraryDocument, readAhead, storedFileOf } from '@/entities/document';
 import { allows, allowsExport, currentTier } from '@/entities/entitlement';
 
 import { fileNameOf } from '../lib/file-name';
@@ -19,7 +19,7 @@ export async function shareCopy(document: LibraryDocument, request: CopyRequest)
     const tier = currentTier();
     if (!allowsExport(tier, layout, request.format, request.content)) throw new Fault('TIER_REQUIRED', 'This export needs another plan.');
 
-    const page: ExportJob['page'] = index => loadPage(id, index).then(stored => (stored?.read ? stored : null));
+    const page = readAhead(id);
     const job = { ...request, title, sourceLang, targetLang, page, watermark: allows(tier, 'no-watermark') ? undefined : i18n.t('export:watermark') };
     const folder = `${filePath}/export`;
     const name = fileNameOf(job);

@@ -15,6 +15,9 @@ import { allows, allowsExport, useTier } from '@/entities/entitlement';
 import { useGaps } from '../api/gaps';
 import { shareCopy } from '../api/share-copy';
 
+/** Each step draws the whole sheet again. */
+const PROGRESS_STEPS = 20;
+
 export interface ExportSheetProps {
     document: LibraryDocument;
     /** Queues every page that is not translated. */
@@ -60,7 +63,8 @@ export function ExportSheet(props: ExportSheetProps): ReactElement {
         mutationFn: () => {
             running.current = new AbortController();
             setProgress(0);
-            return shareCopy(document, { format, content, signal: running.current.signal, onProgress: setProgress });
+            const onProgress = (fraction: number): void => setProgress(Math.round(fraction * PROGRESS_STEPS) / PROGRESS_STEPS);
+            return shareCopy(document, { format, content, signal: running.current.signal, onProgress });
         },
     });
     const unlock = (): void => {
