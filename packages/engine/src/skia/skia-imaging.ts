@@ -1,9 +1,9 @@
 import { Fault } from '@facing/contract';
 import type { ImageInfo, Skia, SkImage } from '@shopify/react-native-skia';
 
+import { measurePicture } from '../imaging';
 import type { Size } from '../page';
 import type { Imaging, Picture, Pixels, Region } from '../ports';
-import { measurePicture } from '../imaging';
 
 type SkiaApi = typeof Skia;
 
