@@ -53,7 +53,7 @@ test.describe('with the pack', () => {
         await runShortcut(page);
         await expect(page.getByText('1 free use left today')).toBeVisible();
         await untilTranslated(page);
-        expect((await lettering(page).allTextContents()).join(' ')).toMatch(/settings/i);
+        expect((await lettering(page).allTextContents()).join(' ')).toMatch(/battery/i);
         await pill(page, 'Original').click();
         await expect(page.getByTestId('original-block')).toHaveCount(LABELS.length);
 
@@ -73,6 +73,7 @@ test.describe('with the pack', () => {
         expect(sent).toEqual([]);
         await button(page, 'Reading options').click();
         await pill(page, 'Online').click();
+        await button(page, 'Translate again').click();
         await expect.poll(() => sent.join()).toContain(LABELS[0]);
     });
 });

@@ -9,7 +9,7 @@ import { usePalette } from '@/shared/theme';
 import { Toasts } from '@/shared/ui';
 
 import { ImportStatus } from '@/features/import-document';
-import { Inbox } from '@/widgets/inbox';
+import { Inbox } from '@/widgets/intake';
 
 import { Providers } from '../providers/Providers';
 import { StartupGate } from '../startup/StartupGate';

@@ -9,7 +9,7 @@ import { ActionButton, ConfirmSheet, EmptyView, LoadingRows, Screen, toastFault 
 
 import type { LibraryDocument } from '@/entities/document';
 import { ImportSheet } from '@/features/import-document';
-import { KeptCapturesRow } from '@/widgets/inbox';
+import { KeptCapturesRow } from '@/widgets/intake';
 
 import { deleteDocument, NO_FILTERS, useLibraryRows, useLibraryTotals } from '../model/library';
 import { DocumentRow } from './DocumentRow';
