@@ -6,7 +6,7 @@ import { assignments, db, insertRows, transaction } from '@/shared/db';
 import type { Block, Page, PageRange, PageState } from '../model/types';
 import { announceDocument, announcePage, KEYS } from './changes';
 import { reindexPage, tallyDocument } from './derived';
-import { type BlockRow, blockRow, pageId, type PageRow, toBlock, toPageState, wordsOf } from './rows';
+import { type BlockRow, blockRow, type PageRow, toBlock, toPageState, wordsOf } from './rows';
 
 const PAGES_A_READ = 50;
 
