@@ -60,7 +60,7 @@ export async function findCast({ texts, src, dst, known = [], context = [], read
     await pace.rest();
 
     const unwanted = new Set(dismissed);
-    const forms = collectForms(passages, tags).filter(({ names: [{ text }] }) => !unwanted.has(text) && text.length <= REQUEST_LIMITS.nameLength);
+    const forms = collectForms(passages, tags, profile).filter(({ names: [{ text }] }) => !unwanted.has(text) && text.length <= REQUEST_LIMITS.nameLength);
     const candidates = mergeByReplies(groupForms(forms, known, profile), tags, profile);
     const narrator = identifyNarrator(passages, tags, candidates);
     const isShort = texts.reduce((words, text) => words + countWords(text), 0) <= SHORT_TEXT;

@@ -10,7 +10,7 @@ const NARRATED_OFTEN = 3;
 /** With one patronymic, given names that begin alike are spellings of each other. */
 const SAME_BEGINNING = 4;
 
-const narrated = ({ mentions }: Character): number => mentions.filter(({ part }) => !part.spoken).length;
+export const narrated = (character?: Character): number => character?.mentions.filter(({ part }) => !part.spoken).length ?? 0;
 const firstNameOf = (name: PersonName): string | undefined => name.given ?? name.lone;
 
 /** "Ann told Annie" names two people. */
@@ -47,6 +47,12 @@ function contradicts(form: Character, character: Character, profile: Profile): b
         [...character.epithets].some(epithet => epithet === epithet.toLowerCase()) &&
         names.every(other => other.lone && other.lone === name.family);
     return otherGiven || otherRank || differ(provenSex(form), provenSex(character)) || clashes('middle') || clashes('family') || clashes('title');
+}
+
+/** Common given names recur in a long book. Somebody who is otherwise absent from a chapter does not gain or lose a patronymic in it. */
+function isAbsentNamesake({ names: [name] }: Character, { term, mentions, names }: Character): boolean {
+    if (!term || mentions.length || (name.family && !name.middle)) return false;
+    return name.middle ? names.every(other => other.lone) : names.every(other => other.middle || other.family) && names.some(other => other.middle);
 }
 
 /** A bare surname mostly means the man of the family. */
@@ -89,6 +95,7 @@ export function fitOf(form: Character, character: Character, profile: Profile): 
     const plainIsNarrated = noble ? character.term !== undefined || narrated(character) > 0 : narrated(form) > 0;
     const byGivenName = first !== undefined && names.some(other => areAkin(other, name, profile));
     if (byGivenName && !sameFamily && noble !== names.some(other => NOBLE.has(other.title ?? '')) && plainIsNarrated) return FIT.none;
+    if (byGivenName && isAbsentNamesake(form, character)) return FIT.none;
     if (first && names.some(other => firstNameOf(other) === first)) return sameFamily ? FIT.fullName : FIT.given;
     if (byGivenName) return meetInOneSentence(form, character) || narratedApart(form, character, []) ? FIT.none : FIT.nickname;
     if (name.middle && !name.given && names.some(other => other.middle === name.middle)) return FIT.patronymic;

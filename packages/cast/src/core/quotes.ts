@@ -61,7 +61,7 @@ function dashedSpans(text: string, profile: Profile): Span[] {
         }
         const reports = profile.reportsSpeech(after.split(/[,.!?—–]/)[0]);
         const afterStop = /[.!?…]["»”]?\s*$/.test(before);
-        if (reports || afterStop || (/,\s*$/.test(before) && /^\s*\p{Ll}/u.test(after))) {
+        if (reports || afterStop || (/,\s*$/.test(before) && /^\s*\p{Ll}/u.test(after) && !profile.staysSpeech?.test(after))) {
             quotes.push({ start, end: index });
             start = undefined;
         }

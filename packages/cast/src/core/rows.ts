@@ -18,7 +18,7 @@ export function originalOf(character: Character): string {
     if (term) return term.original;
     const uses = usesOf(character);
     const fullness = ({ given, middle, family, title }: PersonName): number => [given, middle, family].filter(Boolean).length + (title && !given ? 0.5 : 0);
-    return maxBy(names, name => Math.max(1, fullness(name)) - 0.4 / (1 + (uses.get(name.text) ?? 0)))!.text;
+    return maxBy(names, name => (name.vocative ? 0 : Math.max(1, fullness(name))) - 0.4 / (1 + (uses.get(name.text) ?? 0)))!.text;
 }
 
 function excerpt(text: string, around = 0): string {

@@ -1,5 +1,6 @@
 import { addTo, maxBy, pushTo } from './collections';
 import { differ, sexOf } from './evidence';
+import { narrated } from './fit';
 import { probableSex } from './gender';
 import type { Presence } from './scene';
 import type { Character, Passage, Reference, Sex } from './types';
@@ -34,7 +35,7 @@ export function setStage(passages: Passage[], characters: Character[], storytell
     let narrator: Actor = {};
     for (const character of characters) {
         const actor = { character, sex: probableSex(character) };
-        if (character.mentions.length > (leading.get(actor.sex)?.character?.mentions.length ?? 0)) leading.set(actor.sex, actor);
+        if (narrated(character) > narrated(leading.get(actor.sex)?.character)) leading.set(actor.sex, actor);
         if (character === storyteller) narrator = actor;
         for (const { reference } of character.mentions) actorOf.set(reference, actor);
         for (const epithet of character.epithets) if ((byEpithet.get(epithet)?.length ?? 0) < IN_FOCUS) pushTo(byEpithet, epithet, actor);

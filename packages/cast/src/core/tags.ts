@@ -61,12 +61,12 @@ export function findTags(passages: Passage[], profile: Profile): (Tag | undefine
     return passages.map(({ parts, quotes }, index) => {
         if (!quotes.length) return undefined;
         const [previous, next] = [narration(passages[index - 1]?.parts.at(-1)), narration(passages[index + 1]?.parts[0])];
-        const leadIn = previous && /[:：,，、—–-]$/.test(previous.text) ? previous : undefined;
+        const leadIn = previous && /[:：,，、—–-]$/.test(previous.text) && !profile.handsOver?.test(previous.text) ? previous : undefined;
         // A lone "X said." reports the line before it, unless it opens the next.
         const reportsLast =
             profile.quotative &&
             next &&
-            passages[index + 1].parts.length === 1 &&
+            !passages[index + 1].quotes.length &&
             next.text.length < TAG_REACH &&
             profile.reportsSpeech(next.text) &&
             !LEADS_IN.test(next.text);

@@ -89,11 +89,21 @@ function narrationBefore(passages: Passage[], index: number): Part[] {
     return parts.slice(lastLine + (hasOwnTag ? 2 : 1)).slice(-LOOK_BACK);
 }
 
+/** A short paragraph that tags the line before it neither interrupts the conversation nor brings in the next line. */
+function onlyTags(passage: Passage | undefined, tag: Tag | undefined): boolean {
+    if (!passage || !tag || passage.quotes.length || passage.parts.length > LONGEST_BEAT) return false;
+    return passage.parts[0]?.references.includes(tag.reference) && !/[,，、]$/.test(passage.text);
+}
+
 /** Who acts in the narration on either side of a line. */
-function cluesAround(passages: Passage[], index: number, profile: Profile): [Reference | undefined, number][] {
-    const last = narrationBefore(passages, index).findLast(firstSubject);
+function cluesAround(passages: Passage[], tags: (Tag | undefined)[], index: number, profile: Profile): [Reference | undefined, number][] {
+    const last = onlyTags(passages[index - 1], tags[index - 2]) ? undefined : narrationBefore(passages, index).findLast(firstSubject);
     const introduces =
-        !last || profile.reaction?.test(last.text) ? -1 : passages[index - 1].quotes.length || profile.quotative?.test(last.text) ? ACTION_SHARE / 2 : 1;
+        !last || profile.reaction?.test(last.text) || profile.handsOver?.test(last.text)
+            ? -1
+            : passages[index - 1].quotes.length || profile.quotative?.test(last.text)
+              ? ACTION_SHARE / 2
+              : 1;
     // Japanese and Korean put the tag in a paragraph of its own.
     const next = passages[index + 1];
     const report = profile.quotative && next && !next.quotes.length ? next.parts[0] : undefined;
@@ -117,7 +127,7 @@ export async function findTurns(passages: Passage[], tags: (Tag | undefined)[], 
         const tag = tags[index];
         const [scene, gossip] = [sceneAround(index), gossipAround(index)];
         const { scores: clues, ...addressed } = cluesInLine(passage, stage);
-        for (const [reference, score] of cluesAround(passages, index, profile)) {
+        for (const [reference, score] of cluesAround(passages, tags, index, profile)) {
             const actor = reference && stage.actorOf.get(reference);
             if (actor) addTo(clues, actor, score);
         }
@@ -145,6 +155,7 @@ export async function findTurns(passages: Passage[], tags: (Tag | undefined)[], 
     await pace.map(passages, (passage, index) => {
         const { quotes, parts } = passage;
         if (quotes.length) turns.push(turnOf(passage, index, gap + Math.max(0, parts.findIndex(part => part.spoken) - LONGEST_BEAT)));
+        if (!gap && onlyTags(passage, tags[index - 1])) return;
         gap = quotes.length ? Number(parts.length - 1 - parts.findLastIndex(part => part.spoken) > LONGEST_BEAT) : gap + parts.length;
     });
     return turns;

@@ -28,6 +28,8 @@ export interface PersonName {
     implies?: string;
     /** `text` without its title. */
     untitled?: string;
+    /** Only used to call its bearer, so never the name of a row that has another. */
+    vocative?: boolean;
     /** A role that serves as a name, such as the Queen. */
     role?: string;
     lean: Lean;
@@ -48,6 +50,8 @@ export interface Reference extends Span {
     epithet?: string;
     /** The one who speaks or narrates gives this as their own name. */
     introduces?: boolean;
+    /** The name stands in another case than the nominative. */
+    oblique?: boolean;
     /** "Our hero". */
     leads?: boolean;
     /** The title that the person behind a noun probably bears: `mrs` for "her mother". */
@@ -93,6 +97,12 @@ export interface Profile {
     quotative?: RegExp;
     /** Narration which says that somebody does not speak, or has spoken already. */
     reaction?: RegExp;
+    /** Ends narration after which somebody else than its subject speaks. */
+    handsOver?: RegExp;
+    /** Words after a dash that only a speaker would say, so that the dash opens no tag. */
+    staysSpeech?: RegExp;
+    /** What stands between a name and a noun that describes its bearer: "Ann was Tom's sister". */
+    copula?: RegExp;
     /** A speech tag inside a line of dialogue that no mark sets off. */
     incise?: RegExp;
     /** Speech tags stand before their quotation, so a sentence after one is never its tag unless it ends there. */

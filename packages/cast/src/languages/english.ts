@@ -60,7 +60,7 @@ function lookUp(word: string): Entry {
     const entry = lookUpInLists(word);
     const tags = tagsOf(word.toLowerCase());
     if (entry.part === 'given') return NO_PERSON.test(tags) ? { ...entry, personhood: PERSON.hint / 2 } : entry;
-    if (NO_PERSON.test(tags) || /^\p{L}{3,}(?:ish|ese|ian|shire|land|man|men)s?$/u.test(entry.part ? '' : word))
+    if (NO_PERSON.test(tags) || /^\p{L}{3,}(?:ish|ism|ese|ian|shire|land|man|men)s?$/u.test(entry.part ? '' : word))
         return { ...entry, personhood: PERSON.unlikely };
     return tags === 'LastName' ? { ...entry, part: 'family', lean: 0, personhood: entry.common ? 0 : PERSON.likely } : entry;
 }

@@ -40,6 +40,11 @@ export function givenNamesOf(...languages: LanguageCode[]): Map<string, Lean> {
     return names;
 }
 
+/** The given names that a language's list holds for both sexes. */
+export function unisexNamesOf(language: LanguageCode): string[] {
+    return localesOf([language]).flatMap(({ person }) => person?.first_name?.generic ?? []);
+}
+
 export function surnamesOf(language: LanguageCode): Set<string> {
     return new Set(localesOf([language]).flatMap(({ person }) => Object.values(person?.last_name ?? {}).flat()));
 }

@@ -30,6 +30,7 @@ await promisify(Az.Morph.init)();
 
 const parse = (word: string): Parse[] => Az.Morph(word, { parsers: ['Dictionary'], ignoreCase: true, stutter: 0, typos: 0 });
 const isName = ({ tag }: Parse): boolean => Boolean(tag.Name || tag.Surn || tag.Patr);
+const isOrdinary = (reading: Parse): boolean => !isName(reading) && !reading.tag.Geox && !reading.tag.Poss;
 
 /** The gender that all the readings agree on. */
 function leanOf(parses: Parse[]): Lean {
@@ -37,15 +38,25 @@ function leanOf(parses: Parse[]): Lean {
     return leans.size === 1 ? [...leans][0] : 0;
 }
 
+/** Speech drops the last vowel of a short name to call its bearer: Маш for Маша, Тань for Таня. */
+function uncalled(word: string): string {
+    const short = word.endsWith('ь') ? word.replace(/ь$/, 'я') : `${word}а`;
+    return SHORT_FORMS.has(short) && !SHORT_FORMS.get(short)!.includes(word) ? short : word;
+}
+
 function lookUp(written: string): Entry {
     const [word] = written.split('-');
+    if (uncalled(word) !== word) return { ...lookUp(uncalled(word)), common: parse(word).some(isOrdinary), vocative: true };
     const parses = parse(word);
-    const common = parses.some(reading => !isName(reading) && !reading.tag.Geox && !reading.tag.Poss);
+    const common = parses.some(isOrdinary);
     const nominatives = parses.filter(({ tag }) => tag.nomn && tag.sing);
     const [givens, families] = [nominatives.filter(({ tag }) => tag.Name), nominatives.filter(({ tag }) => tag.Surn)];
     const personhood = common || parses.some(({ tag }) => tag.Geox) ? PERSON.hint : PERSON.enough;
     const patronymic = leanOfEnding(word, PATRONYMIC) || leanOf(nominatives.filter(({ tag }) => tag.Patr));
     if (patronymic && !common) return { part: 'middle', lean: patronymic * GENDER.certain, personhood, common };
+    // Familiar forms in -ка decline as feminine nouns, whoever bears them.
+    const ofStem = leanOf(parse(word.replace(/ка$/, '')).filter(({ tag }) => tag.Name && tag.nomn));
+    if (word.endsWith('ка') && ofStem === MALE && leanOf(givens) !== MALE) return { part: 'given', lean: 0, personhood, common };
     if (givens.length) return { part: 'given', lean: leanOf(givens) * GENDER.enough, personhood, common };
     if (!families.length && parses.some(({ tag }) => tag.Geox)) return { lean: 0, personhood: PERSON.unlikely, common };
     const ofSurname = leanOfEnding(word, RUSSIAN.surnames);
@@ -67,11 +78,11 @@ function personNounOf(lower: string): Lean | undefined {
 }
 
 function variantsOf(given: string): string[] {
-    const plain = given.replaceAll('ё', 'е');
+    const plain = uncalled(given.replaceAll('ё', 'е'));
     const stem = plain.replace(ENDEARMENT, '');
     const shorts = stem === plain ? [plain] : [`${stem}а`, `${stem}я`, `${stem}ша`, plain.replace(/ка$/, 'а'), stem];
     const fullForms = shorts.flatMap(short => SHORT_FORMS.get(short) ?? []);
-    if (fullForms.length) return [...new Set(fullForms)];
+    if (fullForms.length) return [...new Set(plain === given.replaceAll('ё', 'е') ? fullForms : [plain, ...fullForms])];
     return plain === given && stem === plain ? [] : shorts;
 }
 

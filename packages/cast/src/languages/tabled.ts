@@ -3,10 +3,12 @@ import stopword from 'stopword';
 import type { Profile } from '../core/types';
 import { listLookUp } from './spaced/list-lexicon';
 import { spacedProfile } from './spaced/profile';
+import { shortFormsOf } from './spaced/short-forms';
 import { INDONESIAN, TURKISH } from './spaced/tables/genderless';
 import { DUTCH, GERMAN } from './spaced/tables/germanic';
 import { FRENCH, ITALIAN, PORTUGUESE, SPANISH } from './spaced/tables/romance';
 import { CZECH, POLISH, UKRAINIAN } from './spaced/tables/slavic';
+import type { Entry } from './spaced/types';
 
 const LANGUAGES = {
     uk: [UKRAINIAN, stopword.ukr],
@@ -26,5 +28,8 @@ const LANGUAGES = {
 export function tabledProfile(code: keyof typeof LANGUAGES): Profile {
     const [table, stopWords] = LANGUAGES[code];
     const common = new Set(stopWords);
-    return spacedProfile({ code, table, lexicon: { lookUp: listLookUp(code, table, lower => common.has(lower)), lacksDictionary: true } });
+    const nicknames = shortFormsOf(table.nicknames ?? '');
+    const lookUpInLists = listLookUp(code, table, lower => common.has(lower));
+    const lookUp = (word: string): Entry => lookUpInLists(nicknames.get(word)?.[0] ?? word);
+    return spacedProfile({ code, table, lexicon: { lookUp, variantsOf: given => nicknames.get(given) ?? [], lacksDictionary: true } });
 }

@@ -7,7 +7,7 @@ import { loadRomanizer, type SpokenWord } from './romanizers';
 import { writeCyrillic, writeHangul, writeHanzi, writeKatakana } from './writers';
 
 const TITLE_ORDER = listOf('mr mrs miss sir lord lady doctor professor captain colonel major general');
-const LATIN_TITLES = 'Mr._% Mrs._% Miss_% Sir_% Lord_% Lady_%';
+const LATIN_TITLES = 'Mr._% Mrs._% Miss_% Sir_% Lord_% Lady_% Dr._% Professor_% Captain_% Colonel_% Major_% General_%';
 const CHINESE_TITLES = '%先生 %太太 %小姐 %爵士 %勋爵 %夫人 %医生 %教授 %上尉 %上校 %少校 %将军';
 
 /** How each language writes a name with a title, in `TITLE_ORDER`. */

@@ -4,6 +4,7 @@ import anyAscii from 'any-ascii';
 import { capitalize, pairsOf } from '../core/collections';
 import type { PersonName } from '../core/types';
 import { japaneseInCyrillic, pinyinInCyrillic } from './cyrillic-systems';
+import { readGivenName } from './name-readings';
 import { type Sounds, soundsOfSpelling } from './sounds';
 
 /** One word of a name. `cyrillic` is there when its language has a system of its own for that script. */
@@ -23,12 +24,20 @@ function familyFirst({ text, family, given }: PersonName): string[] {
     return family && given && wordsOf(text).length === 1 ? [text.slice(0, family.length), text.slice(family.length)] : wordsOf(text);
 }
 
+/** A small vowel replaces that of the kana before it. */
+const FOREIGN_SYLLABLES = Object.fromEntries(
+    pairsOf(
+        'てぃ:ti でぃ:di とぅ:tu どぅ:du でゅ:dyu ふぁ:fa ふぃ:fi ふぇ:fe ふぉ:fo ゔぁ:va ゔぃ:vi ゔぇ:ve ゔぉ:vo うぃ:wi うぇ:we うぉ:wo しぇ:she じぇ:je ちぇ:che つぁ:tsa つぇ:tse',
+    ),
+);
+
 async function japanese(readings: Reading[]): Promise<Romanizer> {
-    const [{ toRomaji }, { tokenize }, { westernNameOf }] = await Promise.all([
+    const [wanakana, { isPersonName, tokenize }, { westernNameOf }] = await Promise.all([
         import('wanakana'),
         import('../languages/japanese/tokenizer'),
         import('./western-names'),
     ]);
+    const toRomaji = (kana: string): string => wanakana.toRomaji(kana, { customRomajiMapping: FOREIGN_SYLLABLES });
     const furigana = new Map(readings.toReversed().map(({ base, reading }) => [base, reading]));
     const fromFurigana = (word: string): string | undefined => {
         for (let length = word.length; length > 0; length--) {
@@ -41,7 +50,13 @@ async function japanese(readings: Reading[]): Promise<Romanizer> {
         tokenize(`${word}さん`)
             .map(token => (token.end > word.length ? word.slice(token.start) : (token.reading ?? token.text)))
             .join('');
-    const read = (word: string): string => word && (fromFurigana(word) ?? (/\p{Script=Han}/u.test(word) ? fromDictionary(word) : word));
+    const isListed = (word: string): boolean => tokenize(`${word}さん`).some(token => token.text === word && isPersonName(token));
+    const fromKanji = (word: string): string => {
+        // The polite prefix of a woman's name.
+        if (/^[御お]./.test(word) && !isListed(word)) return `お${read(word.slice(1))}`;
+        return (isListed(word) ? undefined : readGivenName(word)) ?? fromDictionary(word);
+    };
+    const read = (word: string): string => word && (fromFurigana(word) ?? (/\p{Script=Han}/u.test(word) ? fromKanji(word) : word));
 
     return name => {
         const parts = familyFirst(name);
@@ -73,7 +88,7 @@ async function chinese(): Promise<Romanizer> {
     ]);
     return name => {
         const text = simplified(name.text);
-        const cut = name.given ? 0 : text.length < 4 ? (SURNAME.exec(text)?.[0].length ?? 0) : 0;
+        const cut = name.given ? 0 : text.length < 4 ? ((SURNAME.exec(text) ?? /^[阿小老](?=.$)/.exec(text))?.[0].length ?? 0) : 0;
         const parts = cut ? [text.slice(0, cut), text.slice(cut)].filter(Boolean) : familyFirst({ ...name, text });
         return parts.map((part, at) => {
             const syllables = pinyin(part, { toneType: 'none', type: 'array', surname: at ? 'off' : 'head' });

@@ -23,7 +23,16 @@ export const TITLES = leansOf({
     either: '老师 医生 教授 老板 经理 主任 队长 将军 大人 长老 掌柜 师傅 同学 警官 总',
 });
 export const TITLE = anyOf(TITLES.keys());
-export const ENGLISH_TITLES = tableOf(['mr', '先生'], ['mrs', '太太 女士'], ['miss', '小姐 姑娘'], ['lady', '夫人']);
+export const ENGLISH_TITLES = tableOf(
+    ['mr', '先生'],
+    ['mrs', '太太 女士'],
+    ['miss', '小姐 姑娘'],
+    ['lady', '夫人'],
+    ['doctor', '医生'],
+    ['professor', '教授'],
+    ['captain', '队长'],
+    ['general', '将军'],
+);
 
 const DOUBLE_SURNAMES = '欧阳 司马 上官 诸葛 东方 慕容 皇甫 令狐 独孤 南宫 司徒 公孙 夏侯 宇文 长孙 轩辕 西门 端木 尉迟 纳兰';
 const SURNAMES = `王李张刘陈杨黄赵吴周徐孙马朱胡郭何高林罗郑梁谢宋唐许韩冯邓曹彭曾肖田董袁潘于蒋蔡余杜叶程苏魏吕丁任沈姚卢姜崔钟谭陆汪范金石廖贾夏韦付方白邹孟熊秦邱江尹薛闫段雷侯龙史

@@ -1,7 +1,7 @@
 import { addTo, setOf } from '../../core/collections';
 import { PERSON } from '../../core/evidence';
 import type { Pace } from '../../core/pace';
-import { isPersonName, type Token } from './tokenizer';
+import { isPersonName, isSurname, type Token } from './tokenizer';
 import { HONORIFIC, PERSON_WORDS, SPEECH_VERB } from './words';
 
 const LONGEST_NAME = 6;
@@ -9,6 +9,7 @@ const KATAKANA_NAME = /[ァ-ヺ][ァ-ヺー]{1,15}(?:[・＝=][ァ-ヺ][ァ-ヺ�
 const KANA_BEFORE_HONORIFIC = /[ぁ-ん]{2,6}(?=さん|ちゃん|くん|君|先輩)/g;
 /** The analyser stumbles over rare surnames, so these are sought without it. */
 const KANJI_BEFORE_HONORIFIC = /(?<!\p{Script=Han})(\p{Script=Han}{2,3}?)(?:さん|くん|ちゃん|先輩|先生|大臣|[君氏伯卿嬢](?!\p{Script=Han}))/gu;
+const KANJI_RUN = /(?<!\p{Script=Han})\p{Script=Han}[ノヶ]?\p{Script=Han}{1,4}(?=[はがもをにとだで]|さん|くん|ちゃん|[、。」])/gu;
 /** They take an honorific, and name nobody. */
 const COMMON_BEFORE_HONORIFIC =
     /^[おご御]?(?:[奥皆客神仏姫嬢婆爺兄姉父母坊上殿貴諸細主暴若何同左模有赤]|.*[屋者員手人長]|みな|かみ|たく|おく|かあ|とう|にい|ねえ|じい|ばあ|おじ|おば|おっ|あか|苦労|疲れ|馳走|世話|互い|前|まえ|日|月|星|陰|かげ|気の毒|っか|ぼっ|坊っ)$/;
@@ -25,6 +26,12 @@ const SPEECH_REACH: Record<string, number> = { は: 80, が: 12 };
 
 const isNominal = ({ tag }: Token): boolean => /^(?:名詞,(?:一般|固有名詞|サ変|形容動詞|接尾,(?:一般|人名|地域))|接頭詞,名詞|UNK)/.test(tag);
 const textOf = (tokens: Token[]): string => tokens.map(token => token.text).join('');
+
+/** The dictionary's word for a trade or a standing. It wants a translation, not a spelling. */
+function isRole(tokens: Token[]): boolean {
+    const [{ text, tag }] = tokens;
+    return tokens.length === 1 && text.length > 1 && (tag.includes('サ変') || (tag.startsWith('名詞,一般') && /[工師士官婦主将僧医民兵]$/.test(text)));
+}
 
 /** Runs of nouns, cut short at an honorific. */
 function nounRuns(text: string, tokens: Token[]): Token[][] {
@@ -93,6 +100,18 @@ function katakanaPersonhood(tokens: Token[]): number {
     return PERSON.unlikely;
 }
 
+/** The dictionary lacks many names of today. A run of kanji is a full name when it ends in a name found alone, and begins with a surname or a place. */
+function fullNames(texts: string[], names: Map<string, number>, analyse: (word: string) => Token[]): string[] {
+    const isFamily = (word: string): boolean => !PERSON_WORDS.has(word) && analyse(word).every(({ tag }) => /人名,姓|地域,一般/.test(tag));
+    const runs = new Set(texts.flatMap(text => text.match(KANJI_RUN) ?? []));
+    const standsAlone = (word: string): boolean =>
+        (names.get(word) ?? -Infinity) >= -PERSON.hint || (runs.has(word) && word.length === 2 && analyse(word).length > 1);
+    return [...runs].filter(run => {
+        const cut = [2, 3].find(at => at < run.length && standsAlone(run.slice(at)) && isFamily(run.slice(0, at)));
+        return cut !== undefined && !analyse(run.slice(cut)).every(isSurname);
+    });
+}
+
 /** The forms that may be names, each with how much the form alone suggests a person. */
 export async function discoverNames(texts: string[], tokens: Token[][], analyse: (word: string) => Token[], pace: Pace): Promise<Map<string, number>> {
     const names = new Map<string, number>();
@@ -117,7 +136,7 @@ export async function discoverNames(texts: string[], tokens: Token[][], analyse:
             const [whole, listed] = [textOf(run), nameWithin(run)];
             const after = text.slice(run.at(-1)!.end, run.at(-1)!.end + 12);
             const name = textOf(listed);
-            if (name && name.length <= LONGEST_NAME && !/[ァ-ヺ]/.test(name)) {
+            if (name && name.length <= LONGEST_NAME && !/[ァ-ヺ]/.test(name.replace(/(?<=.)[ノヶ](?=.)/, ''))) {
                 const whollyListed = listed.every(isPersonName);
                 propose(
                     name,
@@ -132,7 +151,7 @@ export async function discoverNames(texts: string[], tokens: Token[][], analyse:
             } else if (whole.length <= LONGEST_NAME && !COMMON_BEFORE_HONORIFIC.test(whole) && !PERSON_WORDS.has(whole + HONORIFIC.exec(after)?.[0])) {
                 const isOrdinary = run.length === 1 && run[0].reading !== undefined && !/人名|地域/.test(run[0].tag);
                 const titled = FAMILIAR_HONORIFIC.test(after) || (!isOrdinary && whole.length > 1 && HONORIFIC.test(after));
-                if (titled && /[^ぁ-ん]/.test(whole)) propose(whole, isOrdinary ? -PERSON.enough : 0);
+                if (titled && /[^ぁ-ん]/.test(whole) && !isRole(run)) propose(whole, isOrdinary ? -PERSON.enough : 0);
             }
             if (DUBBED.test(after) && whole.length <= LONGEST_NAME) propose(whole, name || /名/.test(after) ? PERSON.likely : -PERSON.hint);
         }
@@ -142,7 +161,8 @@ export async function discoverNames(texts: string[], tokens: Token[][], analyse:
             propose(name, analyse(name).length > 1 ? PERSON.unlikely : 0);
     for (const [speaker, times] of speeches) {
         const isStranger = NOT_SPEAKERS.has(speaker) || /(?:[人者達ら員屋]|たち|さん|君|様|ちゃん|くん|先生)$/.test(speaker);
-        if (times >= FEWEST_SPEECHES && !isStranger && speaker.length <= LONGEST_NAME) propose(speaker, 0);
+        if (times >= FEWEST_SPEECHES && !isStranger && !isRole(analyse(speaker)) && speaker.length <= LONGEST_NAME) propose(speaker, 0);
     }
+    for (const name of fullNames(texts, names, analyse)) propose(name, PERSON.enough);
     return names;
 }

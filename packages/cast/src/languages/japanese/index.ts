@@ -14,8 +14,9 @@ import { HONORIFIC, HONORIFICS, PERSON_WORDS, SPEECH_VERB } from './words';
 const GIVEN_NAMES = givenNamesOf('ja');
 const GIVEN_ENDINGS = {
     male: /.(?:[郎朗太助介輔男雄夫彦吉蔵造平兵作治司志也哉之一二三次斗馬丸]|衛門|兵衛)$/,
-    female: /.[子美奈菜香花華江枝代恵絵乃音衣愛里梨莉織姫]$|^お\p{Script=Han}$/u,
+    female: /.[子美奈菜香花華江枝代恵絵乃音衣愛里梨莉織姫]$|^[お御]\p{Script=Han}$/u,
 };
+const ONLY_AN_ENDING = /^(?:兵衛|[左右]?衛門|[之ノの][助介丞]|[郎助介子吉蔵])$/;
 const FOREIGN_ENDINGS = {
     male: /(?:ウス|オス|[トロコノドモポソ]ス|スキー|ヴィッ?チ|ベルト|[ァナハワ]ー?ル?ド)$/,
     female: /(?:[リシィニミフビ]ア|[ーリレィン]ナ|[ーン]ヌ|ーゼ|ッタ)$/,
@@ -47,11 +48,11 @@ function parseName(text: string): PersonName {
     }
     const tokens = tokenize(text);
     const [head] = tokens;
-    const split =
-        tokens.length > 1 && text.length > 2 && head.text.length < text.length && (isSurname(head) || (head.text.length > 1 && isGivenName(tokens.at(-1)!)));
+    const isFamily = isSurname(head) || (head.text.length > 1 && (isGivenName(tokens.at(-1)!) || head.tag.endsWith('地域,一般')));
+    const split = tokens.length > 1 && text.length > 2 && isFamily && !ONLY_AN_ENDING.test(text.slice(head.end));
     const [family, given] = words.length > 1 ? words : split ? [head.text, text.slice(head.end)] : [];
     if (given) return { ...plain, family, given, lean: leanOfGiven(given) };
-    const isGiven = GIVEN_NAMES.has(text) || tokens.some(isGivenName) || /^お|[郎助介衛門子]$/.test(text);
+    const isGiven = GIVEN_NAMES.has(text) || tokens.some(isGivenName) || /^[お御]|[郎助介衛門子]$/.test(text);
     return { ...plain, lone: text, lean: isGiven ? leanOfGiven(text) : 0 };
 }
 
@@ -70,6 +71,8 @@ function evidenceOf({ before, after }: Surroundings, role: Reference['role']): E
         (/(?:[俺僕私]|わたし|おれ|ぼく)(?:の名前?)?は、?$/.test(before) && /^(?:です|だ|[。、])/.test(after));
     // In 妹の友達 the noun owns what follows; only kinship and rank stand in apposition to a name.
     const described = (leanOfNounBefore(before) || leanOfNounAfter(rest) || leanOfSpouse(rest)) * USE.apposition;
+    // Only somebody who speaks stands between a quotation's と and a verb of speech.
+    const isTagged = role === 'subject' && /[」』]と、?$/.test(before) && SPEECH_VERB.test(after);
     const ofRole =
         role === 'subject'
             ? HUMAN_ACT.test(after) || SPEECH_VERB.test(after)
@@ -82,7 +85,7 @@ function evidenceOf({ before, after }: Surroundings, role: Reference['role']): E
                 : 0;
     return {
         lean: (HONORIFICS.get(honorific) ?? 0) + described,
-        personhood: honorific || introduces ? PERSON.likely + PERSON.hint / 2 : ofRole + (described && role === 'subject' ? PERSON.likely : 0),
+        personhood: honorific || introduces || isTagged ? PERSON.likely + PERSON.hint / 2 : ofRole + (described && role === 'subject' ? PERSON.likely : 0),
         introduces,
         epithet: PERSON_WORDS.get(honorific)?.epithet,
     };

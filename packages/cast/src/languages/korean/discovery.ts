@@ -4,10 +4,10 @@ import { Garu } from 'garu-ko';
 import { addTo, memoize } from '../../core/collections';
 import { PERSON } from '../../core/evidence';
 import type { Pace } from '../../core/pace';
-import { givenNamesOf } from '../given-names';
+import { givenNamesOf, unisexNamesOf } from '../given-names';
 import { PARTICLE, PERSON_WORDS, SURNAME, TITLE } from './words';
 
-export const GIVEN_NAMES = givenNamesOf('ko');
+export const GIVEN_NAMES = new Map([...unisexNamesOf('ko').map(name => [name, 0] as const), ...givenNamesOf('ko')]);
 
 const garu = await Garu.load();
 

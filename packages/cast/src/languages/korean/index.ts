@@ -7,7 +7,7 @@ import { leanOfEnding } from '../spaced/list-lexicon';
 import { leanFinder, leansOf, nounLeans, voiceReader } from '../unspaced/person-words';
 import { type Evidence, type PersonWord, readReferences, spansOf, type Surroundings } from '../unspaced/references';
 import { discoverNames, GIVEN_NAMES } from './discovery';
-import { ENGLISH_TITLES, GIVEN_ENDINGS, LIKELY_ENDINGS, PARTICLE, PERSON_WORDS, SPEECH_VERB, SURNAME, TITLE, TITLES } from './words';
+import { ENGLISH_TITLES, GIVEN_ENDINGS, LIKELY_ENDINGS, PARTICLE, PERSON_WORDS, SPEECH_VERB, SURNAME, TITLE, TITLES, UNISEX } from './words';
 
 const TITLED = new RegExp(`^(${SURNAME.source.slice(1)}) ?(${TITLE})$`);
 const TITLE_AFTER = new RegExp(`^이? ?(${TITLE})님?(?=${PARTICLE}?(?![가-힣]))`);
@@ -28,7 +28,7 @@ function leanOfGiven(given: string): Lean {
         GIVEN_NAMES.get(given),
         leanOfEnding(given, GIVEN_ENDINGS) * GENDER.enough || leanOfEnding(given, LIKELY_ENDINGS) * GENDER.likely,
     ];
-    if (listed !== undefined) return listed * (ending * listed < 0 ? GENDER.hint : GENDER.enough);
+    if (listed !== undefined) return listed * (ending * listed < 0 || UNISEX.test(given) ? GENDER.hint : GENDER.enough);
     return given.length === 2 ? ending : (westernNameOf(given)?.lean ?? 0) * GENDER.likely;
 }
 
@@ -94,6 +94,8 @@ export const profile: Profile = {
     parseName,
     reportsSpeech: sentence => SPEECH_VERB.test(sentence),
     quotative: /^(?:이?라[고며]|하[고며니]|하면서|하였다|했다|한다|하는|그렇게 말|이렇게|이런 말)/,
+    // These endings join two clauses with different subjects.
+    handsOver: /(?:니까|[으하]니|면|자|[는은]데|지만|길래),$/,
     // Only a man calls somebody 형 or 누나, and only a woman 오빠 or 언니.
     voiceOf: voiceReader(/(?<![가-힣])(?:형님?|누나|누님)[,!?.]/, /(?<![가-힣])(?:오빠|언니|오라버니)[,!?.]/, GENDER.likely),
 };

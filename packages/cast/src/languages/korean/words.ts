@@ -23,7 +23,7 @@ export const TITLES = leansOf({
     either: '씨 님 선생 선배 교수 박사 사장 회장 부장 과장 차장 팀장 실장 대리 대표 형사 검사 기자 작가 감독',
 });
 export const TITLE = anyOf(TITLES.keys());
-export const ENGLISH_TITLES = tableOf(['mrs', '부인 여사'], ['miss', '양'], ['mr', '군']);
+export const ENGLISH_TITLES = tableOf(['mrs', '부인 여사'], ['miss', '양'], ['mr', '군'], ['professor', '교수'], ['doctor', '박사']);
 
 export const SURNAME =
     /^(?:남궁|황보|제갈|선우|독고|[김이박최정강조윤장임한오서신권황안송류유전홍고문양손배백허남심노하곽성차주우구민진지엄채원천방공현함변염여추도소석선설마길연위표명기반왕금옥육인맹제모탁국은편용예봉])/;
@@ -31,3 +31,5 @@ export const PARTICLE = '(?:에게[서는도]?|한테[서는도]?|께서[는도]
 export const SPEECH_VERB = /말[했하한]|물[었으어]|묻[는고]|대답|답[했하]|외[쳤치친]|소리[쳤치친를]|중얼|속삭|덧붙|대꾸|되물|입을 열|말을|불렀|부르짖/;
 export const GIVEN_ENDINGS = { male: /[철호훈석혁식섭욱환범길돌삼웅]$/, female: /[숙순애옥녀란분례]$/ };
 export const LIKELY_ENDINGS = { male: /[준규용태]$/, female: /[희자미혜아나화]$/ };
+/** Lists give these to one sex, and both bear them. */
+export const UNISEX = /^(?:[서시지하태재][윤율현원안우인하]|[정수지][민현수]|[은연]우|[유수]진|[현희][서수원진])$/;

@@ -17,6 +17,8 @@ export interface CaseClues {
     /** The gender of a verb that it may be the subject of. */
     verb: Lean;
     afterPreposition: boolean;
+    /** It follows a word such as "mother", whose owner it may be. */
+    afterRelative?: boolean;
 }
 
 export type Decliner = (words: string[], clues: CaseClues) => BaseForm;
@@ -49,10 +51,10 @@ export function createDecliner(surfaces: Set<string>, known: Set<string>, gramma
 
     const readWord = (surface: string, sex: Lean, oblique: boolean): { base: string; score: number } => {
         const readings = (oblique ? basesOf(surface) : [surface]).map(base => {
-            const { lean, personhood, part } = grammar.lexicon.lookUp(base);
+            const { lean, personhood, part, vocative } = grammar.lexicon.lookUp(base);
             const others = Math.max(0, (support.get(base) ?? 0) - share(surface, base));
             const asWritten = base === surface ? SCORE.asWritten + (oblique || (!part && NEVER_NOMINATIVE.test(base)) ? SCORE.undeclined : 0) : 0;
-            const unheardOf = base !== surface && !part && !others && !known.has(base);
+            const unheardOf = base !== surface && (vocative || (!part && !others && !known.has(base)));
             const fit = Math.abs(lean) >= GENDER.likely && lean * sex < 0 ? SCORE.wrongSex : 0;
             return {
                 base,
@@ -62,16 +64,17 @@ export function createDecliner(surfaces: Set<string>, known: Set<string>, gramma
         return maxBy(readings, ({ score }) => score)!;
     };
 
-    return (written, { title, verb, afterPreposition }) => {
+    return (written, { title, verb, afterPreposition, afterRelative }) => {
         const words = written.map(word => word.replace(JUNIOR, ''));
         const readings = [MALE, FEMALE].flatMap(sex =>
             [false, true].map(oblique => {
                 const read = words.map(word => readWord(word, sex, oblique));
                 const shown = read.reduce((lean, { base }) => lean || Math.sign(grammar.lexicon.lookUp(base).lean), 0) || sex;
+                const namesOwner = afterRelative && read[0].base !== words[0] && (surfaces.has(read[0].base) || known.has(read[0].base));
                 const clues =
                     title * shown * SCORE.title +
-                    (!oblique && verb === shown && !NEVER_NOMINATIVE.test(words.at(-1)!) ? SCORE.verb : 0) +
-                    (oblique && afterPreposition ? SCORE.preposition : 0);
+                    (!oblique && !afterRelative && verb === shown && !NEVER_NOMINATIVE.test(words.at(-1)!) ? SCORE.verb : 0) +
+                    (oblique && (afterPreposition || namesOwner) ? SCORE.preposition : 0);
                 return { read, oblique, sex, score: read.reduce((sum, { score }) => sum + score, clues) };
             }),
         );

@@ -5,6 +5,7 @@ import type { Paragraph, Reference } from '../../core/types';
 import { createDecliner, type Decliner } from './declension';
 import type { Grammar } from './grammar';
 import { isListedGiven, parseName, plainName, roleName, titledName } from './names';
+import { markBarePossessives, partNeighbours } from './neighbours';
 import { findRuns, usageOf } from './runs';
 import { agreementAround, followerOf, governorOf, roleOf } from './syntax';
 import type { Run, Word } from './types';
@@ -22,6 +23,7 @@ interface Chapter {
 const USE = { address: 1.2, acts: 0.6, inPlace: -1.5, afterArticle: -0.4, afterArticleAsNoun: -3, agreement: 1.5 } as const;
 const LIKELY_TITLE = tableOf(['mrs', 'mother wife aunt mamma mama'], ['mr', 'father husband uncle papa'], ['lady', 'ladyship'], ['lord', 'lordship']);
 
+const MASCULINE_CASE = /^(?:[ое]м|у|ові|еві|owi|ovi|i?em)$/;
 const HEROES = setOf('hero heroine герой героиня');
 
 function personhoodOfUse(words: Word[], run: Run, role: Reference['role'], grammar: Grammar): number {
@@ -43,6 +45,9 @@ function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar,
     const sex = ranks.findLast(rank => rank.lean)?.lean ?? 0;
     const epithet = ranks.findLast(rank => rank.kind === 'rank')?.spelledOut;
     const usualRole = roleOf(words, first, last, clauseTaken, grammar);
+    // "Monsieur le Duc" is a rank, as "the Duke" is.
+    const endsInRank = titles.length > 0 && core.length === 2 && grammar.particles.has(core[0].lower) && grammar.personWords.has(core[1].lower);
+    if (endsInRank) return { ...span, kind: 'noun', role: usualRole, lean: Math.trunc(sex), epithet: core[1].lower };
     if (!core.length) {
         const { kind, lemma } = ranks.at(-1)!;
         const use = { ...span, role: usualRole, lean: Math.trunc(sex) };
@@ -53,7 +58,11 @@ function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar,
     const governor = governorOf(words, first, grammar)?.lower ?? '';
     const verb = agreementAround(words, first, last, clauseTaken, grammar);
     const written = core.map(word => (word.text.length === 1 ? `${word.text}.` : word.text));
-    const base = decline?.(written, { title: sex, verb, afterPreposition: grammar.prepositions.has(governor) }) ?? { words: written, oblique: false };
+    const afterRelative = !titles.length && ['kin', 'person'].includes(grammar.personWords.get(governor)?.kind ?? '');
+    const base = decline?.(written, { title: sex, verb, afterPreposition: grammar.prepositions.has(governor), afterRelative }) ?? {
+        words: written,
+        oblique: false,
+    };
     const role = base.oblique && usualRole === 'subject' ? 'other' : decline && !base.oblique && usualRole === 'other' && verb ? 'subject' : usualRole;
 
     // A rank stays in the name only beside a relative: Dr. Hale and Mrs. Hale.
@@ -70,7 +79,12 @@ function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar,
     // Houses and ships act too, so that alone makes no person of ordinary words.
     const use = personhoodOfUse(words, run, role, grammar);
     const agrees = role === 'subject' && verb && name.personhood > 0 ? USE.acts : 0;
-    const lean = sex * (GENDER.enough + GENDER.hint) + (role === 'subject' ? verb * USE.agreement : 0);
+    // The subject of a speech tag follows its verb, and can be nobody else.
+    const isInTag = !words[first].spoken && words[first - 2]?.spoken && grammar.speechVerb.test(governor);
+    // A woman's name that ends in a consonant does not decline.
+    const declinesAsMan = core.length === 1 && MASCULINE_CASE.test(written[0].slice(base.words[0].length)) && written[0].startsWith(base.words[0]);
+    const lean =
+        sex * (GENDER.enough + GENDER.hint) + (declinesAsMan ? GENDER.likely : 0) + (role === 'subject' ? verb * (isInTag ? GENDER.enough : USE.agreement) : 0);
     const leadIn = words
         .slice(Math.max(0, first - 3), first)
         .map(word => word.written.toLowerCase())
@@ -84,6 +98,7 @@ function nameReference(words: Word[], run: Run, clauseTaken: boolean, { grammar,
         lean,
         epithet,
         introduces,
+        oblique: base.words.some((word, at) => word !== written[at]),
         personhood: name.personhood <= PERSON.unlikely && use === USE.acts ? 0 : use + agrees,
     };
 }
@@ -144,6 +159,7 @@ function referencesOf(words: Word[], runs: Run[], chapter: Chapter): Reference[]
 export async function findReferences(paragraphs: Paragraph[], known: string[], grammar: Grammar, pace: Pace): Promise<Reference[][]> {
     const knownNames = known.map(form => form.split(/\s+/).filter(word => !grammar.personWords.has(word.toLowerCase().replace('.', ''))));
     const words = await pace.map(paragraphs, paragraph => wordsOf(paragraph, grammar));
+    if (grammar.table.hasBarePossessives) markBarePossessives(words, grammar);
     const usage = usageOf(words, knownNames.flat());
     const runs = await pace.map(words, line => findRuns(line, usage, grammar));
     const cores = runs.flat().map(run => run.core.map(word => word.text));
@@ -161,5 +177,11 @@ export async function findReferences(paragraphs: Paragraph[], known: string[], g
         ]),
         decline: grammar.table.nominatives ? createDecliner(new Set(cores.flat()), new Set(knownNames.flat()), grammar) : undefined,
     };
-    return pace.map(words, (line, index) => referencesOf(line, runs[index], chapter));
+    return pace.map(words, (line, index) =>
+        referencesOf(
+            line,
+            runs[index].flatMap(run => partNeighbours(run, line, grammar, chapter.decline)),
+            chapter,
+        ),
+    );
 }

@@ -1,3 +1,5 @@
+import { LANGUAGES } from '@facing/contract';
+
 import { addTo } from '../../core/collections';
 import { PERSON } from '../../core/evidence';
 import type { Grammar } from './grammar';
@@ -7,6 +9,8 @@ const LONGEST_NAME = 5;
 const LONGEST_HEADING = 14;
 /** A word that is this many times commoner in lower case owes its capital to emphasis or a lost quotation mark. */
 const STRAY_CAPITAL = 5;
+const LATIN = /^\p{Script=Latin}/u;
+const FOREIGN_TITLE = /^(?:m-?(?:lle|me|r)|mademoiselle|madame|monsieur|de)$/;
 const ROMAN_NUMERAL = /^[IVXLC]+$/;
 
 /** How a chapter uses each word: capitalised where no sentence begins, and in lower case. */
@@ -59,6 +63,16 @@ function isNameWord(word: Word, next: Word | undefined, insideRun: boolean, usag
     );
 }
 
+/** Russian novels quote whole French sentences. A word in Latin letters is a name there only among Cyrillic words, and never part of a Cyrillic name. */
+function isQuotedForeign(words: Word[], at: number, run: Run, grammar: Grammar): boolean {
+    if (LANGUAGES[grammar.code].script !== 'cyrillic') return false;
+    const isLatin = (word?: Word): boolean => word !== undefined && LATIN.test(word.text);
+    if (run.core.length && isLatin(run.core[0]) !== isLatin(words[at])) return true;
+    if (!isLatin(words[at])) return false;
+    const neighbours = [words[at - 1], words[at + 1]].filter(word => word && !FOREIGN_TITLE.test(word.lower));
+    return words[at].opensSentence ? isLatin(words[at + 1]) || words[at + 1]?.capital !== false : neighbours.some(word => isLatin(word) && !word.capital);
+}
+
 function isTitle(word: Word, grammar: Grammar): boolean {
     const kind = grammar.personWords.get(word.lower)?.kind;
     return kind !== undefined && kind !== 'person';
@@ -91,7 +105,7 @@ export function findRuns(words: Word[], usage: Usage, grammar: Grammar): Run[] {
                 if (grammar.table.titlesTrail || words[at + 1].capital) break;
             }
             const isNoun = !run.titles.length && !run.core.length && grammar.personWords.has(word.lower);
-            if (isNoun) break;
+            if (isNoun || isQuotedForeign(words, at, run, grammar)) break;
             if (!isParticle && !isName(at, at > first) && !(run.titles.length && word.capital && !run.core.length && grammar.notNames.has(word.lower))) break;
             run.core.push(words[at++]);
         }

@@ -31,6 +31,13 @@ export interface LanguageTable {
     /** A regular expression's source for whole words. */
     speechVerbs: string;
     reaction?: RegExp;
+    staysSpeech?: RegExp;
+    /** "Is" and "was". */
+    copulas?: string;
+    /** Rows of `full:short,short`. */
+    nicknames?: string;
+    /** Given names whose ending shows their gender. */
+    givenEndings?: { male: RegExp; female: RegExp };
     /** The words with which people give their own name. */
     selfNaming?: RegExp;
     articles?: string;
@@ -56,6 +63,8 @@ export interface LanguageTable {
     /** Names decline, and these are the endings that a nominative may have. */
     nominatives?: string;
     capitalizesNouns?: boolean;
+    /** A possessive adds -s without an apostrophe. */
+    hasBarePossessives?: boolean;
     /** Speech tags stand inside the quotation, set off by commas only. */
     hasIncises?: boolean;
 }
@@ -67,6 +76,8 @@ export interface Entry {
     personhood: number;
     /** Also an ordinary word. */
     common: boolean;
+    /** A form that only serves to call somebody. */
+    vocative?: boolean;
 }
 
 /** What a language knows beyond its table. */

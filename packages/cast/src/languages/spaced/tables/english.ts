@@ -36,6 +36,7 @@ export const ENGLISH: LanguageTable = {
         (?:repl|cr|quer)ie[ds] told tells began begins spoke went_on goes_on put_in broke_in cut_in thought`,
     reaction:
         /\b(?:no (?:answer|reply)|(?:not|n['’]t) (?:answer|reply|speak|respond)|silent|said nothing|(?:replied|answered|said|assured \w+) that|bowed|assented)\b/,
+    copulas: 'is was',
     articles: 'the a an',
     selfNaming: /(?:^| )(?:my name is|my name['’]s|call me|i am|i['’]m)$/,
     modifiers: 'my his her our your their dear dearest darling poor old young little good sweet other elder younger',

@@ -14,7 +14,7 @@ export const GERMAN: LanguageTable = {
     objects: { male: 'ihn ihm' },
     firstPerson: 'ich mich mir',
     speechVerbs:
-        '(?:sag|frag|antworte|erwider|flüster|murmel|mein|erklär|entgegne|bemerk|wiederhol|füg|seufz|brumm|lach)te? rief ruft schrie sprach dachte fuhr unterbrach',
+        '(?:sag|frag|antworte|erwider|flüster|murmel|mein|erklär|entgegne|bemerk|wiederhol|füg|seufz|brumm|lach|knurr|zisch|stöhn|hauch|stammel|brüll|fauch|versicher|ergänz|woll)te? rief ruft schrie sprach dachte fuhr unterbrach',
     articles: 'der die das den dem des ein eine einen einem einer eines im am zum zur vom ins beim kein keine keinen diese dieser dieses diesen',
     modifiers: 'mein meine lieber liebe arme alte junge kleine',
     prepositions: 'zu mit von für an auf bei über vor ohne gegen um',
@@ -23,7 +23,9 @@ export const GERMAN: LanguageTable = {
     notNames: 'gott gottes himmel christus weihnachten ihnen ihr kapitel',
     particles: 'von van',
     selfNaming: /(?:^| )(?:ich heiße|mein name ist|ich bin)$/,
+    copulas: 'ist war',
     capitalizesNouns: true,
+    hasBarePossessives: true,
 };
 
 export const DUTCH: LanguageTable = {
@@ -47,4 +49,6 @@ export const DUTCH: LanguageTable = {
     placeWords: 'straat plein gracht sint',
     notNames: 'god jezus christus kerstmis hoofdstuk',
     particles: 'van de der den ten ter',
+    copulas: 'is was',
+    hasBarePossessives: true,
 };

@@ -1,5 +1,7 @@
 import type { LanguageTable } from '../types';
 
+const ROMANCE_ENDINGS = { male: /o$/, female: /(?:[eilnrt]a)$/ };
+
 export const SPANISH: LanguageTable = {
     titles: { mr: 'señor sr', mrs: 'señora sra', miss: 'señorita srta', lord: 'lord', lady: 'lady' },
     ranks: {
@@ -12,6 +14,11 @@ export const SPANISH: LanguageTable = {
     firstPerson: 'yo dije pregunté respondí contesté',
     speechVerbs:
         'dijo dije dice (?:pregunt|contest|exclam|grit|susurr|murmur|replic|explic|continu|coment|pens|afirm|observ|agreg)[óéa] (?:respond|añad|insist|repit|interrump)(?:ió|í|e) repuso',
+    copulas: 'es era',
+    givenEndings: ROMANCE_ENDINGS,
+    nicknames: `antonio:toño,toni concepción:concha,conchita dolores:lola,lolita eduardo:lalo enrique:quique,kike francisco:paco,pancho,curro francisca:paca,paquita
+        guadalupe:lupe,lupita guillermo:memo ignacio:nacho isabel:isa,chabela javier:javi jesús:chucho,chus josé:pepe josefa:pepa,pepita manuel:manolo,manu
+        mercedes:merche rafael:rafa roberto:beto rosario:charo santiago:santi teresa:tere`,
     articles: 'el la los las un una',
     selfNaming: /(?:^| )(?:me llamo|mi nombre es)$/,
     modifiers: 'mi su querido querida pobre viejo vieja',
@@ -33,6 +40,8 @@ export const PORTUGUESE: LanguageTable = {
     firstPerson: 'eu mim perguntei respondi',
     speechVerbs:
         'disse diz (?:pergunt|exclam|grit|sussurr|murmur|replic|explic|continu|coment|pens|afirm|observ|acrescent|fal|retruc)(?:ou|ei|a) respond(?:eu|i|e) insistiu repetiu',
+    copulas: 'é era',
+    givenEndings: ROMANCE_ENDINGS,
     // Names take the article in Portuguese.
     modifiers: 'o a meu minha seu sua querido querida pobre velho velha',
     prepositions: 'ao à de do da com para por pelo pela sem sobre',
@@ -52,7 +61,9 @@ export const FRENCH: LanguageTable = {
     people: { male: 'homme garçon vieillard mari fils', female: 'femme fille dame épouse' },
     subjects: { male: 'il', female: 'elle' },
     firstPerson: 'je moi',
-    speechVerbs: `di[ts] fi[ts] (?:répond|repr)i[ts] répond (?:demand|s['’]écri|cri|murmur|ajout|répliqu|continu|expliqu|s['’]exclam|chuchot|répét|soupir|déclar|lanç|pens)(?:a|ai|e)`,
+    speechVerbs: `di[ts] fi[ts] (?:répond|repr)i[ts] répond (?:demand|s['’]écri|cri|murmur|ajout|répliqu|continu|expliqu|s['’]exclam|chuchot|répét|soupir|déclar|lanç|pens|souffl|hurl|grogn|marmonn|rétorqu|protest|insist|précis|annonç|balbuti|avou|coup)(?:a|ai|e)`,
+    copulas: 'est était',
+    givenEndings: { male: /(?:o|ien|ric|in|is)$/, female: /(?:[eë]lle|ette|ine|enne|ie|a)$/ },
     articles: 'le la les un une',
     selfNaming: /(?:^| )(?:je m['’]appelle|mon nom est)$/,
     modifiers: 'mon ma son sa cher chère pauvre vieux vieille petit petite jeune',
@@ -75,6 +86,8 @@ export const ITALIAN: LanguageTable = {
     firstPerson: 'io dissi chiesi risposi',
     speechVerbs:
         '(?:diss|chies|rispos|aggiuns|ripres|fec|interrupp)[ei] dice chiede risponde (?:domand|esclam|grid|sussurr|mormor|replic|spieg|continu|comment|pens|osserv|url)(?:ò|ai|a)',
+    copulas: 'è era',
+    givenEndings: ROMANCE_ENDINGS,
     articles: 'il lo la i gli le un una',
     selfNaming: /(?:^| )(?:mi chiamo)$/,
     modifiers: 'mio mia suo sua caro cara povero povera vecchio vecchia',
