@@ -6,6 +6,8 @@ import {
     changeDocument,
     endReview,
     type LibraryDocument,
+    listBlocks,
+    listPages,
     type PageRange,
     queuePages,
     redoBlocks,
@@ -15,7 +17,7 @@ import {
 } from '@/entities/document';
 
 import { updateJob } from './jobs';
-import { interrupt, wake } from './runner';
+import { interrupt, pagesInView, wake } from './runner';
 
 /** Whatever held the work is asked again, and holds it again if it still applies. */
 async function release(documentId: string): Promise<void> {
@@ -74,10 +76,23 @@ export function changeLanguages(document: LibraryDocument, sourceLang: LanguageC
     return rework(document.id, () => restartDocument(document.id, sourceLang, targetLang, reread));
 }
 
-/** It applies to what is not translated yet. */
-export function changeEngine(documentId: string, change: { engine?: EngineChoice; glossaryEnabled?: boolean }): Promise<void> {
-    return interrupt(documentId, async () => {
-        await changeDocument(documentId, change);
-        await resumeJob(documentId);
+/** Pictures and fixed pages follow the switch as they are shown, so those on screen that were translated locally are redone. */
+async function redoLocalPagesInView(document: LibraryDocument): Promise<void> {
+    const range = document.layout === 'fixed' && pagesInView(document.id);
+    if (!range) return;
+    const online = new Set((await listPages(document.id, range)).filter(page => page.engine === 'online').map(page => page.index));
+    const local = (await listBlocks(document.id, range)).filter(block => block.translatedText !== null && !online.has(block.pageIndex));
+    await redoBlocks(
+        document.id,
+        local.map(block => block.id),
+    );
+}
+
+/** What is already translated stays, except a page on screen when the user chooses Online. */
+export function changeEngine(document: LibraryDocument, change: { engine?: EngineChoice; glossaryEnabled?: boolean }): Promise<void> {
+    return interrupt(document.id, async () => {
+        await changeDocument(document.id, change);
+        if (change.engine === 'online') await redoLocalPagesInView(document);
+        await resumeJob(document.id);
     });
 }

@@ -96,6 +96,10 @@ export async function interrupt(documentId: string, change: () => Promise<void>)
     }
 }
 
+export function pagesInView(documentId: string): PageRange | null {
+    return view?.documentId === documentId ? view : null;
+}
+
 /** Puts the pages on screen ahead of all other work. Gives a function that ends this. */
 export function showPages(documentId: string, range: PageRange): () => void {
     const shown: View = { documentId, ...range, settled: false };

@@ -28,7 +28,7 @@ export function EngineSwitch({ document, onLeave }: { document: LibraryDocument;
         setAsked(engine === 'online');
         // Only to learn the allowance: if the server is out of reach, the first page says so.
         if (engine === 'online') renewToken().catch(() => undefined);
-        if (engine === 'local' || charsLeft !== 0) changeEngine(document.id, { engine }).catch(toastFault);
+        if (engine === 'local' || charsLeft !== 0) changeEngine(document, { engine }).catch(toastFault);
     }
 
     return (

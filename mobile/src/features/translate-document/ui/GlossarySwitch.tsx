@@ -30,7 +30,7 @@ export function GlossarySwitch({ document, onLeave }: { document: LibraryDocumen
                 detail={obstacle ?? t('glossary.hint')}
                 value={active}
                 disabled={obstacle !== null}
-                onChange={glossaryEnabled => void changeEngine(document.id, { glossaryEnabled }).catch(toastFault)}
+                onChange={glossaryEnabled => void changeEngine(document, { glossaryEnabled }).catch(toastFault)}
             />
             {(active || count > 0) && <LinkRow icon="people-outline" title={t('glossary.edit')} detail={t('glossary.names', { count })} onPress={openNames} />}
         </View>

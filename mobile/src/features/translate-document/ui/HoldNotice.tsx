@@ -33,7 +33,7 @@ export function HoldNotice({ document, fault }: { document: LibraryDocument; fau
 
     const act = (label: string, command: () => Promise<void>): NoticeAction => ({ label, onPress: () => void command().catch(toastFault) });
     const plans = { label: t('common:plans'), onPress: openPlans };
-    const local = act(t('useLocal'), () => changeEngine(id, { engine: 'local' }));
+    const local = act(t('useLocal'), () => changeEngine(document, { engine: 'local' }));
     const retry = act(t('common:retry'), () => resumeJob(id));
     const pickSource = { label: t('chooseSource'), onPress: () => setPicking('source') };
     const pack = languageOfTag(String(fault.details.language ?? sourceLang));

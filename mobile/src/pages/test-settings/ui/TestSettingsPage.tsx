@@ -1,5 +1,5 @@
+import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type PaidTier, type TestStore, useTestStore } from '@/shared/billing';
@@ -16,6 +16,7 @@ export function TestSettingsPage(): ReactElement {
     const { t } = useTranslation(['settings', 'common']);
     const store = useTestStore();
     const usage = useUsageToday();
+    const [typed, setTyped] = useState<Record<string, string>>({});
     const passRuns = usePassMsLeft() > 0;
     return (
         <Screen label={t('common:settings')} title={t('test.title')}>
@@ -52,8 +53,11 @@ export function TestSettingsPage(): ReactElement {
                         key={counter}
                         label={t(`test.${counter}`)}
                         inputMode="numeric"
-                        defaultValue={String(usage[counter])}
-                        onChangeText={text => void saveUsage({ ...usage, [counter]: parseInt(text, 10) || 0 }).catch(toastFault)}
+                        value={typed[counter] ?? String(usage[counter])}
+                        onChangeText={text => {
+                            setTyped({ ...typed, [counter]: text });
+                            saveUsage({ ...usage, [counter]: parseInt(text, 10) || 0 }).catch(toastFault);
+                        }}
                     />
                 ))}
         </Screen>
