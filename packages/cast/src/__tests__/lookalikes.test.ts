@@ -52,6 +52,11 @@ describe('rows', () => {
         expect((await castOf('en', 'In Paris Nora slept badly. In London Nora slept well.')).names[0].aliases).not.toContain('London Nora');
     });
 
+    it('puts a woman’s unlisted name into the nominative beside her patronymic', async () => {
+        const { originals } = await castOf('ru', 'Он писал Эвелине Львовне. Ответа от Эвелины Львовны не было. Он ждал Эвелину Львовну.');
+        expect(originals).toEqual(['Эвелина Львовна']);
+    });
+
     it('takes no French word of a Russian novel for a name', async () => {
         const text = '— Ah, bonjour, — сказала Нина. — Chère Ольга Ильинична, это вы? Le temps est beau. Voilà Le Havre et la mer.';
         expect((await castOf('ru', text)).originals).toEqual(['Нина', 'Ольга Ильинична']);

@@ -27,6 +27,8 @@ const SCORE = { known: 3, asWritten: 0.8, undeclined: -1, listed: 0.5, wrongSex:
 const LONGEST_ENDING = 3;
 /** Objects stand beside verbs too, and no name that declines has these endings as a subject. */
 const NEVER_NOMINATIVE = /(?:[уюеы]|[оеы]м|ові|еві|o[wv]i|[uęąě]|em)$/;
+const POSSESSIVE = /^[иії]н/;
+const ENDS_IN_CONSONANT = /[бвгдзклмнпрстфх]$/;
 /** The second half of such a name is an adjective, and declines as one. */
 const JUNIOR = /-младш\p{L}+$/u;
 
@@ -49,16 +51,22 @@ export function createDecliner(surfaces: Set<string>, known: Set<string>, gramma
     const support = new Map<string, number>();
     for (const surface of surfaces) for (const base of basesOf(surface)) addTo(support, base, share(surface, base));
 
-    const readWord = (surface: string, sex: Lean, oblique: boolean): { base: string; score: number } => {
+    const readWord = (surface: string, sex: Lean, oblique: boolean, alone: boolean): { base: string; score: number } => {
         const readings = (oblique ? basesOf(surface) : [surface]).map(base => {
             const { lean, personhood, part, vocative } = grammar.lexicon.lookUp(base);
             const others = Math.max(0, (support.get(base) ?? 0) - share(surface, base));
             const asWritten = base === surface ? SCORE.asWritten + (oblique || (!part && NEVER_NOMINATIVE.test(base)) ? SCORE.undeclined : 0) : 0;
             const unheardOf = base !== surface && (vocative || (!part && !others && !known.has(base)));
             const fit = Math.abs(lean) >= GENDER.likely && lean * sex < 0 ? SCORE.wrongSex : 0;
+            // Only a name of one word forms a possessive, and a woman's name that ends in a consonant does not decline.
+            const isPossessive = base !== surface && POSSESSIVE.test(surface.slice(base.length - 1));
+            const impossible = !alone && (isPossessive || (sex === FEMALE && base !== surface && ENDS_IN_CONSONANT.test(base)));
             return {
                 base,
-                score: unheardOf ? -Infinity : others + asWritten + fit + (part ? personhood * SCORE.listed : 0) + (known.has(base) ? SCORE.known : 0),
+                score:
+                    unheardOf || impossible
+                        ? -Infinity
+                        : others + asWritten + fit + (part ? personhood * SCORE.listed : 0) + (known.has(base) ? SCORE.known : 0),
             };
         });
         return maxBy(readings, ({ score }) => score)!;
@@ -68,7 +76,7 @@ export function createDecliner(surfaces: Set<string>, known: Set<string>, gramma
         const words = written.map(word => word.replace(JUNIOR, ''));
         const readings = [MALE, FEMALE].flatMap(sex =>
             [false, true].map(oblique => {
-                const read = words.map(word => readWord(word, sex, oblique));
+                const read = words.map(word => readWord(word, sex, oblique, words.length === 1));
                 const shown = read.reduce((lean, { base }) => lean || Math.sign(grammar.lexicon.lookUp(base).lean), 0) || sex;
                 const namesOwner = afterRelative && read[0].base !== words[0] && (surfaces.has(read[0].base) || known.has(read[0].base));
                 const clues =
