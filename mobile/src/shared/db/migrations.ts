@@ -57,6 +57,7 @@ export const MIGRATIONS: readonly string[] = [
     );
     CREATE INDEX pages_by_chapter ON pages (chapterId);
     CREATE INDEX pages_queued ON pages (documentId, "index") WHERE queued;
+    CREATE INDEX pages_unsettled ON pages (status) WHERE status IN ('recognizing', 'translating', 'failed');
 
     CREATE TABLE blocks (
         id INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -41,7 +41,7 @@ export function retryFailedPages(documentId: string): Promise<void> {
 
 /** At start-up: work that was cut off waits again, with every passage that it had finished. */
 export async function reopenInterruptedPages(): Promise<void> {
-    await db.run(`UPDATE pages SET ${WAITING} WHERE status IN ('recognizing', 'translating') OR (status = 'failed' AND queued)`);
+    await db.run(`UPDATE pages SET ${WAITING} WHERE status IN ('recognizing', 'translating', 'failed') AND (status != 'failed' OR queued)`);
 }
 
 /** Queues some passages to be translated afresh. `sourceText` corrects a misread one. */
