@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { test } from '../fixtures/capturing';
+import { test, unpackCapture } from '../fixtures/capturing';
 import { drawMangaSlices, MANGA_LINES } from '../fixtures/manga-page';
 import { lettering, pageGroup, translatedBlocks, untilTranslated } from '../fixtures/viewing';
 import { readerPage } from '../fixtures/webtoon-site';
@@ -13,6 +13,7 @@ test('the app opens what the extension captured, and a balloon cut by the site i
     const slices = await drawMangaSlices(page, [600]);
     const pictures = slices.map((slice, at) => `<img src="${site.publish(`/slice-${at}`, slice, { 'content-type': 'image/jpeg' })}">`);
     const download = await reader.capture(site.publish('/manga', readerPage(`<main>${pictures.join('')}</main>`)));
+    expect((await unpackCapture(download)).slices.map((slice, at) => slices[at]?.equals(slice))).toEqual([true, true]);
 
     await seedStore(page, 'preferences', { defaultEngine: 'online' });
     await openApp(page, { tier: 'pro' });

@@ -42,6 +42,13 @@ test('100 lazy slices are captured from the top, without banners, thumbnails or 
     expect(await reader.tab.evaluate(() => scrollY)).toBe(9_000);
 });
 
+test('a chapter hardly longer than its banners keeps a slice of another width, and leaves the banners out', async ({ reader, site }) => {
+    const sizes = ['height=420', 'width=480&height=336', 'height=420'];
+    const chapter = chapterOf(upTo(3), number => `<img src="/picture/${number}.png?${sizes[number]}">`);
+    const page = readerPage(chapter);
+    await expectStrip(await reader.capture(site.publish('/short', page)), upTo(3), 420);
+});
+
 const LOADERS = {
     'stand-ins': [number => `<img src="${STAND_IN}" data-url="/picture/${number}.png">`, 'target.src = target.dataset.url'],
     'pictures with no size yet': [number => `<img data-src="/picture/${number}.png?delay=${(7 - number) * 90}">`, 'target.src = target.dataset.src'],

@@ -87,26 +87,30 @@ function linksToAnotherSite(picture: PagePicture): boolean {
 function describeChapter(): Chapter | null {
     const column = largestGroup(widePictures(), columnKey);
     const container = containerOf(column);
-    const loaded = column.filter(picture => container.contains(picture) && isLoaded(picture));
+    const isOnBar = (picture: PagePicture): boolean => [picture, ...ancestorsOf(picture)].some(element => !element.contains(container) && isPinned(element));
+    const loaded = column.filter(picture => container.contains(picture) && isLoaded(picture) && !isOnBar(picture));
     const typical = largestGroup(loaded, picture => ownSizeOf(picture).width);
     if (typical.length === 0) return null;
     const sample = typical[Math.floor(typical.length / 2)];
     const [usualWidth, usualDepth, usualRect] = [ownSizeOf(sample).width, ancestorsOf(sample).length, rectOf(sample)];
     const isTypical = (picture: PagePicture): boolean => ownSizeOf(picture).width === usualWidth;
+    // Large banners can pull a short chapter's container out to the whole page.
+    const core = (typical.length > 1 && ancestorsOf(sample).find(element => typical.every(picture => element.contains(picture)))) || container;
 
     function admits(picture: PagePicture): boolean {
         const ancestors = ancestorsOf(picture);
         const inside = ancestors.includes(container);
         // A list may hold its slices in groups, of which only one was on the page at the start.
         if (!inside && !(isLoaded(picture) && isTypical(picture) && ancestors.length === usualDepth)) return false;
-        if ([picture, ...ancestors].some(element => !element.contains(container) && isPinned(element))) return false;
+        if (isOnBar(picture)) return false;
 
         const rect = rectOf(picture);
         const unfinished = isLoading(picture) || awaitsLoader(picture) || ownSizeOf(picture).width === 0;
         if (unfinished && !picture.hasAttribute('width')) return true;
         if (Math.abs(middleOf(rect) - middleOf(usualRect)) > usualRect.width * MAX_OFF_CENTRE || rect.width < usualRect.width * MIN_WIDTH_SHARE) return false;
         if (unfinished || isTypical(picture)) return true;
-        return !linksToAnotherSite(picture) && !(isLoaded(picture) && rect.width >= rect.height * BANNER_ASPECT);
+        const isBanner = isLoaded(picture) && (!ancestors.includes(core) || rect.width >= rect.height * BANNER_ASPECT);
+        return !isBanner && !linksToAnotherSite(picture);
     }
     return { container, admits, isTypical, fillsScreen: tallestStackOf(typical) >= innerHeight * MIN_SCREEN_SHARE };
 }
