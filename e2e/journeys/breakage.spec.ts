@@ -44,7 +44,7 @@ test('reloads during a book and its export lose no passage, and charge each once
         await button(page, 'Reading options').waitFor();
     }
     await goToChapter(page, 'Day 4');
-    await expect(page.getByText('[es] 4.1 ')).toBeVisible();
+    await expect(page.getByText('[es] 4.1 The')).toBeVisible();
     await expect(page.getByText(/pages left|Translating…/)).toBeHidden();
 
     await button(page, 'Export').click();

@@ -52,13 +52,16 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         const backend = await startPrefixBackend({ port: 0, dataFolder: null, development: true });
         await context.route('/api/**', async route => {
             const url = backend.url + new URL(route.request().url()).pathname.slice('/api'.length);
-            await route.fetch({ url, timeout: 0 }).then(
-                response => route.fulfill({ response }),
-                () => route.abort(),
-            );
+            // A page that was reloaded or closed takes no answer. Unrouting first can hang on a worker that has ended.
+            await route
+                .fetch({ url, timeout: 0 })
+                .then(
+                    response => route.fulfill({ response }),
+                    () => route.abort(),
+                )
+                .catch(() => undefined);
         });
         await provide(backend);
-        await context.unrouteAll({ behavior: 'ignoreErrors' });
         await backend.close();
     },
 });

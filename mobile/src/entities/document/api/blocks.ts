@@ -23,15 +23,19 @@ export function listTranslatedBlocks(documentId: string): Promise<PlacedBlock[]>
     return selectBlocks('translatedText IS NOT NULL ORDER BY pages."index", "order"', documentId);
 }
 
-/** Null marks the block as failed. An answer to a text that was corrected meanwhile is dropped. */
-export async function saveTranslation(page: PageState, block: Block, translation: StyledText | null): Promise<void> {
+export interface Answer {
+    block: Block;
+    /** Null marks the block as failed. */
+    translation: StyledText | null;
+}
+
+/** Stores all of the answers or none. One to a text that was corrected meanwhile is dropped. */
+export async function saveTranslations(page: PageState, answers: Answer[]): Promise<void> {
+    const rows = answers.map(({ block, translation }) => [block.id, block.sourceText, translation?.text, translation?.spans.length ? translation.spans : null]);
     await db.run(
-        'UPDATE blocks SET translatedText = ?, translatedSpans = ?, failed = ?, outdated = 0 WHERE id = ? AND sourceText = ?',
-        translation?.text ?? null,
-        translation?.spans.length ? JSON.stringify(translation.spans) : null,
-        translation === null,
-        block.id,
-        block.sourceText,
+        `UPDATE blocks SET translatedText = answer.value ->> 2, translatedSpans = answer.value ->> 3, failed = answer.value ->> 2 IS NULL, outdated = 0
+         FROM json_each(?) AS answer WHERE blocks.id = answer.value ->> 0 AND sourceText = answer.value ->> 1`,
+        JSON.stringify(rows),
     );
     announcePage(page.documentId, page.index);
 }

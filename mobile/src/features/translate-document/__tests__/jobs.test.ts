@@ -49,6 +49,15 @@ it('resumes after a cancel with the same result as an unbroken run, translating 
     expect((await listChapters(book.id)).map(chapter => chapter.status)).toEqual(['done']);
 });
 
+it('stores answers that arrive together in one step, so that a crash cannot keep half of a paid response', async () => {
+    const book = await addText(SIX);
+    const run = jest.spyOn(db, 'run');
+    await translatePages(book);
+    await finished(book);
+    expect(run.mock.calls.filter(([statement]) => statement.startsWith('UPDATE blocks'))).toHaveLength(1);
+    expect(await translations(book)).toEqual(SIX.map(reversed));
+});
+
 it('takes up a page that the last run left half done', async () => {
     const book = await addText(SIX);
     await queuePages(book.id, { firstPage: 0, lastPage: 0 });

@@ -3,7 +3,7 @@ import { formsOf, termOf } from '@facing/contract/names';
 
 import { engine } from '@/shared/device';
 
-import { type Block, findChapter, listBlocks, loadPage, markPage, saveTranslation, settlePage } from '@/entities/document';
+import { type Answer, type Block, findChapter, listBlocks, loadPage, markPage, saveTranslations, settlePage } from '@/entities/document';
 import { currentTier, isMetered, spendPage } from '@/entities/entitlement';
 import type { Glossary } from '@/entities/glossary';
 
@@ -33,45 +33,51 @@ function onDevice({ document }: Errand, src: LanguageCode, signal: AbortSignal):
     };
 }
 
-async function castHints({ document, page }: Errand, blocks: Block[], { entries, dismissed }: Glossary): Promise<Partial<OnlineJob>> {
-    const nearby = await listBlocks(document.id, { firstPage: page.index - 1, lastPage: page.index });
-    const before = nearby.slice(
-        0,
-        nearby.findIndex(block => block.id === blocks[0].id),
-    );
+function castHints(blocks: Block[], { entries, dismissed }: Glossary): Partial<OnlineJob> {
     // A speaker may since have been merged into another entry, or dismissed.
     const originals = new Map(entries.flatMap(entry => formsOf(entry).map(form => [form, entry.original])));
-    return {
-        glossary: entries.map(termOf),
-        dismissed,
-        speakers: blocks.map(block => originals.get(block.speaker ?? '') ?? ''),
-        context: before.map(block => block.sourceText).filter(hasLetters),
-    };
+    return { glossary: entries.map(termOf), dismissed, speakers: blocks.map(block => originals.get(block.speaker ?? '') ?? '') };
 }
 
-function online(errand: Errand, src: LanguageCode, glossary: Glossary | null, signal: AbortSignal): Translate {
+/** A page that is resumed sends the very requests that it would have sent, so the server knows one that it has already charged. */
+function online({ document, page }: Errand, src: LanguageCode, glossary: Glossary | null, signal: AbortSignal): Translate {
     return async (blocks, onAnswer) => {
-        const job = { texts: blocks.map(marked), src, dst: errand.document.targetLang, ...(glossary && (await castHints(errand, blocks, glossary))) };
-        await translatePassages(job, errand.page.id, signal, (at, answer) => onAnswer(blocks[at], answer));
+        const nearby = await listBlocks(document.id, { firstPage: page.index - (glossary ? 1 : 0), lastPage: page.index });
+        const context = nearby
+            .slice(
+                0,
+                nearby.findIndex(block => block.id === blocks[0].id),
+            )
+            .filter(block => hasLetters(block.sourceText));
+        const job = { texts: blocks.map(marked), context: context.map(marked), src, dst: document.targetLang, ...(glossary && castHints(blocks, glossary)) };
+        await translatePassages(job, page.id, signal, (at, answer) => onAnswer(blocks[at], answer));
     };
 }
 
-/** Stores each answer as it comes, so that an interruption loses none. Gives whether any passage was translated. */
+/** Stores answers as they come, so that an interruption loses none. Gives whether any passage was translated. */
 async function translateBlocks({ page }: Errand, blocks: Block[], translate: Translate): Promise<boolean> {
-    const writes: Promise<unknown>[] = [];
-    let succeeded = false;
-    let writeError: unknown;
+    const answers: Answer[] = [];
+    let stored = 0;
+    let storing = Promise.resolve();
+    // A response's answers are stored together: half of them would leave a new request, and a second charge, for the rest.
+    async function storeNew(): Promise<void> {
+        const fresh = answers.slice(stored);
+        if (fresh.length === 0) return;
+        stored = answers.length;
+        await saveTranslations(page, fresh);
+        updateJob(page.documentId, { translating: { page: page.index, fraction: stored / blocks.length } });
+    }
     try {
         await translate(blocks, (block, answer) => {
-            succeeded ||= answer !== null;
-            writes.push(saveTranslation(page, block, answer === null ? null : fromMarked(answer, styled(block))).catch(error => (writeError = error)));
-            updateJob(page.documentId, { translating: { page: page.index, fraction: writes.length / blocks.length } });
+            answers.push({ block, translation: answer === null ? null : fromMarked(answer, styled(block)) });
+            storing = storing.then(storeNew);
+            // A failed write is thrown below.
+            storing.catch(() => undefined);
         });
     } finally {
-        await Promise.all(writes);
+        await storing;
     }
-    if (writeError) throw writeError;
-    return succeeded;
+    return answers.some(answer => answer.translation !== null);
 }
 
 async function attempt(errand: Errand, signal: AbortSignal): Promise<void> {
