@@ -25,8 +25,8 @@ export const ReviewRow = memo(function ReviewRow({ entry, index, control }: Revi
     const name = entry.original;
     return (
         <View role="group" aria-label={name} className="gap-3 rounded border border-line bg-surface p-3">
-            <View className="flex-row items-center gap-2">
-                <View className="flex-1">
+            <View className="flex-row flex-wrap items-center gap-2">
+                <View className="shrink grow">
                     <AppText variant="heading" colour={dismissed ? 'ink-faint' : 'ink'} style={dismissed && { textDecorationLine: 'line-through' }}>
                         {name}
                     </AppText>
