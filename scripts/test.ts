@@ -40,8 +40,8 @@ function countJest(report: Record<'numPassedTests' | 'numFailedTests' | 'numPend
     return { passed: report.numPassedTests, failed: report.numFailedTests, skipped: report.numPendingTests };
 }
 
-function countPlaywright({ stats }: { stats: Record<'expected' | 'unexpected' | 'skipped', number> }): Tally {
-    return { passed: stats.expected, failed: stats.unexpected, skipped: stats.skipped };
+function countPlaywright({ stats }: { stats: Record<'expected' | 'flaky' | 'unexpected' | 'skipped', number> }): Tally {
+    return { passed: stats.expected + stats.flaky, failed: stats.unexpected, skipped: stats.skipped };
 }
 
 const vitest = (...args: string[]): Promise<Tally> =>
