@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { config } from '@/shared/config';
 import { INTERFACE_LANGUAGES, type InterfaceLanguage } from '@/shared/i18n';
-import { type BilingualLayout, type EngineChoice, prefer, type Preferences, usePreferences } from '@/shared/preferences';
+import { type EngineChoice, prefer, type Preferences, usePreferences } from '@/shared/preferences';
 import { openPlans, ROUTES } from '@/shared/routes';
 import { AppText, LanguageField, LinkRow, PillGroup, Screen } from '@/shared/ui';
 
 import { useAbility } from '@/entities/entitlement';
+import { BilingualLayoutPills } from '@/widgets/reader-chrome';
 
 import { PackList } from './PackList';
 
-const LAYOUTS: BilingualLayout[] = ['side', 'interleaved'];
 const THEMES: Preferences['theme'][] = ['system', 'dark', 'light'];
 
 export function SettingsPage(): ReactElement {
@@ -33,12 +33,7 @@ export function SettingsPage(): ReactElement {
                     { value: 'online', label: t('common:engine.online'), locked: !online },
                 ]}
             />
-            <PillGroup
-                label={t('common:bilingualLayout.label')}
-                value={preferences.bilingualLayout}
-                onChange={bilingualLayout => prefer({ bilingualLayout })}
-                pills={LAYOUTS.map(value => ({ value, label: t(`common:bilingualLayout.${value}`) }))}
-            />
+            <BilingualLayoutPills />
             <PillGroup
                 label={t('theme.label')}
                 value={preferences.theme}
