@@ -8,6 +8,8 @@ const project = platform => {
     return {
         preset: `jest-expo/${platform}`,
         displayName: platform,
+        // No test takes snapshots, and loading the preset's resolver makes Babel compile its own plugins, which can crash Jest.
+        snapshotResolver: undefined,
         testMatch: ['<rootDir>/src/**/__tests__/**/*.test.{ts,tsx}'],
         setupFiles: ['react-native-gesture-handler/jestSetup'],
         setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
