@@ -24,7 +24,7 @@ export async function runOnline(reading: Reading, src: LanguageCode, { to: dst, 
     for (const [chapter, firstPage] of firstPages.entries()) {
         const passages = reading.pages.slice(firstPage, firstPages[chapter + 1]).flatMap(page => page.blocks.filter(block => block.sourceText.trim()));
         if (passages.length === 0) continue;
-        const job = { texts: passages.map(markedText), src, dst, context, readings: passages.flatMap(passage => passage.readings ?? []) };
+        const job = { texts: passages.map(markedText), src, dst, context: rows && context, readings: passages.flatMap(passage => passage.readings ?? []) };
         const cast = rows && (await findNamesOnline({ ...job, glossary: stage === 'names' ? rows.map(termOf) : glossary }, send));
         if (rows && cast) {
             rows = foldNames(rows, cast.names, { chapter, dst }).rows;

@@ -5,7 +5,7 @@ import { type FoundName, REQUEST_LIMITS, type TranslateRequest, type TranslateRe
 /** Posts one request and gives the response's body. A refusal is thrown, as `faultOfRefusal` words it. */
 export type Send = (request: TranslateRequest) => Promise<unknown>;
 
-/** A request of any size. `context` may be everything before `texts`: only its end is sent. */
+/** A request of any size. `context` may be everything before `texts`: only its end is sent. Without it or a glossary, passages stand alone. */
 export type OnlineJob = Omit<TranslateRequest, 'stage'>;
 
 export interface OnlineOptions {
@@ -95,6 +95,7 @@ async function exchange(
     const { src, dst, glossary, speakers } = job;
     const fits = (name: string): boolean => name.length > 0 && name.length <= REQUEST_LIMITS.nameLength;
     const readings = [...new Map(job.readings?.filter(({ base, reading }) => fits(base) && fits(reading)).map(entry => [entry.base, entry])).values()];
+    const isNarrative = Boolean(glossary ?? job.context);
     let before = job.context ?? [];
 
     for (const group of groupPieces(pieces, stage === 'names' ? limit : Math.min(limit, options.requestChars ?? REQUEST_CHARS))) {
@@ -107,7 +108,7 @@ async function exchange(
             dst,
             ...(stage === 'names' && { stage }),
             ...(glossary && { glossary }),
-            ...(context.length > 0 && { context }),
+            ...(isNarrative && context.length > 0 && { context }),
             ...(speakers && { speakers: group.map(piece => speakers[piece.index] ?? '') }),
             ...(readings.length > 0 && { readings: readings.slice(0, REQUEST_LIMITS.texts) }),
             ...(job.dismissed && { dismissed: job.dismissed.slice(-REQUEST_LIMITS.glossaryEntries) }),

@@ -33,24 +33,20 @@ function onDevice({ document }: Errand, src: LanguageCode, signal: AbortSignal):
     };
 }
 
-function castHints(blocks: Block[], { entries, dismissed }: Glossary): Partial<OnlineJob> {
+async function castHints({ document, page }: Errand, blocks: Block[], { entries, dismissed }: Glossary): Promise<Partial<OnlineJob>> {
+    const nearby = await listBlocks(document.id, { firstPage: page.index - 1, lastPage: page.index });
+    const first = nearby.findIndex(block => block.id === blocks[0].id);
+    const before = nearby.slice(0, first).filter(block => hasLetters(block.sourceText));
     // A speaker may since have been merged into another entry, or dismissed.
     const originals = new Map(entries.flatMap(entry => formsOf(entry).map(form => [form, entry.original])));
-    return { glossary: entries.map(termOf), dismissed, speakers: blocks.map(block => originals.get(block.speaker ?? '') ?? '') };
+    return { glossary: entries.map(termOf), dismissed, speakers: blocks.map(block => originals.get(block.speaker ?? '') ?? ''), context: before.map(marked) };
 }
 
 /** A page that is resumed sends the very requests that it would have sent, so the server knows one that it has already charged. */
-function online({ document, page }: Errand, src: LanguageCode, glossary: Glossary | null, signal: AbortSignal): Translate {
+function online(errand: Errand, src: LanguageCode, glossary: Glossary | null, signal: AbortSignal): Translate {
     return async (blocks, onAnswer) => {
-        const nearby = await listBlocks(document.id, { firstPage: page.index - (glossary ? 1 : 0), lastPage: page.index });
-        const context = nearby
-            .slice(
-                0,
-                nearby.findIndex(block => block.id === blocks[0].id),
-            )
-            .filter(block => hasLetters(block.sourceText));
-        const job = { texts: blocks.map(marked), context: context.map(marked), src, dst: document.targetLang, ...(glossary && castHints(blocks, glossary)) };
-        await translatePassages(job, page.id, signal, (at, answer) => onAnswer(blocks[at], answer));
+        const job = { texts: blocks.map(marked), src, dst: errand.document.targetLang, ...(glossary && (await castHints(errand, blocks, glossary))) };
+        await translatePassages(job, errand.page.id, signal, (at, answer) => onAnswer(blocks[at], answer));
     };
 }
 

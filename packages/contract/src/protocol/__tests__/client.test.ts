@@ -34,6 +34,15 @@ describe('cutting passages into requests', () => {
         expect(requests[1]).toMatchObject({ glossary, context: ['朝。', '「行くの？」'], speakers: ['サエ'] });
     });
 
+    it("sends a picture's labels without the ones before, however many requests they take", async () => {
+        const { requests, send } = echoServer();
+        await translateOnline({ texts: ['焼き鳥', '生ビール'], src: 'ja', dst: 'en' }, send, { requestChars: 4 });
+        expect(requests).toEqual([
+            { texts: ['焼き鳥'], src: 'ja', dst: 'en' },
+            { texts: ['生ビール'], src: 'ja', dst: 'en' },
+        ]);
+    });
+
     it('never shifts text when the count is wrong', async () => {
         const seen: unknown[] = [];
         const { send } = echoServer({ translations: ['a', 'b', 'c'] });
