@@ -1,9 +1,10 @@
 import { Fault, isFault } from '@facing/contract';
 import type { PageContent } from '@facing/engine/page';
 import type { ByteSource, Imaging, Pixels } from '@facing/engine/ports';
+import { createQueue } from '@facing/engine/queue';
 
 import { checkPageIndex, type FixedDocument } from '../model';
-import { asFixedDocument, chaptersOf, checkPageCount, createTurns, keepingLastPage, type PagedFile, readTextLayer } from '../paged';
+import { asFixedDocument, chaptersOf, checkPageCount, keepingLastPage, type PagedFile, readTextLayer } from '../paged';
 import { type Component, readChunks, readDirectory, readInfoChunk } from './container';
 import { createPageDrawer } from './draw';
 import { readHiddenText } from './hidden-text';
@@ -27,7 +28,8 @@ export async function openDjvuPages(source: ByteSource, decodeJpeg: JpegDecoder)
         return pages[index];
     }
 
-    const inTurn = createTurns();
+    // Only one page is in memory at a time.
+    const inTurn = createQueue();
     const draw = createPageDrawer(source, components, decodeJpeg);
     const infoOf = async (index: number): Promise<PageInfo> => pageInfoOf(await readInfoChunk(source, pageAt(index)));
     const drawn = keepingLastPage();

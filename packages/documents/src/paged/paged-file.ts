@@ -35,13 +35,3 @@ export function keepingLastPage(): (index: number, draw: () => Promise<Pixels>) 
         return pixels;
     };
 }
-
-/** Runs tasks one after another, so that only one page is in memory at a time. */
-export function createTurns(): <Result>(task: () => Promise<Result>) => Promise<Result> {
-    let previous: Promise<unknown> = Promise.resolve();
-    return task => {
-        const result = previous.then(task);
-        previous = result.catch(() => undefined);
-        return result;
-    };
-}

@@ -1,11 +1,12 @@
 import { Fault } from '@facing/contract';
 import type { PageContent } from '@facing/engine/page';
 import type { ByteSource, Pixels } from '@facing/engine/ports';
+import { createQueue } from '@facing/engine/queue';
 import type { PDFPageProxy } from 'pdfjs-dist';
 
 import { checkSize, MEGABYTE } from '../bytes/source';
 import { checkPageIndex, type FixedDocument } from '../model';
-import { asFixedDocument, createTurns, keepingLastPage, type PagedFile, readTextLayer } from '../paged';
+import { asFixedDocument, keepingLastPage, type PagedFile, readTextLayer } from '../paged';
 import { drawPage, sizeOf } from './draw';
 import type { PdfPlatform, PdfRuntime } from './platform';
 import { type PdfSession, startSession } from './session';
@@ -25,7 +26,8 @@ export async function openPdf(source: ByteSource, password: string | undefined, 
 export async function openPdfPages(source: ByteSource, password: string | undefined, runtime: PdfRuntime): Promise<PagedFile> {
     if (source.size === 0) throw new Fault('FILE_EMPTY', 'The file is empty.');
     checkSize('The PDF', source.size, MAX_BYTES);
-    const inTurn = createTurns();
+    // Only one page is in memory at a time.
+    const inTurn = createQueue();
     let session: PdfSession | undefined = startSession(source, password, runtime);
     let drawings = 0;
 

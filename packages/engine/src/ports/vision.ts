@@ -14,6 +14,8 @@ export interface VisionSession {
 export interface VisionRuntime {
     /** How many threads may work at any moment. */
     threads: number;
+    /** How many pictures may be under way, each using the sessions while another is measured or laid out. One if left out. */
+    picturesAtOnce?: number;
     /**
      * `model` is a FileStore location, or the bytes of a graph. `sideBySide` announces many small runs, up to `threads` of them in flight:
      * a host does best to give each one thread, and may instead queue them.

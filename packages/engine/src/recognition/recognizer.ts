@@ -4,6 +4,7 @@ import type { RecognizeOptions } from '../local-engine.types';
 import type { InstalledRecognizer, InstalledVision } from '../packs';
 import type { PageContent } from '../page';
 import type { FileStore, Picture, VisionRuntime } from '../ports';
+import { createTurns } from '../queue';
 import { startJob } from './job';
 import { createModelShelf } from './models/model-shelf';
 import { recognizePage } from './recognize-page';
@@ -15,7 +16,7 @@ export interface RecognizerHost {
 }
 
 export interface Recognizer {
-    /** Pictures are read one at a time, in the order asked. Fails with PACK_MISSING, PACK_DAMAGED, LANGUAGE_UNKNOWN or CANCELLED. */
+    /** Pictures are taken up in the order asked, as many at once as the runtime allows. Fails with PACK_MISSING, PACK_DAMAGED, LANGUAGE_UNKNOWN or CANCELLED. */
     recognize(picture: Picture, options: RecognizeOptions): Promise<PageContent>;
     /** Loads the detector and the first recognizer, if they are installed. */
     warmUp(): Promise<void>;
@@ -36,13 +37,7 @@ function packMissing(language: LanguageCode | null): Fault {
 
 export function createRecognizer({ vision, files, installed }: RecognizerHost): Recognizer {
     const shelf = createModelShelf(vision, files);
-    let last: Promise<unknown> = Promise.resolve();
-
-    function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-        const result = last.then(work);
-        last = result.catch(() => undefined);
-        return result;
-    }
+    const { together, alone } = createTurns(vision.picturesAtOnce ?? 1);
 
     async function recognize(picture: Picture, options: RecognizeOptions): Promise<PageContent> {
         const models = await installed();
@@ -64,5 +59,5 @@ export function createRecognizer({ vision, files, installed }: RecognizerHost): 
         await shelf.reader(first);
     }
 
-    return { recognize: (picture, options) => inTurn(() => recognize(picture, options)), warmUp: () => inTurn(warmUp), release: () => inTurn(shelf.release) };
+    return { recognize: (picture, options) => together(() => recognize(picture, options)), warmUp: () => alone(warmUp), release: () => alone(shelf.release) };
 }
