@@ -74,6 +74,10 @@ describe('text', () => {
         ]);
     });
 
+    it('reads doubled look-alikes as laughter, but not in a number or a word', () => {
+        expect(['八八八!', 'え八へ', '不不っ', '一九八八年', '不不安'].map(polishJapanese)).toEqual(['ハハハ!', 'えへへ', 'ふふっ', '一九八八年', '不不安']);
+    });
+
     it('reads every entry of a dictionary as text', () => {
         const yaml = "Global:\n  model_name: any\nPostProcess:\n  name: CTCLabelDecode\n  character_dict:\n  - 1\n  - '~'\n  - ''''\n  - \u3000\n  - y\n";
         expect(parseClasses(new TextEncoder().encode(yaml))).toEqual(['', '1', '~', "'", '\u3000', 'y', ' ']);

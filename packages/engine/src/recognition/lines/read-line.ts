@@ -37,6 +37,7 @@ export interface StripShape {
 export const QUICK = {
     column: { height: 36, stretch: 24, margin: 0.14 },
     squareRow: { height: 36, stretch: 28, margin: 0.14 },
+    upright: { height: 36, stretch: 28, margin: 0.2 },
     // Narrow letters need more room than square characters.
     alphabetic: { height: 36, stretch: 38, margin: 0.14 },
 } satisfies Record<string, StripShape>;

@@ -6,16 +6,22 @@ import { bestOf, quantile, sum } from '../numbers';
 import { type Sighting, straightened } from './bend';
 import { directLines, slenderness } from './directions';
 import { measureInk } from './ink';
+import { isLoneSpeech, sightLoneColumns } from './lone-columns';
 import { CAREFUL, QUICK, readLine, type StripShape, type TextLine } from './read-line';
 import { withoutRepeats } from './repeats';
+import { mayStandUpright, withUprightLetters } from './upright';
 
+const CERTAIN = 0.95;
 const SURE = 0.9;
+const PLAUSIBLE = 0.8;
 export const LEGIBLE = 0.7;
 const HOPELESS = 0.4;
 const ARTWORK_SIZE = 3;
+/** In thicknesses. In a longer column, the other letters tell the recognizer which way a doubtful one lies. */
+const LONGEST_UPRIGHT = 8;
 /** How many of the longest lines decide which recognizer reads the page, and which way up it is. */
 const SAMPLE_LINES = 6;
-/** A later choice must read the sample this much better than an earlier one. */
+/** A later choice must read this much better than an earlier one. */
 const CLEAR_LEAD = 0.04;
 
 /** Opens a recognizer; they are tried in order, and only while none reads well. */
@@ -66,7 +72,7 @@ export async function readPage(
                 if (!best || next.score > best.score + CLEAR_LEAD * (turn ? 4 : 1)) best = next;
                 const lines = [...best.lines.values()];
                 const isUpright = lines.some(line => line.legibility > 0.97 && line.text.length > 3);
-                if (best.score >= 0.95 || (isUpright && choice === choices[choices.length - 1])) return best;
+                if (best.score >= CERTAIN || (isUpright && choice === choices[choices.length - 1])) return best;
             }
         }
         return best as Attempt;
@@ -83,11 +89,19 @@ export async function readPage(
         // Something huge and illegible among ordinary lines is artwork, and not worth another try.
         const isArtwork = isDoubtful(LEGIBLE) && (region.height > ARTWORK_SIZE * usualThickness || (tries[0].strokes.length === 0 && shape < 2.5));
         if (isArtwork) return tries[0];
+        if (isDoubtful(CERTAIN) && runsDown && shape < LONGEST_UPRIGHT && turn === 0 && mayStandUpright(tries[0])) {
+            const upright = await readLine(withUprightLetters(picture, tries[0]), reader, tries[0], redirect(region, turn), QUICK.upright);
+            if (upright.vertical && upright.legibility > Math.max(PLAUSIBLE, tries[0].legibility + CLEAR_LEAD)) tries.push(upright);
+        }
         if (isDoubtful(SURE) && (!isDoubtful(HOPELESS) || shape > 5)) tries.push(await read(reader, region, turn, CAREFUL));
         if (isDoubtful(LEGIBLE) && shape < 2.2) tries.push(await read(reader, region, runsDown ? turn - 90 : turn + 90));
         if (isDoubtful(LEGIBLE) && shape > 3 && runsDown) tries.push(await read(reader, region, turn + 180));
         return bestOf(tries, line => line.legibility - (line.region.angle === tries[0].region.angle ? 0 : 0.2));
     }
 
-    return { lines: withoutRepeats(await job.each(seen, readWell, 'reading')), reader };
+    const lines = await job.each(seen, readWell, 'reading');
+    const legible = lines.filter(line => line.legibility >= LEGIBLE);
+    const isSetInColumns = turn === 0 && 2 * legible.filter(line => line.vertical).length > legible.length;
+    const lone = isSetInColumns ? await job.each(await sightLoneColumns(picture, legible), readWell) : [];
+    return { lines: withoutRepeats([...lines, ...lone.filter(isLoneSpeech)]), reader };
 }

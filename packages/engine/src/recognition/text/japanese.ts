@@ -8,6 +8,13 @@ const SMALL_KANA = pairsOf('あぁ いぃ うぅ えぇ おぉ つっ やゃ ゆ
 const FULL_KANA = new Map([...SMALL_KANA].map(([full, small]) => [small, full]));
 const KATAKANA_TWINS = pairsOf('へヘ べベ ぺペ りリ 口ロ 力カ 工エ 夕タ 二ニ 卜ト 八ハ');
 
+/** Laughter, which reads as a run of kanji. */
+const LAUGHS: [RegExp, string][] = [
+    [/(?<=[うえてで])[八へ]{2,}/g, 'へ'],
+    [/(?<![\p{Script=Han}〇])[八ハ]{2,}(?![\p{Script=Han}〇])/gu, 'ハ'],
+    [/[不ふ]{2,}(?!\p{Script=Han})/gu, 'ふ'],
+];
+
 const IS_KATAKANA = /[\p{Script=Katakana}ー]/u;
 const MISREAD_LONG_VOWEL = /[一1lI|-]/;
 
@@ -16,7 +23,7 @@ export const fullKanaOf = (char: string): string => FULL_KANA.get(char) ?? char;
 
 /** Settles, by their neighbours, the characters that look alike. */
 export function polishJapanese(text: string): string {
-    return [...text]
+    return [...LAUGHS.reduce((read, [laugh, kana]) => read.replace(laugh, run => kana.repeat(run.length)), text)]
         .map((char, index, chars) => {
             const [before, after] = [chars[index - 1] ?? '', chars[index + 1] ?? ''];
             const opensWord = !/\p{L}/u.test(before) && IS_KATAKANA.test(chars[index + 2] ?? '');

@@ -8,7 +8,7 @@ import { openNodePacks } from '../../engine';
 import { createNodeImaging } from '../../imaging';
 import { testModelsFolder } from '../../test-models';
 import { createNodeVision } from '..';
-import { createSheet, curled, SERIF, turned } from './drawing';
+import { createSheet, curled, SANS, SERIF, turned } from './drawing';
 
 const imaging = createNodeImaging({ threads: 2 });
 let host: RecognizerHost;
@@ -43,6 +43,28 @@ describe('manga', () => {
         sheet.balloon([[400, 400, 120, 170]]);
         sheet.columns(['明日の朝は図書', '館へ行くから…', '早く起きてよー!!'], 440, 300, 26);
         expect(await read(sheet.canvas, 'ja')).toMatchObject([{ sourceText: '明日の朝は図書館へ行くから…早く起きてよー!!', role: 'bubble' }]);
+    });
+
+    it.each([SERIF, SANS])('reads a short column whose letters look like others when they lie on their side, in %s', async font => {
+        const speeches = [['ここだ'], ['こ、ここ'], ['ここに', '置こう'], ['えへへ'], ['バカ']];
+        const sheet = createSheet(800, 1100, '#909090');
+        speeches.forEach((lines, index) => {
+            sheet.balloon([[400, 120 + 210 * index, 80, 90]]);
+            sheet.columns(lines, 400 + 16 * (lines.length - 1), 80 + 210 * index, 22, { font });
+        });
+        expect(await textsOf(sheet.canvas, 'ja')).toEqual(speeches.map(lines => lines.join('')));
+    });
+
+    it('finds balloons of thin letters or of marks alone, and takes no face for one', async () => {
+        const speeches = ['明日また来ます', 'ノート', '……!!', '一人'];
+        const sheet = createSheet(800, 1100, '#909090');
+        speeches.forEach((text, index) => {
+            sheet.balloon([[400, 120 + 210 * index, 50, 95]]);
+            sheet.columns([text], 400, 120 + 210 * index - 9 * text.length, 18);
+        });
+        sheet.balloon([[400, 960, 50, 70]]);
+        sheet.columns(['く'], 400, 950, 18);
+        expect(await textsOf(sheet.canvas, 'ja')).toEqual(speeches);
     });
 
     it('keeps furigana out of the text, as a reading, and covers it', async () => {
