@@ -5,8 +5,8 @@ import { type Archive, type Entry, MAX_ENTRY_BYTES } from '../archive';
 import { checkSize, corrupt, decodeText, MEGABYTE } from '../bytes';
 import { type CaptureManifest, captureManifestSchema } from '../capture';
 import type { ChapterOutline, DocumentSummary, FixedDocument } from '../model';
+import { inNaturalOrder } from '../natural-order';
 import { pictureDocument, pictureType, SIGNATURE_BYTES } from '../pictures';
-import { inNaturalOrder } from './natural-order';
 import { looksLikeStrip } from './strip';
 
 const MAX_MANIFEST_BYTES = MEGABYTE;

@@ -1,11 +1,13 @@
 import '../../../../jest/app-modules';
 
+import { inNaturalOrder } from '@facing/documents/natural-order';
+
 import { files } from '@/shared/device';
 
 import { findDocument, libraryTotals } from '@/entities/document';
 
 import { blocksOf } from '../../../../jest/library';
-import { arrivalOfText, arrivalsOfFiles, inNameOrder } from '..';
+import { arrivalOfText, arrivalsOfFiles } from '..';
 import { importFiles } from '../model/import-files';
 
 it.each([
@@ -30,7 +32,7 @@ it('makes one document of the pictures, in the order of their numbers, and one o
         name,
         mimeType: name.endsWith('djvu') ? 'image/vnd.djvu' : null,
     }));
-    expect(arrivalsOfFiles(inNameOrder(picked))).toEqual([
+    expect(arrivalsOfFiles(inNaturalOrder(picked))).toEqual([
         { title: 'P2', items: [{ uri: 'P2.png' }, { uri: 'p10.JPG' }] },
         { title: 'book', items: [{ uri: 'book.fb2.zip' }] },
         { title: 'scan', items: [{ uri: 'scan.djvu' }] },

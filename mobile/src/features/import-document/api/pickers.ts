@@ -2,9 +2,10 @@ import { Platform } from 'react-native';
 import * as Clipboard from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { inNaturalOrder } from '@facing/documents/natural-order';
 import { toByteArray } from 'base64-js';
 
-import { type Arrival, arrivalOfText, arrivalsOfFiles, datedTitle, inNameOrder } from '../model/arrivals';
+import { type Arrival, arrivalOfText, arrivalsOfFiles, datedTitle } from '../model/arrivals';
 
 export type Source = 'camera' | 'photos' | 'files' | 'paste';
 
@@ -31,7 +32,7 @@ async function photos(): Promise<Picked> {
 /** Any file may be picked: its type is judged from its bytes. */
 async function documents(): Promise<Picked> {
     const { assets } = await getDocumentAsync({ multiple: true, base64: false, copyToCacheDirectory: Platform.OS === 'ios' });
-    return arrivalsOfFiles(inNameOrder(assets ?? []));
+    return arrivalsOfFiles(inNaturalOrder(assets ?? []));
 }
 
 async function clipboard(): Promise<Picked> {

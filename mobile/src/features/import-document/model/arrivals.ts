@@ -34,12 +34,6 @@ export function arrivalsOfFiles(files: PickedFile[]): Arrival[] {
     return [...(pictures.length > 0 ? [arrivalOf(pictures)] : []), ...files.filter(file => !isPicture(file)).map(file => arrivalOf([file]))];
 }
 
-/** Page 2 before page 10. */
-export function inNameOrder(files: PickedFile[]): PickedFile[] {
-    const key = (file: PickedFile): string => (file.name ?? '').toLowerCase().replace(/\d+/g, digits => digits.padStart(20, '0'));
-    return [...files].sort((a, b) => (key(a) < key(b) ? -1 : Number(key(a) > key(b))));
-}
-
 export function arrivalOfText(text: string): Arrival {
     // The byte-order mark settles the encoding, however short the text.
     return { items: [{ bytes: new TextEncoder().encode(`\uFEFF${text}`) }], title: TITLE_FROM_TEXT.exec(text)?.[0].trim() ?? '' };
