@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import type { PackShelf } from '@facing/engine/packs';
 
+import { findView } from './desk/page-views';
 import { LIBRARY_FOLDER } from './folders';
 import { FONT_ASSETS } from './font-assets';
 import type { AppFiles, DeviceEngine, DocumentDesk } from './types';
@@ -42,7 +43,11 @@ export const packs: PackShelf = {
 };
 
 export const engine: DeviceEngine = engineWorker;
-export const desk: DocumentDesk = deskWorker;
+
+/** A page that was drawn before does not wait for the worker, which may be loading or writing an export. */
+const viewPage: DocumentDesk['viewPage'] = async (file, index) => (await findView(library, file, index)) ?? deskWorker.viewPage(file, index);
+
+export const desk: DocumentDesk = Object.create(deskWorker, { viewPage: { value: viewPage } });
 
 /** Call it once, before anything else here. */
 export async function prepareDevice(): Promise<void> {

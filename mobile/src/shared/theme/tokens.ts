@@ -60,4 +60,7 @@ export const TYPE_SCALE = {
     book: { fontFamily: TYPEFACES.regular, fontSize: 16, lineHeight: 26, letterSpacing: 0 },
 } as const;
 
+/** How far the system's text size enlarges text. Headers, footers and bars do not scroll away, so they leave the room to the content. */
+export const TEXT_GROWTH = { content: 2, frame: 1.5, bar: 1.3 } as const;
+
 export const METRICS = { corner: 2, gutter: 16, control: 52, target: 44, lift: 4, column: 720 } as const;

@@ -1,22 +1,26 @@
+import { View } from 'react-native';
 import type { ReactElement } from 'react';
-import { Button } from 'react-native-paper';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 
 import { type ColourName, type IconName, METRICS, TYPE_SCALE, usePalette } from '../theme';
 import { AppText } from './AppText';
+import { Glyph } from './Glyph';
 
 const KINDS = {
-    main: { mode: 'contained', fill: 'lime', text: 'on-lime' },
-    outline: { mode: 'outlined', fill: null, text: 'ink' },
-    quiet: { mode: 'text', fill: null, text: 'lime-ink' },
-    danger: { mode: 'contained', fill: 'coral', text: 'on-coral' },
-} as const satisfies Record<string, { mode: string; fill: ColourName | null; text: ColourName }>;
+    main: { fill: 'lime', border: 'lime', text: 'on-lime' },
+    outline: { border: 'line', text: 'ink' },
+    quiet: { text: 'lime-ink' },
+    danger: { fill: 'coral', border: 'coral', text: 'on-coral' },
+    disabled: { border: 'line', text: 'ink-faint' },
+} as const;
 
+const ICON_SIZE = 18;
 const SMALL_LABEL = { fontSize: TYPE_SCALE.caption.fontSize, letterSpacing: 0.6 };
 
 export interface ActionButtonProps {
     label: string;
     onPress: () => void;
-    kind?: keyof typeof KINDS;
+    kind?: Exclude<keyof typeof KINDS, 'disabled'>;
     icon?: IconName;
     busy?: boolean;
     disabled?: boolean;
@@ -27,32 +31,39 @@ export interface ActionButtonProps {
     accessibilityLabel?: string;
 }
 
+/** Built on Paper's ripple, since its Button cuts a long or enlarged label off after one line. */
 export function ActionButton({ label, onPress, kind = 'main', icon, busy, disabled, small, fill, accessibilityLabel }: ActionButtonProps): ReactElement {
     const palette = usePalette();
-    const look = KINDS[kind];
+    const look: { fill?: ColourName; border?: ColourName; text: ColourName } = KINDS[disabled ? 'disabled' : kind];
     const raised = kind === 'main' && !disabled && !small;
     return (
-        <Button
-            mode={look.mode}
-            icon={icon}
-            loading={busy}
-            disabled={disabled}
-            onPress={() => !busy && onPress()}
-            accessibilityLabel={accessibilityLabel ?? label}
-            buttonColor={look.fill ? palette[look.fill] : undefined}
-            textColor={palette[look.text]}
-            compact={small}
-            style={[
-                { borderRadius: METRICS.corner },
-                fill && { flexGrow: 1 },
-                raised && { boxShadow: `${METRICS.lift}px ${METRICS.lift}px 0 ${palette['lime-haze']}` },
-            ]}
-            contentStyle={{ minHeight: small ? METRICS.target : METRICS.control, paddingHorizontal: small ? 2 : 0 }}
-            labelStyle={{ fontSize: 18 }}
-        >
-            <AppText variant="action" colour={disabled ? 'ink-faint' : look.text} style={small && SMALL_LABEL}>
-                {label}
-            </AppText>
-        </Button>
+        <View style={[fill && { flexGrow: 1, flexShrink: 1 }, raised && { boxShadow: `${METRICS.lift}px ${METRICS.lift}px 0 ${palette['lime-haze']}` }]}>
+            <TouchableRipple
+                accessibilityRole="button"
+                accessibilityLabel={accessibilityLabel ?? label}
+                disabled={disabled}
+                onPress={() => !busy && onPress()}
+                style={{
+                    flexGrow: 1,
+                    justifyContent: 'center',
+                    minHeight: small ? METRICS.target : METRICS.control,
+                    borderRadius: METRICS.corner,
+                    borderWidth: 1,
+                    borderColor: look.border ? palette[look.border] : 'transparent',
+                    backgroundColor: look.fill && palette[look.fill],
+                }}
+            >
+                <View className={`flex-row items-center justify-center gap-2 py-1.5 ${small ? 'px-2' : 'px-4'}`}>
+                    {busy ? (
+                        <ActivityIndicator size={ICON_SIZE} color={palette[look.text]} />
+                    ) : (
+                        icon && <Glyph name={icon} size={ICON_SIZE} colour={look.text} />
+                    )}
+                    <AppText variant="action" colour={look.text} centred selectable={false} style={[{ flexShrink: 1 }, small && SMALL_LABEL]}>
+                        {label}
+                    </AppText>
+                </View>
+            </TouchableRipple>
+        </View>
     );
 }

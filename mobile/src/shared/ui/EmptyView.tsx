@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import { FacingPages } from './FacingPages';
+import { useCramped } from './text-size';
 
 export function EmptyView({ message, action }: { message: string; action?: ActionButtonProps }): ReactElement {
+    const cramped = useCramped();
     return (
         <ScrollView contentContainerClassName="grow items-center justify-center gap-6 p-8">
-            <FacingPages />
+            {!cramped && <FacingPages />}
             <AppText colour="ink-soft" centred>
                 {message}
             </AppText>

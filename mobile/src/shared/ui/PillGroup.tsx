@@ -42,10 +42,10 @@ export function PillGroup<Value>({ label, pills, value, onChange, hideLabel, str
                             aria-checked={chosen}
                             aria-label={pill.locked ? t('locked', { label: pill.label }) : pill.label}
                             onPress={() => onChange(pill.value)}
-                            className={`min-w-target flex-row items-center justify-center gap-1 rounded border ${stretch ? 'grow px-2' : 'px-3'} ${chosen ? 'border-lime bg-lime' : 'border-line'}`}
+                            className={`min-w-target max-w-full flex-row items-center justify-center gap-1 rounded border ${stretch ? 'grow px-2' : 'px-3'} ${chosen ? 'border-lime bg-lime' : 'border-line'}`}
                         >
                             {pill.locked && <Glyph name="lock-closed" size={14} colour={chosen ? 'on-lime' : 'ink-faint'} />}
-                            <AppText variant="choice" colour={chosen ? 'on-lime' : 'ink-soft'}>
+                            <AppText variant="choice" colour={chosen ? 'on-lime' : 'ink-soft'} style={{ flexShrink: 1 }}>
                                 {pill.label}
                             </AppText>
                         </Touchable>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../routes';
 import { AppText } from './AppText';
 import { SquareButton } from './SquareButton';
+import { TextPlace } from './text-size';
 
 interface ScreenProps {
     /** Small capitals over the title. */
@@ -31,18 +32,20 @@ export function Screen({ label, title, children, aside, footer, place = 'stack',
         >
             <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
                 <View className="w-full max-w-column flex-1 self-center">
-                    <View className="flex-row items-center gap-3 p-4">
-                        {place === 'stack' && <SquareButton icon="chevron-back" label={t('back')} onPress={goBack} />}
-                        <View className="flex-1">
-                            <AppText variant="label" colour="lime-ink" numberOfLines={1}>
-                                {label}
-                            </AppText>
-                            <AppText variant={place === 'stack' ? 'heading' : 'title'} role="heading">
-                                {title}
-                            </AppText>
+                    <TextPlace place="frame">
+                        <View className="flex-row items-center gap-3 p-4">
+                            {place === 'stack' && <SquareButton icon="chevron-back" label={t('back')} onPress={goBack} />}
+                            <View className="flex-1">
+                                <AppText variant="label" colour="lime-ink" numberOfLines={1}>
+                                    {label}
+                                </AppText>
+                                <AppText variant={place === 'stack' ? 'heading' : 'title'} role="heading">
+                                    {title}
+                                </AppText>
+                            </View>
+                            {aside}
                         </View>
-                        {aside}
-                    </View>
+                    </TextPlace>
                     {list ? (
                         <View className="flex-1">{children}</View>
                     ) : (
@@ -50,7 +53,7 @@ export function Screen({ label, title, children, aside, footer, place = 'stack',
                             {children}
                         </ScrollView>
                     )}
-                    {footer && <View className="gap-2 border-t border-line p-4">{footer}</View>}
+                    <TextPlace place="frame">{footer && <View className="gap-2 border-t border-line p-4">{footer}</View>}</TextPlace>
                 </View>
             </KeyboardAvoidingView>
         </View>

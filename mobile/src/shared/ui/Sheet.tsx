@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { SquareButton } from './SquareButton';
+import { TextPlace } from './text-size';
 
 const TALLEST_SHARE = 0.88;
 
@@ -42,12 +43,14 @@ export function Sheet({ open, title, onClose, children, footer, list }: SheetPro
                         className="w-full max-w-column shrink self-center border-t-2 border-lime bg-surface"
                         style={{ paddingBottom: insets.bottom, maxHeight: tallest, height: list ? tallest : undefined }}
                     >
-                        <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
-                            <AppText variant="heading" role="heading" numberOfLines={2} fill>
-                                {title}
-                            </AppText>
-                            <SquareButton icon="close" label={t('close')} onPress={onClose} borderless />
-                        </View>
+                        <TextPlace place="frame">
+                            <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
+                                <AppText variant="heading" role="heading" numberOfLines={2} fill>
+                                    {title}
+                                </AppText>
+                                <SquareButton icon="close" label={t('close')} onPress={onClose} borderless />
+                            </View>
+                        </TextPlace>
                         {list ? (
                             <View className="flex-1">{children}</View>
                         ) : (
@@ -55,7 +58,7 @@ export function Sheet({ open, title, onClose, children, footer, list }: SheetPro
                                 {children}
                             </ScrollView>
                         )}
-                        {footer && <View className="gap-2 border-t border-line p-4">{footer}</View>}
+                        <TextPlace place="frame">{footer && <View className="gap-2 border-t border-line p-4">{footer}</View>}</TextPlace>
                     </View>
                 </KeyboardAvoidingView>
             </Modal>

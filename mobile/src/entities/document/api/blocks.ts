@@ -10,13 +10,17 @@ export type PlacedBlock = Block & { pageIndex: number };
 
 const BLOCKS_OF_DOCUMENT = 'SELECT blocks.*, pages."index" AS pageIndex FROM pages JOIN blocks ON pageId = pages.id WHERE documentId = ?';
 
-async function selectBlocks(rest: string, documentId: string, ...values: number[]): Promise<PlacedBlock[]> {
+async function selectBlocks(rest: string, documentId: string, ...values: (number | string)[]): Promise<PlacedBlock[]> {
     const rows = await db.all<BlockRow & { pageIndex: number }>(`${BLOCKS_OF_DOCUMENT} AND ${rest}`, documentId, ...values);
     return rows.map(row => ({ ...toBlock(row), pageIndex: row.pageIndex }));
 }
 
 export function listBlocks(documentId: string, { firstPage, lastPage }: PageRange): Promise<PlacedBlock[]> {
     return selectBlocks('pages."index" BETWEEN ? AND ? ORDER BY pages."index", "order"', documentId, firstPage, lastPage);
+}
+
+export function listBlocksOfPages(documentId: string, indexes: number[]): Promise<PlacedBlock[]> {
+    return selectBlocks('pages."index" IN (SELECT value FROM json_each(?)) ORDER BY pages."index", "order"', documentId, JSON.stringify(indexes));
 }
 
 export function listTranslatedBlocks(documentId: string): Promise<PlacedBlock[]> {

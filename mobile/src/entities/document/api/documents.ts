@@ -2,12 +2,13 @@ import type { LanguageCode } from '@facing/contract';
 import type { DocumentSummary } from '@facing/documents/model';
 import type { PageContent } from '@facing/engine/page';
 
+import { refresh } from '@/shared/api';
 import { assignments, db, insertRows, transaction } from '@/shared/db';
 import type { EngineChoice } from '@/shared/preferences';
 
 import { foldText } from '../lib/fold-text';
 import type { DocumentKind, LibraryDocument, Position } from '../model/types';
-import { announceDocument } from './changes';
+import { announceDocument, KEYS } from './changes';
 import { searchRow, tallyDocument } from './derived';
 import { blockRow, type DocumentRow, pageId, toDocument, wordsOf } from './rows';
 
@@ -76,12 +77,18 @@ export async function findDocument(id: string): Promise<LibraryDocument | null> 
     return row && toDocument(row);
 }
 
-type DocumentChange = Partial<Pick<LibraryDocument, 'title' | 'sourceLang' | 'engine' | 'glossaryEnabled' | 'paused' | 'updatedAt'>>;
+type DocumentChange = Partial<Pick<LibraryDocument, 'title' | 'sourceLang' | 'engine' | 'glossaryEnabled' | 'paused'>>;
 
 export async function changeDocument(id: string, change: DocumentChange): Promise<void> {
     const [columns, values] = assignments(change.title === undefined ? change : { ...change, foldedTitle: foldText(change.title) });
     await db.run(`UPDATE documents SET ${columns} WHERE id = ?`, ...values, id);
     announceDocument(id);
+}
+
+/** Only the library shows when a document was last opened. */
+export async function noteVisit(id: string): Promise<void> {
+    await db.run('UPDATE documents SET updatedAt = ? WHERE id = ?', Date.now(), id);
+    refresh(...KEYS.library);
 }
 
 /** Nothing on screen depends on it, so no query is refreshed: `useOpenedDocument` reads it afresh. */

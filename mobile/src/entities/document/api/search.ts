@@ -5,8 +5,10 @@ import { db } from '@/shared/db';
 
 import { foldText } from '../lib/fold-text';
 import type { DocumentKind, LibraryDocument } from '../model/types';
-import { listBlocks, type PlacedBlock } from './blocks';
+import { listBlocksOfPages, type PlacedBlock } from './blocks';
 import { type DocumentRow, toDocument } from './rows';
+
+const PAGES_A_READ = 50;
 
 export interface LibraryFilter {
     text?: string;
@@ -68,9 +70,9 @@ export async function searchDocument(documentId: string, text: string, limit: nu
         containing(query),
     );
     const hits: SearchHit[] = [];
-    for (const { pageIndex } of pages) {
-        if (hits.length >= limit) break;
-        for (const block of await listBlocks(documentId, { firstPage: pageIndex, lastPage: pageIndex })) {
+    for (let first = 0; first < pages.length && hits.length < limit; first += PAGES_A_READ) {
+        const indexes = pages.slice(first, first + PAGES_A_READ).map(page => page.pageIndex);
+        for (const block of await listBlocksOfPages(documentId, indexes)) {
             if (foldText(block.translatedText ?? '').includes(query)) hits.push({ block, side: 'translation' });
             else if (foldText(block.sourceText).includes(query)) hits.push({ block, side: 'source' });
         }

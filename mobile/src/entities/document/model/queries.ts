@@ -1,12 +1,12 @@
 import { useEffect, useId } from 'react';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { files } from '@/shared/device';
 import { toastFault } from '@/shared/ui';
 
 import { KEYS } from '../api/changes';
 import { listChapters } from '../api/chapters';
-import { changeDocument, findDocument } from '../api/documents';
+import { findDocument, noteVisit } from '../api/documents';
 import { loadPage } from '../api/pages';
 import { countQueuedPages } from '../api/queue';
 import type { Chapter, LibraryDocument, Page } from './types';
@@ -19,17 +19,24 @@ export function useDocument(id: string): LibraryDocument | null | undefined {
 /** For the screen that opens a document: it records the visit, and its first `lastPosition` never comes from an earlier visit's cache. */
 export function useOpenedDocument(id: string): LibraryDocument | null | undefined {
     const visit = useId();
-    useEffect(() => void changeDocument(id, { updatedAt: Date.now() }).catch(toastFault), [id]);
-    return useQuery({ queryKey: [...KEYS.record(id), visit], queryFn: () => findDocument(id), gcTime: 0 }).data;
+    const document = useQuery({ queryKey: [...KEYS.record(id), visit], queryFn: () => findDocument(id), gcTime: 0 }).data;
+    const found = !!document;
+    // Only then, since the read would wait for the write.
+    useEffect(() => void (found && noteVisit(id).catch(toastFault)), [id, found]);
+    return document;
 }
 
 export function useChapters(documentId: string): Chapter[] | undefined {
     return useQuery({ queryKey: KEYS.chapters(documentId), queryFn: () => listChapters(documentId) }).data;
 }
 
+export function pageQuery(documentId: string, index: number): UseQueryOptions<Page | null> {
+    return { queryKey: KEYS.page(documentId, index), queryFn: () => loadPage(documentId, index) };
+}
+
 /** Follows the page live: its status, its outlines, then each translation. Blocks that did not change keep their identity. */
 export function usePage(documentId: string, index: number): Page | null | undefined {
-    return useQuery({ queryKey: KEYS.page(documentId, index), queryFn: () => loadPage(documentId, index) }).data;
+    return useQuery(pageQuery(documentId, index)).data;
 }
 
 export function useQueuedCount(documentId: string): number {

@@ -1,3 +1,4 @@
+import { useCallback, useMemo } from 'react';
 import type { LanguageCode } from '@facing/contract';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import dayjs from 'dayjs';
@@ -52,10 +53,11 @@ export function useLibraryRows(filters: Filters, inFront: boolean): LibraryRows 
         placeholderData: keepPreviousData,
         enabled: inFront,
     });
+    const { data, fetchNextPage } = query;
     return {
-        documents: query.data?.pages.flat(),
+        documents: useMemo(() => data?.pages.flat(), [data]),
         error: query.error,
-        loadMore: () => void query.fetchNextPage({ cancelRefetch: false }),
+        loadMore: useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]),
         reload: () => void query.refetch(),
     };
 }

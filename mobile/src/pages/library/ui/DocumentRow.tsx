@@ -10,11 +10,11 @@ import { AppText, Glyph, ProgressLine, SquareButton, Tag, Touchable } from '@/sh
 import { documentRoute, type LibraryDocument } from '@/entities/document';
 import { isMetered, useTier } from '@/entities/entitlement';
 import { engineOf, usesGlossary } from '@/features/translate-document';
+import { preparePage } from '@/widgets/page-canvas';
 
 import { DocumentCover } from './DocumentCover';
 
-interface DocumentRowProps {
-    document: LibraryDocument;
+export interface DocumentActions {
     onRename: (document: LibraryDocument) => void;
     onDelete: (document: LibraryDocument) => void;
 }
@@ -27,7 +27,7 @@ function DeleteEdge(): ReactElement {
     );
 }
 
-export const DocumentRow = memo(function DocumentRow({ document, onRename, onDelete }: DocumentRowProps): ReactElement {
+export const DocumentRow = memo(function DocumentRow({ document, onRename, onDelete }: DocumentActions & { document: LibraryDocument }): ReactElement {
     const { t } = useTranslation(['library', 'common']);
     const tier = useTier();
     const swipeable = useRef<SwipeableMethods>(null);
@@ -35,6 +35,11 @@ export const DocumentRow = memo(function DocumentRow({ document, onRename, onDel
     const swiped = useRef(false);
     const percent = Math.floor(100 * document.progress);
     const source = document.sourceLang ? languageName(document.sourceLang) : t('row.undetected');
+
+    function open(): void {
+        if (document.layout === 'fixed') preparePage(document);
+        router.push(documentRoute(document));
+    }
 
     function askToDelete(): void {
         swipeable.current?.close();
@@ -53,7 +58,7 @@ export const DocumentRow = memo(function DocumentRow({ document, onRename, onDel
             >
                 <View className="flex-row rounded border border-line bg-surface">
                     <Touchable
-                        onPress={() => !swiped.current && router.push(documentRoute(document))}
+                        onPress={() => !swiped.current && open()}
                         onLongPress={() => !swiped.current && onRename(document)}
                         className="flex-1 flex-row gap-3 py-3 pl-3"
                     >

@@ -1,18 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useIsFocused } from 'expo-router';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
 import { describeFault } from '@/shared/i18n';
-import { ActionButton, ConfirmSheet, EmptyView, LoadingRows, Screen, toastFault } from '@/shared/ui';
+import { ActionButton, ConfirmSheet, EmptyView, LoadingRows, Screen, SquareButton, toastFault, useCramped } from '@/shared/ui';
 
 import type { LibraryDocument } from '@/entities/document';
 import { ImportSheet } from '@/features/import-document';
 import { KeptCapturesRow } from '@/widgets/intake';
 
-import { deleteDocument, NO_FILTERS, useLibraryRows, useLibraryTotals } from '../model/library';
-import { DocumentRow } from './DocumentRow';
+import { deleteDocument, type Filters, NO_FILTERS, useLibraryRows, useLibraryTotals } from '../model/library';
+import { DocumentList } from './DocumentList';
 import { LibraryFilters } from './LibraryFilters';
 import { RenameSheet } from './RenameSheet';
 
@@ -22,6 +21,7 @@ export function LibraryPage(): ReactElement {
     const { t } = useTranslation(['library', 'common']);
     const inFront = useIsFocused();
     const [filters, setFilters] = useState(NO_FILTERS);
+    const changeFilters = useCallback((change: Partial<Filters>) => setFilters(now => ({ ...now, ...change })), []);
     const [text] = useDebounce(filters.text, TYPING_MS);
     const { documents, error, loadMore, reload } = useLibraryRows({ ...filters, text }, inFront);
     const totals = useLibraryTotals(inFront);
@@ -29,6 +29,7 @@ export function LibraryPage(): ReactElement {
     const [renaming, setRenaming] = useState<LibraryDocument | null>(null);
     const [doomed, setDoomed] = useState<LibraryDocument | null>(null);
     const importAction = { label: t('import.title'), icon: 'add', onPress: () => setImporting(true) } as const;
+    const cramped = useCramped();
     const stocked = !!totals?.documents;
 
     function rows(): ReactElement {
@@ -37,17 +38,7 @@ export function LibraryPage(): ReactElement {
         if (!stocked) return <EmptyView message={t('empty')} action={importAction} />;
         if (documents.length === 0)
             return <EmptyView message={t('noMatch')} action={{ label: t('showAll'), kind: 'outline', onPress: () => setFilters(NO_FILTERS) }} />;
-        return (
-            <FlashList
-                data={documents}
-                keyExtractor={document => document.id}
-                renderItem={({ item }) => <DocumentRow document={item} onRename={setRenaming} onDelete={setDoomed} />}
-                onEndReached={loadMore}
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
-                maintainVisibleContentPosition={{ disabled: true }}
-            />
-        );
+        return <DocumentList documents={documents} onEndReached={loadMore} onRename={setRenaming} onDelete={setDoomed} />;
     }
 
     return (
@@ -56,10 +47,10 @@ export function LibraryPage(): ReactElement {
             place="tab"
             label={stocked ? t('count', { count: totals.documents }) : t('common:appName')}
             title={t('common:library')}
-            aside={stocked && <ActionButton {...importAction} />}
+            aside={stocked && (cramped ? <SquareButton {...importAction} colour="lime-ink" /> : <ActionButton {...importAction} />)}
         >
             <KeptCapturesRow />
-            {stocked && <LibraryFilters filters={filters} languages={totals.languages} onChange={change => setFilters({ ...filters, ...change })} />}
+            {stocked && <LibraryFilters filters={filters} languages={totals.languages} onChange={changeFilters} />}
             {rows()}
             <ImportSheet open={importing} onClose={() => setImporting(false)} />
             {renaming && (

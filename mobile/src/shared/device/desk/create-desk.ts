@@ -10,7 +10,7 @@ import fnv1a from '@sindresorhus/fnv1a';
 import type { DocumentDesk, StoredFile } from '../types';
 import { newestFirst } from './newest-first';
 import { keepOpen } from './open-documents';
-import { createPageViews } from './page-views';
+import { createPageViews, findView } from './page-views';
 import { encodeThumbnail, withPicture } from './pictures';
 
 export interface DeskHost extends DocumentHost {
@@ -61,8 +61,8 @@ export function createDesk(host: DeskHost): DocumentDesk {
         pageSize: (file, index) => documents.use(file, document => fixed(document).pageSize(index)),
         readPage: (file, index, options) => documents.use(file, document => readPage(document, index, picture => host.recognize(picture, options))),
         viewPage: async (file, index) =>
-            (await views.find(file, index)) ??
-            documents.use(file, document => inTurn(async () => (await views.find(file, index)) ?? views.draw(file, index, fixed(document)))),
+            (await findView(files, file, index)) ??
+            documents.use(file, document => inTurn(async () => (await findView(files, file, index)) ?? views.draw(file, index, fixed(document)))),
         figure: (file, key) => cached(file, `figures/${figureName(key)}`, async document => (document.layout === 'flowing' ? document.resource(key) : null)),
         thumbnail: file => cached(file, 'thumbnail.jpg', document => inTurn(() => drawCover(document))),
         writeCopy: (file, job, path) => documents.use(file, async document => files.write(path, await exportDocument(document, job, host))),

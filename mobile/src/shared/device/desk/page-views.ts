@@ -8,14 +8,20 @@ import { encodeBand, MAX_TILE_SIDE, withPicture } from './pictures';
 export const KEPT_VIEWS = 200;
 
 export interface PageViews {
-    /** The view drawn before, found without opening the document. */
-    find(file: StoredFile, index: number): Promise<PageView | null>;
     draw(file: StoredFile, index: number, document: FixedDocument): Promise<PageView>;
 }
 
 const viewsOf = (file: StoredFile): string => `${file.folder}/views`;
 /** Written after the tiles, so that it vouches for them. */
 const recordOf = (file: StoredFile, index: number): string => `${viewsOf(file)}/${index}/view.json`;
+
+/** The view drawn before, found without opening the document. One that cannot be read is drawn again. */
+export function findView(files: Pick<FileStore, 'read'>, file: StoredFile, index: number): Promise<PageView | null> {
+    return files.read(recordOf(file, index)).then(
+        record => JSON.parse(new TextDecoder().decode(record)),
+        () => null,
+    );
+}
 
 export function createPageViews(files: FileStore, imaging: Imaging): PageViews {
     async function drawTiles(file: StoredFile, index: number, document: FixedDocument): Promise<PageView> {
@@ -49,10 +55,6 @@ export function createPageViews(files: FileStore, imaging: Imaging): PageViews {
     }
 
     return {
-        async find(file, index) {
-            const record = recordOf(file, index);
-            return (await files.size(record)) === null ? null : JSON.parse(new TextDecoder().decode(await files.read(record)));
-        },
         async draw(file, index, document) {
             const view = await drawTiles(file, index, document);
             await files.write(recordOf(file, index), new TextEncoder().encode(JSON.stringify(view)));

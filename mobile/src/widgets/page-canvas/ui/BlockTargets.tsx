@@ -23,10 +23,11 @@ interface BlockTargetsProps {
     scale: number;
 }
 
-function RetryButton({ block, under }: { block: Block; under: Box }): ReactElement {
+function RetryButton({ block, under, pageHeight }: { block: Block; under: Box; pageHeight: number }): ReactElement {
     const { t } = useTranslation(['viewer', 'common']);
     const { onRetryBlock } = useStage();
-    const place = { x: under.x + (under.w - RETRY_WIDTH) / 2, y: under.y + under.h - METRICS.target / 4, w: RETRY_WIDTH, h: METRICS.target };
+    const y = Math.min(under.y + under.h - METRICS.target / 4, pageHeight - METRICS.target);
+    const place = { x: under.x + (under.w - RETRY_WIDTH) / 2, y, w: RETRY_WIDTH, h: METRICS.target };
     return (
         <View className="items-center" style={[placedAt(place), { pointerEvents: 'box-none' }]}>
             <Touchable aria-label={t('retryPassage', { text: block.sourceText })} onPress={() => onRetryBlock(block.id)} className="justify-center">
@@ -85,7 +86,10 @@ export function BlockTargets({ page, set, scale }: BlockTargetsProps): ReactElem
                     </Pressable>
                 );
             })}
-            {page.blocks.map((block, at) => block.failed && isUntranslated(block) && <RetryButton key={block.id} block={block} under={boxes[at]} />)}
+            {page.blocks.map(
+                (block, at) =>
+                    block.failed && isUntranslated(block) && <RetryButton key={block.id} block={block} under={boxes[at]} pageHeight={page.height * scale} />,
+            )}
         </>
     );
 }

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { type PageFlow, type ReadingMode, usePreferences } from '@/shared/preferences';
-import { toastFault } from '@/shared/ui';
+import { toastFault, useMeasured } from '@/shared/ui';
 
 import type { LibraryDocument } from '@/entities/document';
 import { InspectBlockSheet, type PickedBlock } from '@/features/inspect-block';
@@ -115,10 +115,9 @@ function MeasuredCanvas({
 
 /** A fixed document's pages with their translations, to scroll or turn, zoom and tap. It fills its parent. */
 export function PageCanvas(props: PageCanvasProps): ReactElement {
-    const [viewport, setViewport] = useState<Size | null>(null);
-    // A screen that is covered by another reports no size.
+    const [viewport, measuring] = useMeasured();
     return (
-        <View className="flex-1" onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setViewport({ width: layout.width, height: layout.height })}>
+        <View className="flex-1" {...measuring}>
             {viewport && <MeasuredCanvas key={props.document.id} {...props} viewport={viewport} />}
         </View>
     );

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TextPlace, useMeasured } from '@/shared/ui';
+
 import type { Chapter } from '@/entities/document';
 
 import { ChapterSheet } from './ChapterSheet';
@@ -49,8 +51,9 @@ export function ReaderFrame({
 }: ReaderFrameProps): ReactElement {
     const safe = useSafeAreaInsets();
     const [sheet, setSheet] = useState<'chapters' | 'options' | null>(null);
-    const [top, setTop] = useState(0);
-    const [bottom, setBottom] = useState(0);
+    const [topBar, measuringTop] = useMeasured();
+    const [bottomBar, measuringBottom] = useMeasured();
+    const [top, bottom] = [topBar?.height ?? 0, bottomBar?.height ?? 0];
     const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
     const close = (): void => setSheet(null);
 
@@ -64,30 +67,32 @@ export function ReaderFrame({
             <View className="flex-1" style={sides}>
                 {top > 0 && bottom > 0 && children(insets)}
             </View>
-            <Animated.View style={[styles.across, { top: 0 }, rising]} onLayout={event => setTop(event.nativeEvent.layout.height)}>
-                <View className="border-b border-line bg-page" style={[sides, { paddingTop: safe.top }]}>
-                    <TopBar
-                        title={title}
-                        subtitle={subtitle}
-                        actions={actions}
-                        onChapters={chapters.length > 1 ? () => setSheet('chapters') : undefined}
-                        onOptions={() => setSheet('options')}
-                    />
-                </View>
-            </Animated.View>
-            <Animated.View style={[styles.across, styles.passThrough, sides, { bottom }, following]}>
-                <View className="w-full max-w-column self-center" style={styles.passThrough}>
-                    {status}
-                </View>
-            </Animated.View>
-            <Animated.View style={[styles.across, { bottom: 0 }, sinking]} onLayout={event => setBottom(event.nativeEvent.layout.height)}>
-                <View className="border-t border-line bg-page" style={[sides, { paddingBottom: safe.bottom }]}>
-                    <View className="w-full max-w-column gap-2 self-center p-2">
-                        {paging.pageCount > 1 && <Scrubber {...paging} />}
-                        <ModeSwitch />
+            <TextPlace place="bar">
+                <Animated.View style={[styles.across, { top: 0 }, rising]}>
+                    <View {...measuringTop} className="border-b border-line bg-page" style={[sides, { paddingTop: safe.top }]}>
+                        <TopBar
+                            title={title}
+                            subtitle={subtitle}
+                            actions={actions}
+                            onChapters={chapters.length > 1 ? () => setSheet('chapters') : undefined}
+                            onOptions={() => setSheet('options')}
+                        />
                     </View>
-                </View>
-            </Animated.View>
+                </Animated.View>
+                <Animated.View style={[styles.across, styles.passThrough, sides, { bottom }, following]}>
+                    <View className="w-full max-w-column self-center" style={styles.passThrough}>
+                        {status}
+                    </View>
+                </Animated.View>
+                <Animated.View style={[styles.across, { bottom: 0 }, sinking]}>
+                    <View {...measuringBottom} className="border-t border-line bg-page" style={[sides, { paddingBottom: safe.bottom }]}>
+                        <View className="w-full max-w-column gap-2 self-center p-2">
+                            {paging.pageCount > 1 && <Scrubber {...paging} />}
+                            <ModeSwitch />
+                        </View>
+                    </View>
+                </Animated.View>
+            </TextPlace>
             <ChapterSheet
                 open={sheet === 'chapters'}
                 chapters={chapters}
