@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TYPE_SCALE, TYPEFACES, usePalette } from '@/shared/theme';
-import { Glyph } from '@/shared/ui';
+import { TEXT_GROWTH, TYPEFACES, usePalette } from '@/shared/theme';
+import { AppText, Glyph } from '@/shared/ui';
 
 const BAR_HEIGHT = 60;
 
@@ -23,10 +23,8 @@ export function TabsLayout(): ReactElement {
             screenOptions={{
                 headerShown: false,
                 sceneStyle: { backgroundColor: palette.page },
-                tabBarActiveTintColor: palette['lime-ink'],
-                tabBarInactiveTintColor: palette['ink-faint'],
                 tabBarStyle: { backgroundColor: palette.surface, borderColor: palette.line, height: BAR_HEIGHT + bottom },
-                tabBarLabelStyle: { ...TYPE_SCALE.caption, fontFamily: TYPEFACES.bold, fontWeight: 'normal' },
+                tabBarLabelPosition: 'below-icon',
                 tabBarHideOnKeyboard: true,
             }}
         >
@@ -36,6 +34,17 @@ export function TabsLayout(): ReactElement {
                     name={name}
                     options={{
                         title: t(title),
+                        tabBarAccessibilityLabel: t(title),
+                        tabBarLabel: ({ focused }) => (
+                            <AppText
+                                variant="caption"
+                                colour={focused ? 'lime-ink' : 'ink-faint'}
+                                maxFontSizeMultiplier={TEXT_GROWTH.bar}
+                                style={{ fontFamily: TYPEFACES.bold }}
+                            >
+                                {t(title)}
+                            </AppText>
+                        ),
                         tabBarIcon: ({ focused }) => <Glyph name={focused ? icon : `${icon}-outline`} size={24} colour={focused ? 'lime-ink' : 'ink-faint'} />,
                     }}
                 />

@@ -11,12 +11,14 @@ const SPELLINGS: Choice['spelling'][] = ['keep', 'custom'];
 
 interface ChoiceFieldsProps {
     name: string;
+    /** An ordinary word, such as "the General", which is translated unless it gets a spelling. */
+    isRole: boolean;
     choice: Choice;
     spellingError?: string;
     onChange: (choice: Choice) => void;
 }
 
-export function ChoiceFields({ name, choice, spellingError, onChange }: ChoiceFieldsProps): ReactElement {
+export function ChoiceFields({ name, isRole, choice, spellingError, onChange }: ChoiceFieldsProps): ReactElement {
     const { t } = useTranslation('glossary');
     return (
         <View className="gap-2">
@@ -34,7 +36,7 @@ export function ChoiceFields({ name, choice, spellingError, onChange }: ChoiceFi
                 stretch
                 value={choice.spelling}
                 onChange={spelling => onChange({ ...choice, spelling })}
-                pills={SPELLINGS.map(value => ({ value, label: t(`spelling.${value}`) }))}
+                pills={SPELLINGS.map(value => ({ value, label: t(isRole && value === 'keep' ? 'spelling.translate' : `spelling.${value}`) }))}
             />
             {choice.spelling === 'custom' && (
                 <TextField

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { isRole } from '@facing/contract/names';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
@@ -56,7 +57,13 @@ export function EntrySheet({ document, entry, others, onClose }: EntrySheetProps
                 ) : (
                     <FormField control={form.control} name="original" label={t('entry.original')} autoCorrect={false} autoFocus />
                 )}
-                <ChoiceFields name={name} choice={field.value} spellingError={errors.choice?.customSpelling?.message} onChange={field.onChange} />
+                <ChoiceFields
+                    name={name}
+                    isRole={!!entry && isRole(entry)}
+                    choice={field.value}
+                    spellingError={errors.choice?.customSpelling?.message}
+                    onChange={field.onChange}
+                />
                 <AliasFields row={row} control={form.control} />
                 {entry && (
                     <View className="flex-row flex-wrap gap-2">

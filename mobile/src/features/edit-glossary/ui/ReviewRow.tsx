@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { isRole } from '@facing/contract/names';
 import { type Control, type FieldErrors, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, AppText } from '@/shared/ui';
+import { ActionButton, AppText, useCramped } from '@/shared/ui';
 
 import type { GlossaryEntry } from '@/entities/glossary';
 
@@ -22,11 +23,12 @@ export const ReviewRow = memo(function ReviewRow({ entry, index, control }: Revi
     const { field, fieldState } = useController({ control, name: `rows.${index}` });
     const { dismissed, choice } = field.value;
     const errors = fieldState.error as FieldErrors<ReviewValues['rows'][number]> | undefined;
+    const cramped = useCramped();
     const name = entry.original;
     return (
         <View role="group" aria-label={name} className="gap-3 rounded border border-line bg-surface p-3">
-            <View className="flex-row flex-wrap items-center gap-2">
-                <View className="shrink grow">
+            <View className={`items-start gap-2 ${cramped ? 'flex-col' : 'flex-row'}`}>
+                <View className="min-h-target shrink grow justify-center">
                     <AppText variant="heading" colour={dismissed ? 'ink-faint' : 'ink'} style={dismissed && { textDecorationLine: 'line-through' }}>
                         {name}
                     </AppText>
@@ -39,7 +41,6 @@ export const ReviewRow = memo(function ReviewRow({ entry, index, control }: Revi
                 <ActionButton
                     label={t(dismissed ? 'review.undo' : 'review.dismiss')}
                     kind="outline"
-                    icon={dismissed ? 'arrow-undo' : 'close'}
                     small
                     onPress={() => field.onChange({ choice, dismissed: !dismissed })}
                 />
@@ -49,6 +50,7 @@ export const ReviewRow = memo(function ReviewRow({ entry, index, control }: Revi
                     <NameFacts row={entry} />
                     <ChoiceFields
                         name={name}
+                        isRole={isRole(entry)}
                         choice={choice}
                         spellingError={errors?.choice?.customSpelling?.message}
                         onChange={next => field.onChange({ dismissed, choice: next })}

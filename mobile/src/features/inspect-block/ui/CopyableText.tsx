@@ -18,8 +18,8 @@ export function CopyableText({ label, text, copyLabel, prominent }: CopyableText
     const isCopied = copied === text;
     return (
         <View className="rounded border border-line bg-page pb-3 pl-3">
-            <View className="flex-row items-center">
-                <AppText variant="label" colour="ink-faint" fill>
+            <View className="flex-row flex-wrap items-center justify-between">
+                <AppText variant="label" colour="ink-faint" style={{ flexShrink: 1 }}>
                     {label}
                 </AppText>
                 <ActionButton

@@ -20,7 +20,7 @@ export function TierCard({ tier, price, current, children }: TierCardProps): Rea
     return (
         <View className={`gap-3 rounded border bg-surface p-4 ${current ? 'border-lime-ink' : 'border-line'}`}>
             <View className="flex-row flex-wrap items-center gap-2">
-                <AppText variant="heading" role="heading" fill>
+                <AppText variant="heading" role="heading" style={{ flexGrow: 1 }}>
                     {t(`common:tier.${tier}`)}
                 </AppText>
                 {current && <Tag label={t('current')} accent />}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, AppText, LanguageField, toastFault } from '@/shared/ui';
+import { ActionButton, AppText, ConfirmSheet, LanguageField, toastFault } from '@/shared/ui';
 
 import type { LibraryDocument } from '@/entities/document';
 
@@ -22,16 +22,27 @@ export function TranslationOptions({ document, onLeave }: TranslationOptionsProp
     const { t } = useTranslation(['job', 'common', 'book']);
     const [source, setSource] = useState(document.sourceLang);
     const [target, setTarget] = useState(document.targetLang);
+    const [asking, setAsking] = useState(false);
     const sourceLang = source ?? document.sourceLang;
     const changed = sourceLang !== document.sourceLang || target !== document.targetLang;
     const leaveFor = (command: Promise<void>): void => {
         onLeave();
         command.catch(toastFault);
     };
+    const restart = (): void => leaveFor(changeLanguages(document, sourceLang, target));
+    // One page is soon redone, while a book may have cost hours or a week's allowance.
+    const losesWork = document.pageCount > 1 && document.progress > 0;
     return (
         <View className="gap-4">
             <EngineSwitch document={document} onLeave={onLeave} />
             {canHaveGlossary(document) && <GlossarySwitch document={document} onLeave={onLeave} />}
+            {document.pageCount > 1 && document.progress < 1 && (
+                <ActionButton
+                    label={t(document.layout === 'fixed' ? 'translateAll' : 'book:translateBook')}
+                    kind="outline"
+                    onPress={() => leaveFor(translatePages(document))}
+                />
+            )}
             <LanguageField label={t('common:translateFrom')} value={sourceLang} onChange={setSource} />
             <LanguageField label={t('common:translateInto')} value={target} onChange={setTarget} />
             {(changed || document.progress > 0) && (
@@ -39,7 +50,7 @@ export function TranslationOptions({ document, onLeave }: TranslationOptionsProp
                     <ActionButton
                         label={t(changed && document.progress === 0 ? 'applyLanguages' : 'translateAgain')}
                         kind={changed ? 'main' : 'outline'}
-                        onPress={() => leaveFor(changeLanguages(document, sourceLang, target))}
+                        onPress={losesWork ? () => setAsking(true) : restart}
                     />
                     {document.progress > 0 && (
                         <AppText variant="small" colour="ink-faint">
@@ -48,13 +59,15 @@ export function TranslationOptions({ document, onLeave }: TranslationOptionsProp
                     )}
                 </View>
             )}
-            {document.pageCount > 1 && document.progress < 1 && (
-                <ActionButton
-                    label={t(document.layout === 'fixed' ? 'translateAll' : 'book:translateBook')}
-                    kind="outline"
-                    onPress={() => leaveFor(translatePages(document))}
-                />
-            )}
+            <ConfirmSheet
+                open={asking}
+                destructive
+                title={t('translateAgainTitle')}
+                message={t('replacesTranslation')}
+                confirmLabel={t('translateAgain')}
+                onConfirm={restart}
+                onClose={() => setAsking(false)}
+            />
         </View>
     );
 }

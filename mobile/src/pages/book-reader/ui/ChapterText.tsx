@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeFault } from '@/shared/i18n';
 import { usePreferences } from '@/shared/preferences';
-import { ActionButton, EmptyView } from '@/shared/ui';
+import { ActionButton, EmptyView, useCramped } from '@/shared/ui';
 
 import { type Chapter, DOCUMENT_KEYS, type LibraryDocument, listBlocks, type PlacedBlock, type Position } from '@/entities/document';
 import { type BarInsets, useReadingMode } from '@/widgets/reader-chrome';
@@ -33,7 +33,9 @@ interface ChapterTextProps {
 export function ChapterText({ document, chapter, start, insets, onScroll, onMove, onNext }: ChapterTextProps): ReactElement | null {
     const { t } = useTranslation(['book', 'common']);
     const mode = useReadingMode();
-    const layout = usePreferences(state => state.bilingualLayout);
+    const chosenLayout = usePreferences(state => state.bilingualLayout);
+    // Two columns of enlarged text would break words apart.
+    const layout = useCramped() ? 'interleaved' : chosenLayout;
     const list = useRef<FlashListRef<PlacedBlock>>(null);
     const arrived = useRef(false);
     const query = useQuery({ queryKey: [...DOCUMENT_KEYS.all(document.id), 'text', chapter.id], queryFn: () => listBlocks(document.id, chapter), gcTime: 0 });

@@ -53,8 +53,8 @@ export const Passage = memo(function Passage({ document, opened, mode, layout, m
             {block.figure !== undefined && <Figure document={document} figure={block.figure} />}
             {block.sourceText !== '' && texts()}
             {block.failed && mode !== 'original' && (
-                <View className="flex-row items-center gap-2">
-                    <AppText variant="small" colour="coral" fill>
+                <View className="flex-row flex-wrap items-center justify-between gap-2">
+                    <AppText variant="small" colour="coral" style={{ flexShrink: 1 }}>
                         {t('passageFailed')}
                     </AppText>
                     <ActionButton

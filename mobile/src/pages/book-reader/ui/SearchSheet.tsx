@@ -26,7 +26,11 @@ export function SearchSheet({ documentId, chapters, open, onPick, onClose }: Sea
     const { t } = useTranslation('book');
     const [typed, setTyped] = useState('');
     const [text] = useDebounce(typed.trim(), TYPING_MS);
-    const { data: hits, error } = useQuery({
+    const {
+        data: hits,
+        error,
+        isPlaceholderData,
+    } = useQuery({
         queryKey: ['search', documentId, text],
         queryFn: () => searchDocument(documentId, text, MOST_HITS),
         enabled: open,
@@ -37,7 +41,7 @@ export function SearchSheet({ documentId, chapters, open, onPick, onClose }: Sea
 
     function summary(): string {
         if (error) return describeFault(error);
-        if (!text || !hits) return t('search.hint');
+        if (!text || !hits || (isPlaceholderData && hits.length === 0)) return t('search.hint');
         return hits.length === MOST_HITS ? t('search.first', { count: MOST_HITS }) : t('search.found', { count: hits.length });
     }
 

@@ -13,7 +13,7 @@ export function TranslateButtons({ document, chapter }: { document: LibraryDocum
     const held = useJob(document.id, job => job.hold !== null);
     if (held || (chapter.status !== 'untranslated' && chapter.status !== 'failed')) return null;
     return (
-        <View className="flex-row flex-wrap gap-2 border-t border-line bg-page p-2">
+        <View className="flex-row gap-2 border-t border-line bg-page p-2">
             <ActionButton label={t('translateChapter')} small fill onPress={() => void translatePages(document, chapter).catch(toastFault)} />
             <ActionButton label={t('translateBook')} kind="outline" small fill onPress={() => void translatePages(document).catch(toastFault)} />
         </View>

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, toast, toastFault } from '@/shared/ui';
+import { Notice, TextPlace, toast, toastFault } from '@/shared/ui';
 
 import { type LibraryDocument, listTranslatedBlocks } from '@/entities/document';
 import { allowanceLeftOf, useEntitlement, useTier } from '@/entities/entitlement';
@@ -46,12 +46,14 @@ export function RedoOffer({ document, before, after, onSettled }: RedoOfferProps
     const now = { label: t('redo.action'), onPress: () => void redo(affected.map(block => block.id)).catch(toastFault) };
     return (
         <View className="p-4 pt-2">
-            <Notice
-                icon="refresh"
-                message={t('redo.affected', { count: affected.length })}
-                detail={active ? cost : t('redo.inactive')}
-                actions={active ? [now, later] : [later]}
-            />
+            <TextPlace place="frame">
+                <Notice
+                    icon="refresh"
+                    message={t('redo.affected', { count: affected.length })}
+                    detail={active ? cost : t('redo.inactive')}
+                    actions={active ? [now, later] : [later]}
+                />
+            </TextPlace>
         </View>
     );
 }

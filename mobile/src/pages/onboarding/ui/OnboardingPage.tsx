@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatSpan } from '@/shared/i18n';
 import { prefer, usePreferences } from '@/shared/preferences';
-import { ActionButton, AppText, FacingPages, LanguageField, Notice, Screen, toastFault } from '@/shared/ui';
+import { ActionButton, AppText, FacingPages, LanguageField, Notice, Screen, toastFault, useCramped } from '@/shared/ui';
 
 import { startPass, useEntitlement, usePassMsLeft } from '@/entities/entitlement';
 import { PackDownload } from '@/entities/language-pack';
@@ -14,6 +14,7 @@ export function OnboardingPage(): ReactElement {
     const { t } = useTranslation(['settings', 'common']);
     const targetLang = usePreferences(state => state.targetLang);
     const passKnown = useEntitlement(state => state.passStart !== null);
+    const cramped = useCramped();
     const passMsLeft = usePassMsLeft();
     const [pack, setPack] = useState<LanguageCode>(targetLang === 'ja' ? 'en' : 'ja');
     useEffect(() => void startPass().catch(toastFault), []);
@@ -23,7 +24,7 @@ export function OnboardingPage(): ReactElement {
             place="alone"
             label={t('common:appName')}
             title={t('onboarding.title')}
-            aside={<FacingPages width={104} />}
+            aside={!cramped && <FacingPages width={104} />}
             footer={<ActionButton label={t('onboarding.start')} onPress={() => prefer({ onboarded: true })} />}
         >
             <AppText colour="ink-soft">{t('onboarding.promise')}</AppText>

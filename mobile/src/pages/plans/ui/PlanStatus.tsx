@@ -41,8 +41,8 @@ export function PlanStatus(): ReactElement {
     return (
         <View className="gap-2 border-l-2 border-lime-ink pl-4">
             {lines.map(([label, value]) => (
-                <View key={label} className="flex-row gap-3">
-                    <AppText variant="small" colour="ink-soft" fill>
+                <View key={label} className="flex-row flex-wrap justify-between gap-x-3">
+                    <AppText variant="small" colour="ink-soft" style={{ flexShrink: 1 }}>
                         {label}
                     </AppText>
                     <AppText variant="choice">{value}</AppText>
