@@ -180,6 +180,49 @@ describe('spellings', () => {
     });
 });
 
+describe('a role', () => {
+    const FERRYMAN = term('船頭', null, 'male', { epithets: ['船頭'] });
+
+    it('is left to the model, and its gender is kept', async () => {
+        const { answers, questions } = await translate(
+            { texts: ['船頭は帽子を取った。'], glossary: [FERRYMAN] },
+            inTurn('The ferryman took her hat.', 'The ferryman took his hat.'),
+        );
+        expect(questions[0]).toMatchObject({ text: '船頭は帽子を取った。', context: 'Characters: 船頭: male.' });
+        expect(answers).toEqual(['The ferryman took his hat.']);
+    });
+
+    it('is never offered as a name for an object left out', async () => {
+        const request = { context: ['船頭は泣いた。'], texts: ['リンは抱きしめた。'], glossary: [RIN, FERRYMAN] };
+        expect((await translate(request, inTurn('Lynne hugged him.'))).answers).toEqual(['Lynne hugged him.']);
+    });
+
+    it('takes a custom spelling', async () => {
+        const glossary = [term('船頭', 'Boatman', 'male', { epithets: ['船頭'] })];
+        expect((await translate({ texts: ['船頭が来た。'], glossary }, inTurn('Boatman came.'))).questions[0].text).toBe('Boatmanが来た。');
+    });
+});
+
+describe('a piece that keeps failing', () => {
+    const request = { src: 'en', dst: 'es', glossary: [term('Ann', null)] } satisfies Partial<TranslateRequest>;
+
+    it('is cut between speech and its tag', async () => {
+        const ANSWERS: Record<string, string> = {
+            '"Well, bring the lamp,"': '"Bueno, trae la lámpara",',
+            'said Ann, who was waiting by the cellar door.': 'dijo Ann, que esperaba junto a la puerta.',
+        };
+        const { answers } = await translate({ ...request, texts: [Object.keys(ANSWERS).join(' ')] }, ({ text }) => ANSWERS[text] ?? text);
+        expect(answers).toEqual([Object.values(ANSWERS).join(' ')]);
+    });
+
+    it('is held to its names on the last try, whatever spoiled the others', async () => {
+        const { answers } = await translate({ ...request, texts: ['Ann carried the old lamp to the cellar.'] }, ({ grammar }, turn) =>
+            turn < 2 ? '' : `${grammar?.includes('"Ann"') ? 'Ann' : 'Ella'} llevó la vieja lámpara al sótano.`,
+        );
+        expect(answers).toEqual(['Ann llevó la vieja lámpara al sótano.']);
+    });
+});
+
 describe('span markers', () => {
     it('stay around a name, and take in one that they split', async () => {
         const { answers } = await translate({ texts: ['<s1>リ</s1>ンは<s2>ケン</s2>を見た。'], glossary: [term('リン', null), KEN] }, ({ text }) =>
@@ -237,6 +280,13 @@ describe('genders', () => {
         ['her own hat, after an unnamed man', { context: ['父が帰った。'], texts: ['リンは帽子を取った。'] }, 'Lynne took his hat.', true],
     ])('%s', async (_, request, answer, expected) => {
         expect(await isRedecoded(request, answer)).toBe(expected);
+    });
+
+    it('are checked again once an unnamed man has left a long passage', async () => {
+        const answer = ({ text, grammar }: Question) => (text.includes('帽子') ? `Lynne took ${grammar ? 'her' : 'his'} hat.` : 'It rained.');
+        const lastLine = async (...lines: string[]) => (await translate({ texts: [lines.join('\n')], glossary: [RIN] }, answer)).answers[0]!.split('\n').at(-1);
+        expect(await lastLine('父が帰った。', '雨が降った。', 'リンは帽子を取った。')).toBe('Lynne took her hat.');
+        expect(await lastLine('雨が降った。', '父が帰った。', 'リンは帽子を取った。')).toBe('Lynne took his hat.');
     });
 
     it('offer the name of someone in the passage before for an object left out', async () => {

@@ -1,26 +1,27 @@
 import { type GlossaryTerm, type LanguageCode, type Reading, stripMarkers, type TranslateRequest } from '@facing/contract';
-import { createGlossaryMatcher, formsOf, isInScriptOf, spellingsOf } from '@facing/contract/names';
+import { createGlossaryMatcher, formsOf, isEnforced, isInScriptOf, spellingsOf } from '@facing/contract/names';
 import { cutIntoPieces, type HintRequest, type Hints, joinPieces, type Piece, type Translator } from '@facing/engine/translation';
 
 import { readScenes } from '../domain/glossary/scenes';
 import { createStandInMatcher, type Name, restoreSpellings, withStandIns, writeStandIns } from '../domain/glossary/stand-ins';
-import { CUT_IT, type Job, type Roll, steer, type Steering } from '../domain/glossary/steering';
+import { ATTEMPTS, CUT_IT, type Job, type Roll, steer, type Steering } from '../domain/glossary/steering';
 import { halve, isUnspaced, punctuateFor, replaceMatches, throughMarkers } from '../domain/glossary/text';
 import type { TranslatePassages } from './ports';
 
 export type Transliterate = (name: string, src: LanguageCode, dst: LanguageCode, readings?: Reading[]) => Promise<string>;
 
-const ATTEMPTS = 3;
 /** The background before each piece. It is read again for every piece, so it is a sentence or two. */
 const PRECEDING_CHARS = { spaced: 240, unspaced: 80 };
 
-/** The names that a request needs: the forms that it holds, and the originals of those on stage. */
+/** The names that a request needs: the forms that it holds, and the originals of those on stage. Roles that are simply translated are none. */
 async function spellNames(used: Map<GlossaryTerm, Set<string>>, { src, dst, readings }: TranslateRequest, transliterate: Transliterate): Promise<Name[]> {
     const names = [];
     for (const [term, forms] of used) {
         const usual = new Map<string, string>();
         for (const form of formsOf(term)) usual.set(form, isInScriptOf(form, dst) ? form : await transliterate(form, src, dst, readings));
-        const spellings = [...spellingsOf(term, form => usual.get(form)!)].filter(([form]) => form === term.original || forms.has(form));
+        const spellings = [...spellingsOf(term, form => usual.get(form)!)].filter(
+            ([form]) => (form === term.original || forms.has(form)) && isEnforced(term, form),
+        );
         names.push(...spellings.map(([form, spelling]) => ({ form, term, spelling, usual: usual.get(form)! })));
     }
     return withStandIns(names, dst);
@@ -99,7 +100,7 @@ export function createGlossaryTranslator(translator: Translator, transliterate: 
             pair: { src, dst },
             findForms: text => findTerms(text).flatMap(match => (byForm.has(match.form) ? [{ ...match, owner: byForm.get(match.form)! }] : [])),
             findStandIns: createStandInMatcher(names, dst),
-            nameFor: term => byForm.get([...used.get(term)!, term.original][0])!,
+            nameFor: term => [...used.get(term)!, term.original].map(form => byForm.get(form)).find(Boolean),
         };
 
         let before = '';

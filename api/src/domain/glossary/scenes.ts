@@ -32,6 +32,8 @@ interface Evidence {
     namesSomeone: boolean;
     pronouns: Sex[];
     people: Sex[];
+    /** Those of `people` who are in the last piece alone. */
+    lastPeople: Sex[];
     speaksOfThings: boolean;
 }
 
@@ -50,21 +52,18 @@ const textOf = ({ pieces }: Passage): string => pieces.map(piece => piece.rest).
 function gatherEvidence(passage: Passage, src: LanguageCode): Evidence[] {
     // Inside their own speech, a speaker is "I".
     const cast = passage.speaker && !ONLY_SPEECH.test(textOf(passage)) ? [passage.speaker.gender] : [];
-    let soFar: Evidence = { cast, namesSomeone: false, pronouns: [], people: [], speaksOfThings: src !== 'en' };
+    let soFar: Evidence = { cast, namesSomeone: false, pronouns: [], people: [], lastPeople: [], speaksOfThings: src !== 'en' };
     return passage.pieces.map(({ named, rest }) => {
-        const cued = (kind: 'pronouns' | 'people'): Sex[] =>
-            distinct(
-                soFar[kind],
-                SEXES.filter(sex => CUES[src][sex][kind].test(rest)),
-            );
+        const [pronouns, people] = (['pronouns', 'people'] as const).map(kind => SEXES.filter(sex => CUES[src][sex][kind].test(rest)));
         return (soFar = {
             cast: distinct(
                 soFar.cast,
                 named.map(term => term.gender),
             ),
             namesSomeone: soFar.namesSomeone || named.length > 0,
-            pronouns: cued('pronouns'),
-            people: cued('people'),
+            pronouns: distinct(soFar.pronouns, pronouns),
+            people: distinct(soFar.people, people),
+            lastPeople: people,
             speaksOfThings: src !== 'en' || ENGLISH_NON_PERSONAL.test(rest),
         });
     });
@@ -82,6 +81,11 @@ function onlyGender(evidence: Evidence, carried: Gender | null): KnownGender | n
     if (!evidence.namesSomeone && !inherited && evidence.pronouns.length === 0) return null;
     const only = sole(gendersIn(inherited ? { ...evidence, cast: distinct(evidence.cast, [inherited]) } : evidence));
     return only === 'unknown' ? null : only;
+}
+
+/** In a long passage, a "sister" who was last mentioned two pieces ago is not who acts in a piece that names somebody. */
+function onceOthersLeft(steps: Evidence[], at: number): KnownGender | null {
+    return onlyGender({ ...steps[at], people: distinct(steps[at].lastPeople, steps[at - 1]?.lastPeople ?? []) }, null);
 }
 
 /** A scene for each piece of each passage. The passages are in reading order. */
@@ -106,7 +110,9 @@ export function readScenes(passages: Passage[], glossary: GlossaryTerm[], src: L
             stage = distinct(named, speaker ? [speaker] : [], stage).slice(0, Math.max(STAGE_SIZE, new Set(named).size + 1));
             // Someone who comes in later in the passage cannot be meant yet.
             const gender = onlyGender(whole!, carried) ?? onlyGender(evidence[index][at], whole!.namesSomeone ? null : carried);
-            const only = TARGET_PRONOUNS[dst]?.alsoThings && evidence[index][at].speaksOfThings ? null : gender;
+            const remaining = gender === null && named.length > 0 ? onceOthersLeft(evidence[index], at) : null;
+            const only = TARGET_PRONOUNS[dst]?.alsoThings && evidence[index][at].speaksOfThings ? null : (gender ?? remaining);
+            if (remaining) return { speaker, present: stage, only, bystander: DROPS_OBJECTS.includes(LANGUAGES[src].script) ? 'unnamed' : null };
             const hasBystander = DROPS_OBJECTS.includes(LANGUAGES[src].script) && genders[index - 1]?.some(other => other !== only);
             return { speaker, present: stage, only, bystander: hasBystander ? (casts[index - 1].find(term => term.gender !== only) ?? 'unnamed') : null };
         });

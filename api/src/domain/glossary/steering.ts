@@ -5,7 +5,7 @@ import type { Hints, LanguagePair } from '@facing/engine/translation';
 import { findWrongPronoun, hasForeignSuffix, namesGrammar, pronounGrammar, type PronounRule, scriptGrammar } from './constraints';
 import { repairNames } from './repair';
 import { describeScene, DESCRIPTION_ECHO, type Scene } from './scenes';
-import { type Name, writeStandIns } from './stand-ins';
+import { asName, type Name, writeStandIns } from './stand-ins';
 import { halve, overlapsAny } from './text';
 
 /** The names of a request. */
@@ -14,8 +14,8 @@ export interface Roll {
     /** Names as the source writes them. */
     findForms: NameMatcher<Name>;
     findStandIns: NameMatcher<Name>;
-    /** A form to call a character by where the piece has none. */
-    nameFor(term: GlossaryTerm): Name;
+    /** A form to call a character by where the piece has none. Somebody known only by a role has no name. */
+    nameFor(term: GlossaryTerm): Name | undefined;
 }
 
 /** A piece of the source, and what is known around it. */
@@ -26,6 +26,8 @@ export interface Job {
     preceding: string | null;
 }
 
+export const ATTEMPTS = 3;
+
 /** In place of an answer: more tries are of no use, and the piece is to be translated in halves. */
 export const CUT_IT = '\0';
 
@@ -35,10 +37,10 @@ export interface Steering {
     hints(attempt: number): Hints;
 }
 
-function pronounRuleOf({ only, present, bystander }: Scene, nameOf: (term: GlossaryTerm) => string): PronounRule | null {
+function pronounRuleOf({ only, present, bystander }: Scene, nameOf: (term: GlossaryTerm) => string | undefined): PronounRule | null {
     const own = only === 'neutral' ? present.find(term => term.gender === 'neutral') : undefined;
-    const isNamed = bystander && bystander !== 'unnamed';
-    return only && { only, ownName: own && nameOf(own), objectName: isNamed ? nameOf(bystander) : undefined, freeObjects: bystander === 'unnamed' };
+    const objectName = bystander && bystander !== 'unnamed' ? nameOf(bystander) : undefined;
+    return only && { only, ownName: own && nameOf(own), objectName, freeObjects: bystander !== null && !objectName };
 }
 
 /** Gives the hints for each try at a piece. What the check of one answer finds becomes the constraint on the next. */
@@ -46,11 +48,11 @@ export function steer({ piece, scene, preceding }: Job, { pair, findForms, findS
     const mentions = findForms(piece);
     const wanted = mentions.map(mention => mention.owner);
     const text = writeStandIns(piece, mentions);
-    const nameOf = (term: GlossaryTerm): string => (wanted.find(name => name.term === term) ?? nameFor(term)).standIn;
+    const nameOf = (term: GlossaryTerm): string | undefined => (wanted.find(name => name.term === term) ?? nameFor(term))?.standIn;
     const rule = pronounRuleOf(scene, nameOf);
     // A subject that the source leaves out may come back as a name.
     const mayBeNamed = new Set([...wanted.map(name => name.term), scene.present[0], scene.speaker]);
-    let cast = describeScene(scene, nameOf);
+    let cast = describeScene(scene, term => nameOf(term) ?? asName(term.original));
     let grammar: string | undefined;
 
     function requireNames(): string {
@@ -87,6 +89,8 @@ export function steer({ piece, scene, preceding }: Job, { pair, findForms, findS
 
     function hints(attempt: number): Hints {
         if (attempt > 0 || preceding === null) {
+            // With no halves to fall back on, the last try must not fail for want of a name.
+            if (attempt === ATTEMPTS - 1 && mentions.length > 0 && !halve(piece, mentions)) grammar ??= requireNames();
             // Background in English can draw a model into English, so a piece that keeps failing goes without. The checks stay.
             const context = grammar || attempt <= (preceding === null ? 0 : 1) ? cast : '';
             return { text, context, grammar: grammar ?? scriptGrammar(pair), review: raw => review(raw, context, false) };

@@ -47,9 +47,10 @@ export function replaceMatches<Match extends Stretch>(marked: string, matches: M
     return result + marked.slice(at);
 }
 
-/** Where a piece may be cut, best first: after a sentence, then after a clause. An initial or a title ends neither. */
-const [SENTENCE_END, CLAUSE_END] = [
+/** Where a piece may be cut, best first: after a sentence, then between speech and its tag, then after a clause. An initial or a title ends neither. */
+const [SENTENCE_END, SPEECH_END, CLAUSE_END] = [
     /(?:[。！？]+|(?<!(?:^|\P{L})\p{Lu}\p{Ll}{0,2})[.!?…]+(?=["”»']?\s))["”»」』']?\s*/gu,
+    /,["”»]\s+|["”»],\s+/g,
     /[;:,]["”»']?\s+|[、，；]|\s[—–]\s/g,
 ];
 const SHORTEST_LETTERS = 3;
@@ -57,7 +58,7 @@ const SHORTEST_LETTERS = 3;
 /** The two parts of a piece on either side of the cut nearest its middle, or null if it has no cut outside its names. */
 export function halve(piece: string, names: Stretch[], atClauses = true): Piece[] | null {
     const partsAt = (cut: number): string[] => [piece.slice(0, cut), piece.slice(cut)];
-    for (const pattern of atClauses ? [SENTENCE_END, CLAUSE_END] : [SENTENCE_END]) {
+    for (const pattern of atClauses ? [SENTENCE_END, SPEECH_END, CLAUSE_END] : [SENTENCE_END]) {
         const [cut] = Array.from(piece.matchAll(pattern), match => match.index + match[0].length)
             .filter(
                 at =>

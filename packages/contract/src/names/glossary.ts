@@ -1,7 +1,7 @@
 import type { LanguageCode } from '../languages';
 import { type FoundName, type Gender, type GlossaryTerm, REQUEST_LIMITS } from '../protocol';
 import { formsOf } from './matcher';
-import { isInScriptOf, spellingsOf } from './spellings';
+import { isInScriptOf, isRole, spellingsOf } from './spellings';
 
 export interface AliasSpelling {
     alias: string;
@@ -48,10 +48,10 @@ export interface Folded<Row> {
     rows: (Row | GlossaryRow)[];
 }
 
-/** The row that a review starts from: a transliteration where the reader could not read the name, else the name as it is. */
+/** The row that a review starts from: a transliteration where the reader could not read the name, else the name as it is. A role is left to the translator. */
 export function newRow(name: Pick<FoundName, 'original'> & Partial<FoundName>, { chapter, dst }: FoldOptions): GlossaryRow {
     const { original, gender = 'unknown', suggestedSpelling = null, example = '', speakerHint = '', count = 0 } = name;
-    const customSpelling = isInScriptOf(original, dst) ? null : suggestedSpelling;
+    const customSpelling = isInScriptOf(original, dst) || isRole(name) ? null : suggestedSpelling;
     return {
         original,
         aliases: [],
@@ -76,7 +76,7 @@ export function newRow(name: Pick<FoundName, 'original'> & Partial<FoundName>, {
 function withAliases<Row extends GlossaryRow>(row: Row, name: FoundName, isFree: (form: string) => boolean, dst: LanguageCode): Row {
     const fresh = [...new Set(formsOf(name))].filter(form => form !== row.original && isFree(form)).slice(0, REQUEST_LIMITS.aliases - row.aliases.length);
     const suggestions = [...(name.aliasSpellings ?? []), ...(name.suggestedSpelling ? [{ alias: name.original, spelling: name.suggestedSpelling }] : [])];
-    const suggested = suggestions.filter(({ alias }) => fresh.includes(alias) && !isInScriptOf(alias, dst));
+    const suggested = suggestions.filter(({ alias }) => fresh.includes(alias) && !isInScriptOf(alias, dst) && !isRole(name, alias));
     return { ...row, aliases: [...row.aliases, ...fresh], suggestedAliasSpellings: [...row.suggestedAliasSpellings, ...suggested] };
 }
 

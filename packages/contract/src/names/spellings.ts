@@ -14,6 +14,17 @@ export function isInScriptOf(name: string, language: LanguageCode): boolean {
     return LETTERS_OF[LANGUAGES[language].script].test(name.replace(/\P{L}|ʼ/gu, ''));
 }
 
+/** Whether a form is an ordinary word, such as "the General". It is translated like any other, unless the user gives it a spelling. */
+export function isRole({ original, epithets }: Pick<GlossaryTerm, 'original' | 'epithets'>, form = original): boolean {
+    return epithets?.includes(form.toLowerCase()) ?? false;
+}
+
+/** Whether the translation must have a form as `spellingsOf` gives it. A custom spelling of a name does not reach a role among its aliases. */
+export function isEnforced(term: GlossaryTerm, form: string): boolean {
+    if (!isRole(term, form)) return true;
+    return term.spelling === 'custom' && (isRole(term) || (term.aliasSpellings?.some(({ alias }) => alias === form) ?? false));
+}
+
 const WORD = /[^\s・·]+/g;
 /** The least likeness of two spellings of one word. */
 const ALIKE = 0.25;

@@ -34,7 +34,10 @@ export const glossaryTermSchema = z.object({
         .array(z.object({ alias: name, spelling: name }))
         .max(REQUEST_LIMITS.aliases)
         .optional(),
-    /** Words that stand for the character in narration, such as "I" or "doctor". They help to find speakers, and are never respelled or shown. */
+    /**
+     * Words that stand for the character in narration, such as "I" or "doctor". They help to find speakers, and are never shown.
+     * A form that is listed here too, in lower case, is a role: an ordinary word, which `keep` leaves to the translator.
+     */
     epithets: z.array(name).max(REQUEST_LIMITS.epithets).optional(),
 });
 export type GlossaryTerm = z.infer<typeof glossaryTermSchema>;

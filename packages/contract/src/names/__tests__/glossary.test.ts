@@ -2,11 +2,28 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { foundNameSchema, GENDERS, glossaryTermSchema } from '../../protocol';
-import { foldNames, skipRow, spellingsOf, termOf } from '..';
+import { foldNames, isEnforced, isRole, skipRow, spellingsOf, termOf } from '..';
 
 const found = (original: string, more = {}) => foundNameSchema.parse({ original, gender: 'unknown', speakerHint: '', ...more });
 const chapter = (index: number, dismissed: string[] = []) => ({ chapter: index, dst: 'en' as const, dismissed });
 const rowOf = (original: string, more = {}) => foldNames([], [found(original, more)], chapter(0)).added[0];
+
+describe('a role', () => {
+    const role = rowOf('паромщик', { suggestedSpelling: 'Paromshchik', epithets: ['паромщик'] });
+
+    it('starts on being translated, also after Skip, until it is given a spelling', () => {
+        expect([isRole(role), role.spelling]).toEqual([true, 'keep']);
+        expect(isEnforced(termOf(skipRow(role)), 'паромщик')).toBe(false);
+        expect(isEnforced(termOf({ ...role, spelling: 'custom', customSpelling: 'Ferryman' }), 'паромщик')).toBe(true);
+    });
+
+    it('is still translated as the alias of a respelled name', () => {
+        const term = termOf(
+            rowOf('Глеб', { suggestedSpelling: 'Gleb', aliases: ['Доктор'], aliasSpellings: [{ alias: 'Доктор', spelling: 'Doktor' }], epithets: ['доктор'] }),
+        );
+        expect([isEnforced(term, 'Глеб'), isEnforced(term, 'Доктор')]).toEqual([true, false]);
+    });
+});
 
 describe('folding names into a glossary', () => {
     it('starts on a transliteration only where the scripts differ, most frequent first', () => {
