@@ -29,6 +29,18 @@ describe('gender', () => {
         expect((await castOf('ru', '— Иду, — сказал Женя.\n— Жду, — ответила Саша.')).genders).toEqual({ Женя: 'male', Саша: 'female' });
     });
 
+    it('is that of a usual name, whatever case it stands in and whoever acts next', async () => {
+        expect((await castOf('ru', 'Он сидел с Анной. Он поклонился Анне. Он пошёл к Ирине и к Дарье. Он любил Дарью.')).genders).toEqual({
+            Анна: 'female',
+            Ирина: 'female',
+            Дарья: 'female',
+        });
+    });
+
+    it('is a woman’s for a woman’s surname that is called out', async () => {
+        expect((await castOf('ru', '— Иванова, к доске! — сказал учитель.\nИванова встала.')).genders).toEqual({ Иванова: 'female' });
+    });
+
     it('is male for a name that declines as a man’s', async () => {
         expect((await castOf('ru', '— Иду, — говорит Таврек.\nПисьмо отдали Тавреку. Все говорили с Тавреком.')).genders).toEqual({ Таврек: 'male' });
     });
@@ -43,6 +55,14 @@ describe('gender', () => {
 });
 
 describe('rows', () => {
+    it('finds a name that the dictionary lacks by its speech tag', async () => {
+        expect((await castOf('ja', '「おはよう」と陽菜が言った。陽菜は頷いた。')).originals).toEqual(['陽菜']);
+    });
+
+    it('finds a name in kana by the words that give it', async () => {
+        expect((await castOf('ja', '「待って」と、すずねと呼ばれた女の子が叫んだ。すずねは走った。')).originals).toEqual(['すずね']);
+    });
+
     it('gathers a Russian calling form under the name', async () => {
         expect((await castOf('ru', '— Ну, Даш, иди.\n— Стой, Даш, куда ты?\nДаша ушла.')).aliases).toEqual({ Даша: ['Даш'] });
     });

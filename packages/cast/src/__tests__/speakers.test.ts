@@ -20,6 +20,25 @@ describe('who speaks', () => {
         expect(await speakersOf('en', text)).toEqual(['', 'Felix', 'Nora', 'Felix', 'Nora']);
     });
 
+    it('reads a tag whose verb has two words', async () => {
+        const text = `"Tea?" asked Felix.\n"Please," said Clara.\n"Me too," put in Nora.`;
+        expect((await speakersOf('en', text))[2]).toBe('Nora');
+    });
+
+    it('reads a tag that dashes set off inside quotation marks', async () => {
+        expect(await speakersOf('ru', 'Нина и Глеб ждали. Нина зевнула.\n«Поздно, — подумал Глеб, — пора домой».')).toEqual(['', 'Глеб']);
+    });
+
+    it('gives a line to the owner of a voice', async () => {
+        expect((await speakersOf('ru', 'Нина и Глеб ждали. Нина зевнула.\n— Пора, — раздался голос Глеба.'))[1]).toBe('Глеб');
+    });
+
+    it('tells speakers apart by how polite they are', async () => {
+        const tagged = '— Ты где был? — спросил Глеб.\n— Дома-с, сударь, — ответил Степан.\n'.repeat(3);
+        const after = async (line: string) => (await speakersOf('ru', `${tagged}Прошёл час. Стемнело. Пошёл дождь. Ветер стих.\n${line}`)).at(-1);
+        expect([await after('— Ты спишь?'), await after('— Свечу принести-с?')]).toEqual(['Глеб', 'Степан']);
+    });
+
     it('gives the reply to whoever was addressed', async () => {
         const text = `"I am off," said Clara.\n"Where is the key, Felix?" asked Nora.\n"Under the mat."`;
         expect((await speakersOf('en', text))[2]).toBe('Felix');

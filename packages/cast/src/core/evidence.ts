@@ -12,6 +12,9 @@ export const PERSON = { enough: 3, likely: 2, hint: 1, unlikely: -2, never: -100
 /** Titles that go with a given name, and are never dropped from it. */
 export const NOBLE = new Set(['sir', 'lord', 'lady']);
 
+/** Kinship words that stay with one person, as a rank does. */
+export const ELDERS = new Set(['aunt', 'uncle']);
+
 export function sexOf(lean: Lean | undefined, atLeast = Number.MIN_VALUE): Sex | undefined {
     if (!lean || Math.abs(lean) < atLeast) return undefined;
     return lean > 0 ? 'male' : 'female';

@@ -24,6 +24,13 @@ function pronounLean(part: Part, at: number, following: Part | undefined): Lean 
     return Math.sign(next.lean ?? 0) * PRONOUN_WEIGHT[next.role] * (alone ? 1 : CROWDED) * (subject ? 1 : 0.35) * GENDER.hint;
 }
 
+/** What the pronoun that carries on from a reference says of its gender. */
+export function pronounAfter(parts: Part[], place: number, at: number): Lean {
+    const part = parts[place];
+    const following = part.spoken ? undefined : parts.slice(place + 1, place + 3).find(other => !other.spoken);
+    return part.references[at].role === 'address' ? 0 : pronounLean(part, at, following) * (part.spoken ? IN_SPEECH : 1);
+}
+
 /** The noun in "his wife Ann" or in "Ann, the housekeeper,". */
 function appositionOf(text: string, references: Reference[], at: number): Reference | undefined {
     const [before, name, ...later] = [references[at - 1], ...references.slice(at, at + 3)];
@@ -71,8 +78,7 @@ export function collectForms(passages: Passage[], tags: (Tag | undefined)[], pro
                 const predicate = predicateOf(passages[passage].text, part.references, at, profile);
                 addEvidence(form, (predicate?.lean ?? 0) * GENDER.enough);
                 if (predicate?.lean && name.personhood >= 0) form.personhood += PERSON.hint;
-                const following = part.spoken ? undefined : parts.slice(place + 1, place + 3).find(other => !other.spoken);
-                const pronoun = reference.role === 'address' ? 0 : pronounLean(part, at, following) * (part.spoken ? IN_SPEECH : 1);
+                const pronoun = pronounAfter(parts, place, at);
                 addEvidence(form, pronoun);
                 if (name.personhood > 0 && reference.role === 'subject') form.personhood += Math.min(Math.abs(pronoun), PERSON.hint);
             }),

@@ -13,6 +13,9 @@ const CRY = 4;
 /** A rarer "I" than this is a stray piece of speech. */
 const PARAGRAPHS_TO_AN_I = 25;
 
+/** A narrator who acts this often in the third person has handed the story over. */
+const DEEDS_OF_ANOTHER = 3;
+
 const isSetOff = (text: string, { end }: Span): boolean => /[,!?]/.test(text[end] ?? '');
 
 /** Who tells a first-person story: somebody whom others address when "I" speaks, and whom the narration does not name. The finding is noted in the characters' epithets. */
@@ -44,7 +47,9 @@ export function identifyNarrator(passages: Passage[], tags: (Tag | undefined)[],
     const best = maxBy(scores.keys(), character => scores.get(character)!);
     const narrator = best && scores.get(best)! >= SCORE.enough ? best : undefined;
     for (const character of characters) {
-        const acts = hasNarrator && mentionsByOthers(character).some(({ part, reference }) => !part.spoken && reference.role === 'subject');
+        const deeds = mentionsByOthers(character).filter(({ part, reference }) => !part.spoken && reference.role === 'subject').length;
+        // Narrators do name themselves now and then, in reported speech.
+        const acts = hasNarrator && deeds >= (character.epithets.has(NARRATOR) ? DEEDS_OF_ANOTHER : 1);
         if (character === narrator || acts) character.epithets = new Set([character === narrator ? NARRATOR : NOT_NARRATOR, ...character.epithets]);
     }
     return narrator;

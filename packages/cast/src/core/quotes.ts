@@ -48,8 +48,8 @@ function isSpeech(text: string, { start, end }: Span): boolean {
     return ENDS_LIKE_SPEECH.test(text.slice(Math.max(start, end - 5), end)) || FOLLOWED_LIKE_SPEECH.test(text.slice(end, end + 24));
 }
 
-/** In a line that a dash opens, further dashes set off the narrator's words. */
-function dashedSpans(text: string, profile: Profile): Span[] {
+/** In a line that a dash opens, further dashes set off the narrator's words. Between quotation marks it takes a verb of speech too. */
+function dashedSpans(text: string, profile: Profile, isQuoted = false): Span[] {
     const quotes: Span[] = [];
     let start: number | undefined = 0;
     for (const { 0: dash, index } of text.matchAll(DASH)) {
@@ -61,13 +61,21 @@ function dashedSpans(text: string, profile: Profile): Span[] {
         }
         const reports = profile.reportsSpeech(after.split(/[,.!?—–]/)[0]);
         const afterStop = /[.!?…]["»”]?\s*$/.test(before);
-        if (reports || afterStop || (/,\s*$/.test(before) && /^\s*\p{Ll}/u.test(after) && !profile.staysSpeech?.test(after))) {
+        const carriesOn = /^\s*\p{Ll}/u.test(after);
+        const opensTag = isQuoted
+            ? reports && carriesOn && /[,!?…]\s*$|\.\.\s*$/.test(before)
+            : reports || afterStop || (/,\s*$/.test(before) && carriesOn && !profile.staysSpeech?.test(after));
+        if (opensTag) {
             quotes.push({ start, end: index });
             start = undefined;
         }
     }
     if (start !== undefined) quotes.push({ start, end: text.length });
     return quotes;
+}
+
+function withoutDashedTags(text: string, quote: Span, profile: Profile): Span[] {
+    return dashedSpans(text.slice(quote.start, quote.end), profile, true).map(({ start, end }) => ({ start: quote.start + start, end: quote.start + end }));
 }
 
 function withoutIncise(text: string, quote: Span, incise: RegExp): Span[] {
@@ -87,7 +95,11 @@ export function findSpeech(texts: string[], profile: Profile): Paragraph[] {
     return texts.map(text => {
         const dashed = OPENS_WITH_DASH.test(text) && !UNSPACED.test(text.slice(0, 8));
         const marked = dashed ? { quotes: dashedSpans(text, profile), runsOn: false } : markedSpans(text, marks);
-        const quotes = dashed ? marked.quotes : marked.quotes.filter(quote => isSpeech(text, quote));
+        const quotes = dashed
+            ? marked.quotes
+            : marked.quotes
+                  .filter(quote => isSpeech(text, quote))
+                  .flatMap(quote => (text[quote.start] === '«' ? withoutDashedTags(text, quote, profile) : [quote]));
         return { text, quotes: incise ? quotes.flatMap(quote => withoutIncise(text, quote, incise)) : quotes, runsOn: marked.runsOn };
     });
 }

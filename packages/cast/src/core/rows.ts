@@ -1,7 +1,8 @@
 import { type FoundName, REQUEST_LIMITS } from '@facing/contract';
 
 import { addTo, maxBy } from './collections';
-import { provenSex } from './gender';
+import { hunchOf, provenSex } from './gender';
+import { rolesOf } from './roles';
 import type { Character, Passage, PersonName } from './types';
 
 const EXCERPT = 160;
@@ -50,7 +51,7 @@ export function rowOf(character: Character, passages: Passage[], line: string, s
         original,
         gender: provenSex(character) ?? 'unknown',
         aliases,
-        epithets: [...character.epithets].slice(0, REQUEST_LIMITS.epithets),
+        epithets: [...new Set([...rolesOf(character), ...character.epithets, ...hunchOf(character)])].slice(0, REQUEST_LIMITS.epithets),
         suggestedSpelling: spelled(original),
         aliasSpellings: aliases.map(alias => ({ alias, spelling: spelled(alias) })),
         example: exampleOf(character, passages),

@@ -1,5 +1,6 @@
 import { addTo, topKeys } from './collections';
 import { differ, sexOf } from './evidence';
+import { ranksOf } from './fit';
 import type { Pace } from './pace';
 import { CANDIDATES, sceneFinder } from './scene';
 import type { Actor, Stage } from './stage';
@@ -27,6 +28,7 @@ const SCORE = {
     rightSex: 1.2,
     wrongSex: -5,
     fitsTitle: 2.5,
+    otherRank: -2.5,
     notNarrator: -8,
     introduced: 1.6,
     reportedAfter: 4,
@@ -56,7 +58,10 @@ function scoreOfTag({ kind, reference }: Tag, actor: Actor, stage: Stage): numbe
     }
     const sex = sexOf(reference.lean);
     const fitsTitle = reference.title !== undefined && actor.character?.names.some(name => name.title === reference.title);
+    // The captain is not who "said the doctor".
+    const hasOtherRank = reference.epithet !== undefined && meant !== actor && ranksOf(actor.character).length > 0;
     const score =
+        (hasOtherRank ? SCORE.otherRank : 0) +
         (actor === stage.narrator ? SCORE.notNarrator : 0) +
         (!sex || !actor.sex ? 0 : actor.sex === sex ? SCORE.rightSex : SCORE.wrongSex) +
         (meant !== actor ? 0 : reference.kind === 'pronoun' ? SCORE.pronounInTag : SCORE.strangerInTag) +
@@ -71,7 +76,8 @@ function cluesInLine(passage: Passage, stage: Stage): Pick<Turn, 'scores' | 'add
         const actor = stage.actorOf.get(reference);
         const addresses = reference.role === 'address';
         if (addresses && !actor) clues.addresseeSex ??= sexOf(reference.lean ?? reference.name?.lean);
-        if (addresses && actor) clues.addressee = actor;
+        // Later names are often those of a conversation that the speaker retells.
+        if (addresses && actor) clues.addressee ??= actor;
         if (actor && reference.introduces) clues.scores.set(actor, SCORE.namesSelf);
         else if (actor && clues.scores.get(actor) !== SCORE.namesSelf)
             clues.scores.set(actor, Math.min(clues.scores.get(actor) ?? 0, addresses ? SCORE.addressed : SCORE.spokenOf));

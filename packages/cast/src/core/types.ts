@@ -32,6 +32,8 @@ export interface PersonName {
     vocative?: boolean;
     /** A role that serves as a name, such as the Queen. */
     role?: string;
+    /** Made of ordinary words alone. */
+    common?: boolean;
     lean: Lean;
     /** How much the name alone suggests a person. */
     personhood: number;
@@ -48,6 +50,9 @@ export interface Reference extends Span {
     personhood?: number;
     /** A rank or trade: one that stands with a name, or a noun that may be a stranger's. */
     epithet?: string;
+    /** A noun such as "people", which is nobody's standing name. */
+    vague?: boolean;
+    afterArticle?: boolean;
     /** The one who speaks or narrates gives this as their own name. */
     introduces?: boolean;
     /** The name stands in another case than the nominative. */
@@ -109,6 +114,8 @@ export interface Profile {
     tagsLead?: boolean;
     /** Other given names that may mean the same person: the full form of a nickname, or the reverse. */
     variantsOf?(given: string): string[];
+    /** Marks of how somebody speaks, such as the familiar "you". */
+    manners?: RegExp[];
     /** What a line says about the gender of who speaks it. */
     voiceOf?(line: string): Lean;
 }

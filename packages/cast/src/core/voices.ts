@@ -13,7 +13,7 @@ export function lineOf({ parts }: Passage): string {
     return parts.flatMap(part => (part.spoken ? [part.text] : [])).join(' ');
 }
 
-interface Dialogue {
+export interface Dialogue {
     passages: Passage[];
     tags: (Tag | undefined)[];
     turns: Turn[];

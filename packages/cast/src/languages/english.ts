@@ -16,7 +16,7 @@ const NICKNAMES =
     andrew:andy,drew ann:annie,nan,nancy anne:annie,nan anthony:tony archibald:archie arthur:art,artie barbara:barb,babs beatrice:bea,trixie benjamin:ben,benny,benji
     caroline:carrie,caro cassandra:cass,cassie catherine:cathy,kate,katie,kitty,cat katherine:kathy,kate,katie,kitty,kat katharine:kate,kitty charles:charlie,charley,chuck
     charlotte:lottie,charlie christina:chris,tina christopher:chris,kit daniel:dan,danny david:dave,davy,davey deborah:deb,debbie donald:don,donny dorothy:dot,dolly,dottie
-    douglas:doug edward:ed,eddie,ned,ted,teddy eleanor:ellie,nell,nellie,nora elizabeth:eliza,liz,lizzie,lizzy,beth,betty,betsy,bess,bessie,libby emily:em,emmy
+    douglas:doug edward:ed,eddie,ned,ted,teddy eleanor:ellie,nell,nellie,nelly,nora ellen:nell,nellie,nelly elizabeth:eliza,liz,lizzie,lizzy,beth,betty,betsy,bess,bessie,libby emily:em,emmy
     eugene:gene evelyn:evie florence:flo,flossie frances:fanny,fran francis:frank,frankie frederick:fred,freddie,freddy gabriel:gabe gabrielle:gabby george:georgie
     gerald:gerry,jerry gertrude:gertie,trudy gilbert:gil gregory:greg harold:hal,harry harriet:hattie henrietta:hetty henry:harry,hal,hank isabella:bella,izzy,belle
     jacob:jake james:jim,jimmy,jamie,jem jeffrey:jeff jennifer:jen,jenny jessica:jess,jessie john:johnny,jack jonathan:jon,jonny joseph:joe,joey josephine:jo,josie
@@ -45,7 +45,7 @@ const stems = new Set(new TextDecoder().decode(dictionary.dic).match(/^[a-z]+/gm
 
 function isCommon(lower: string): boolean {
     const [head] = lower.split('-');
-    if (stems.has(head) || /['’](?:t|re|ve)$/.test(head) || /Expression|Past|Gerund|Adverb/.test(tagsOf(head))) return true;
+    if (stems.has(head) || FINITE_VERBS.has(head) || /['’](?:t|re|ve)$/.test(head) || /Expression|Past|Gerund|Adverb/.test(tagsOf(head))) return true;
     return !/Name|Person/.test(tagsOf(head)) && INFLECTIONS.some(([ending, stem]) => head.length > 4 && stems.has(head.replace(ending, stem)));
 }
 
@@ -65,11 +65,12 @@ function lookUp(word: string): Entry {
     return tags === 'LastName' ? { ...entry, part: 'family', lean: 0, personhood: entry.common ? 0 : PERSON.likely } : entry;
 }
 
-/** An invented name has no listed nicknames, and is simply cut short. */
+/** An invented name has no listed nicknames, and is simply cut short, or given a -y. */
 function variantsOf(given: string): string[] {
     const isInvented = (word: string): boolean => !givenNames.has(word) && !isCommon(word.toLowerCase());
     const clipped = CLIPPED_LENGTHS.filter(length => length <= given.length - 2).map(length => given.slice(0, length));
-    return NICKNAMES.get(given) ?? (isInvented(given) ? clipped.filter(isInvented) : []);
+    const unfamiliar = /^(.{2,}?(.))\2?(?:y|ie)$/.exec(given)?.[1];
+    return NICKNAMES.get(given) ?? (givenNames.has(given) ? [] : [...new Set([...clipped.filter(isInvented), unfamiliar ?? []].flat())]);
 }
 
 export const profile: Profile = spacedProfile({

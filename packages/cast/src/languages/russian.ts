@@ -14,6 +14,7 @@ import type { Entry } from './spaced/types';
 
 const SHORT_FORMS =
     shortFormsOf(`александр:саша,шура,саня александра:саша,шура алексей:алеша,леша,леха анастасия:настя,ася анатолий:толя андрей:андрюша анна:аня,анюта,нюра
+    аграфена:груша,груня афанасий:афоня гавриил:гаврюша,ганя гаврила:гаврюша,ганя прасковья:параша тимофей:тима,тимоша
     антон:антоша аркадий:аркаша артем:тема борис:боря вадим:вадик валентина:валя валерий:валера валерия:лера варвара:варя василий:вася виктор:витя виктория:вика
     владимир:володя,вова владислав:влад вячеслав:слава галина:галя геннадий:гена георгий:жора,гоша григорий:гриша даниил:даня дарья:даша дмитрий:дима,митя
     евгений:женя евгения:женя евдокия:дуня авдотья:дуня екатерина:катя,катерина катерина:катя елена:лена елизавета:лиза,лизавета лизавета:лиза иван:ваня илья:илюша ирина:ира
@@ -21,6 +22,7 @@ const SHORT_FORMS =
     михаил:миша надежда:надя настасья:настя наталья:наташа,ната наталия:наташа николай:коля ольга:оля павел:паша,павлуша петр:петя,петруша полина:поля родион:родя роман:рома
     светлана:света семен:сеня сергей:сережа софья:соня софия:соня станислав:стас степан:степа тамара:тома татьяна:таня федор:федя юлия:юля юрий:юра яков:яша`);
 const ENDEARMENT = /(?:[ео]ньк|[еои]чк|[ую]шк|ь?к)а$|ик$/;
+const SHORTEST_ENDEARMENT = 5;
 const PATRONYMIC = { male: /(?:[ое]вич|ьич|ыч)$/, female: /(?:[ое]вна|ична)$/ };
 
 /** The share of a word's uses below which a reading is ignored. */
@@ -49,7 +51,9 @@ function lookUp(written: string): Entry {
     if (uncalled(word) !== word) return { ...lookUp(uncalled(word)), common: parse(word).some(isOrdinary), vocative: true };
     const parses = parse(word);
     const common = parses.some(isOrdinary);
-    const nominatives = parses.filter(({ tag }) => tag.nomn && tag.sing);
+    // Анне is a foreign name too, and far more often a case of Анна.
+    const isCase = word.endsWith('е') && parses.some(({ tag }) => tag.Name && !tag.Fixd && !tag.nomn);
+    const nominatives = isCase ? [] : parses.filter(({ tag }) => tag.nomn && tag.sing);
     const [givens, families] = [nominatives.filter(({ tag }) => tag.Name), nominatives.filter(({ tag }) => tag.Surn)];
     const personhood = common || parses.some(({ tag }) => tag.Geox) ? PERSON.hint : PERSON.enough;
     const patronymic = leanOfEnding(word, PATRONYMIC) || leanOf(nominatives.filter(({ tag }) => tag.Patr));
@@ -57,7 +61,7 @@ function lookUp(written: string): Entry {
     // Familiar forms in -ка decline as feminine nouns, whoever bears them.
     const ofStem = leanOf(parse(word.replace(/ка$/, '')).filter(({ tag }) => tag.Name && tag.nomn));
     if (word.endsWith('ка') && ofStem === MALE && leanOf(givens) !== MALE) return { part: 'given', lean: 0, personhood, common };
-    if (givens.length) return { part: 'given', lean: leanOf(givens) * GENDER.enough, personhood, common };
+    if (givens.length) return { part: 'given', lean: leanOf(givens) * GENDER.enough, personhood, common, vocative: givens.every(({ tag }) => tag.voct) };
     if (!families.length && parses.some(({ tag }) => tag.Geox)) return { lean: 0, personhood: PERSON.unlikely, common };
     const ofSurname = leanOfEnding(word, RUSSIAN.surnames);
     // Unlisted names in -ина and -ин may be foreign given names, of either gender.
@@ -79,7 +83,7 @@ function personNounOf(lower: string): Lean | undefined {
 
 function variantsOf(given: string): string[] {
     const plain = uncalled(given.replaceAll('ё', 'е'));
-    const stem = plain.replace(ENDEARMENT, '');
+    const stem = plain.length >= SHORTEST_ENDEARMENT ? plain.replace(ENDEARMENT, '') : plain;
     const shorts = stem === plain ? [plain] : [`${stem}а`, `${stem}я`, `${stem}ша`, plain.replace(/ка$/, 'а'), stem];
     const fullForms = shorts.flatMap(short => SHORT_FORMS.get(short) ?? []);
     if (fullForms.length) return [...new Set(plain === given.replaceAll('ё', 'е') ? fullForms : [plain, ...fullForms])];

@@ -7,6 +7,7 @@ import { HONORIFIC, PERSON_WORDS, SPEECH_VERB } from './words';
 const LONGEST_NAME = 6;
 const KATAKANA_NAME = /[ァ-ヺ][ァ-ヺー]{1,15}(?:[・＝=][ァ-ヺ][ァ-ヺー]{0,15}){0,3}/g;
 const KANA_BEFORE_HONORIFIC = /[ぁ-ん]{2,6}(?=さん|ちゃん|くん|君|先輩)/g;
+const KANA_DUBBED = /(?<!\p{L})[ぁ-ん]{2,4}(?=と(?:呼ば|名乗|いう名))/gu;
 /** The analyser stumbles over rare surnames, so these are sought without it. */
 const KANJI_BEFORE_HONORIFIC = /(?<!\p{Script=Han})(\p{Script=Han}{2,3}?)(?:さん|くん|ちゃん|先輩|先生|大臣|[君氏伯卿嬢](?!\p{Script=Han}))/gu;
 const KANJI_RUN = /(?<!\p{Script=Han})\p{Script=Han}[ノヶ]?\p{Script=Han}{1,4}(?=[はがもをにとだで]|さん|くん|ちゃん|[、。」])/gu;
@@ -17,7 +18,7 @@ const FAMILIAR_HONORIFIC = /^(?:さん|くん|君|ちゃん|さま|様(?![子々
 /** Laughter, and the polite prefix alone or in "you". */
 const NO_NAME = /(.)\1\1|^[お御]前?$/;
 const NOT_SPEAKERS = setOf(
-    '声 顔 目 眼 口 手 心 気 胸 頭 体 話 言葉 返事 今 今度 今日 後 時 事 方 音 名 名前 問題 理由 意味 答え 様子 表情 視線 電話 手紙 最後 最初 本当 実 一人',
+    '声 顔 目 眼 口 手 足 腹 心 気 胸 頭 体 話 言葉 返事 今 今度 今日 後 時 事 方 音 名 名前 問題 理由 意味 答え 様子 表情 視線 電話 手紙 最後 最初 本当 実 一人',
 );
 const DUBBED = /^と(?:[い云言]う|呼ば|名乗|申[しす])(?:の[はが])?.{0,2}(?:名|渾名|あだ名|綽名|男|女|少|娘|下女|者|奴|人)/;
 const FEWEST_SPEECHES = 3;
@@ -112,13 +113,20 @@ function fullNames(texts: string[], names: Map<string, number>, analyse: (word: 
     });
 }
 
-/** The forms that may be names, each with how much the form alone suggests a person. */
-export async function discoverNames(texts: string[], tokens: Token[][], analyse: (word: string) => Token[], pace: Pace): Promise<Map<string, number>> {
+interface Discovery {
+    /** The forms that may be names, each with how much the form alone suggests a person. */
+    names: Map<string, number>;
+    /** Those of them that are ordinary words for somebody who keeps speaking. */
+    roles: Set<string>;
+}
+
+export async function discoverNames(texts: string[], tokens: Token[][], analyse: (word: string) => Token[], pace: Pace): Promise<Discovery> {
     const names = new Map<string, number>();
     const propose = (name: string, personhood: number): void => {
         if (name && !PERSON_WORDS.has(name) && !NO_NAME.test(name) && !(/^[ぁ-ん]+$/.test(name) && COMMON_BEFORE_HONORIFIC.test(name)))
             names.set(name, Math.max(personhood, names.get(name) ?? -Infinity));
     };
+    const roles = new Set<string>();
     const speeches = new Map<string, number>();
     await pace.map(texts, (text, index) => {
         for (const [word] of text.matchAll(KATAKANA_NAME)) propose(word, katakanaPersonhood(analyse(word)));
@@ -131,6 +139,7 @@ export async function discoverNames(texts: string[], tokens: Token[][], analyse:
             )
                 propose(word, 0);
         }
+        for (const [word] of text.matchAll(KANA_DUBBED)) propose(word, PERSON.likely);
         for (const speaker of speakersOf(text, tokens[index])) addTo(speeches, speaker);
         for (const run of nounRuns(text, tokens[index])) {
             const [whole, listed] = [textOf(run), nameWithin(run)];
@@ -160,9 +169,14 @@ export async function discoverNames(texts: string[], tokens: Token[][], analyse:
         if (!/^(?:感動詞|副詞|接続詞|連体詞|助|フィラー|名詞,代名詞)/.test(analyse(name).at(-1)!.tag) || analyse(name).length > 1)
             propose(name, analyse(name).length > 1 ? PERSON.unlikely : 0);
     for (const [speaker, times] of speeches) {
-        const isStranger = NOT_SPEAKERS.has(speaker) || /(?:[人者達ら員屋]|たち|さん|君|様|ちゃん|くん|先生)$/.test(speaker);
-        if (times >= FEWEST_SPEECHES && !isStranger && !isRole(analyse(speaker)) && speaker.length <= LONGEST_NAME) propose(speaker, 0);
+        if (NOT_SPEAKERS.has(speaker) || /(?:[達ら]|たち|さん|君|様|ちゃん|くん|先生)$/.test(speaker) || speaker.length > LONGEST_NAME) continue;
+        const isTrade = /[人者員屋]$/.test(speaker) || isRole(analyse(speaker));
+        // The dictionary splits a name that it lacks into single kanji.
+        const isUnlisted = /^\p{Script=Han}{2,3}$/u.test(speaker) && analyse(speaker).length === speaker.length;
+        if (times < FEWEST_SPEECHES && (isTrade || !isUnlisted)) continue;
+        if (!names.has(speaker) && (isTrade || speaker.length === 1)) roles.add(speaker);
+        propose(speaker, 0);
     }
     for (const name of fullNames(texts, names, analyse)) propose(name, PERSON.enough);
-    return names;
+    return { names, roles };
 }

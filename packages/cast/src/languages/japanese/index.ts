@@ -95,9 +95,11 @@ async function findReferences(paragraphs: Paragraph[], known: string[], pace: Pa
     const texts = paragraphs.map(({ text }) => text);
     const tokens = await tokenizeAll(texts, pace);
     const analyse = memoize(tokenize);
-    const forms = await discoverNames(texts, tokens, analyse, pace);
+    const { names: forms, roles } = await discoverNames(texts, tokens, analyse, pace);
     for (const form of known) forms.set(form, PERSON.enough);
-    const names = new Map(Array.from(forms, ([form, personhood]) => [form, { ...parseName(form), personhood }]));
+    const names = new Map<string, PersonName>(
+        Array.from(forms, ([form, personhood]) => [form, { ...parseName(form), personhood, role: roles.has(form) ? form : undefined }]),
+    );
     for (const { given, family } of [...names.values()]) {
         for (const part of [given, family]) if (part && part.length > 1 && !names.has(part)) names.set(part, { ...parseName(part), personhood: 0 });
     }
@@ -128,6 +130,7 @@ export const profile: Profile = {
     variantsOf: given => (/^[お御]../.test(given) ? [given.slice(1)] : []),
     reportsSpeech: sentence => SPEECH_VERB.test(sentence),
     quotative: /^(?:と(?!ころ|き|も|て|う|に|な|り)|って|そう[言い云])/,
+    manners: [/です|ま[すせ]|ました/, /俺|おれ|オレ/, /僕|ぼく|ボク/, /私|わたし|あたし/],
     voiceOf: voiceReader(
         /[僕俺]|(?<![ぁ-ん])(?:ぼく|おれ|わし)[はがのもにをら、た]|オレ|ボク|拙者|(?:だぜ|[だる]ぞ|たまえ|給え|だろう?な)[。！!」、]/,
         /あたし|アタシ|(?:わよ|わね|かしら|[るたいなす]のよ|[すたるいだ]わ|ちょうだい)[。！？!?」、…]/,

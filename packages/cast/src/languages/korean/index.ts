@@ -96,6 +96,8 @@ export const profile: Profile = {
     quotative: /^(?:이?라[고며]|하[고며니]|하면서|하였다|했다|한다|하는|그렇게 말|이렇게|이런 말)/,
     // These endings join two clauses with different subjects.
     handsOver: /(?:니까|[으하]니|면|자|[는은]데|지만|길래),$/,
+    // Formal, polite and plain endings.
+    manners: [/니[다까][.!?…”"]/, /[요죠][.!?…”"]/, /[오소우구려][.!?…”"]/, /(?<!니)[니냐다라자야어아지][.!?…”"]/],
     // Only a man calls somebody 형 or 누나, and only a woman 오빠 or 언니.
     voiceOf: voiceReader(/(?<![가-힣])(?:형님?|누나|누님)[,!?.]/, /(?<![가-힣])(?:오빠|언니|오라버니)[,!?.]/, GENDER.likely),
 };

@@ -33,7 +33,7 @@ export interface Grammar extends SpacedLanguage {
 
 /** The share of a gendered word's weight that a rank has when few women hold it. */
 const MOSTLY = 0.15;
-const ABBREVIATIONS = pairsOf('dr:doctor prof:professor capt:captain col:colonel lt:lieutenant sgt:sergeant rev:reverend');
+const ABBREVIATIONS = pairsOf("dr:doctor prof:professor capt:captain cap'n:captain cap’n:captain col:colonel lt:lieutenant sgt:sergeant rev:reverend");
 const TITLE_LEANS = { mr: MALE, sir: MALE, lord: MALE, mrs: FEMALE, miss: FEMALE, lady: FEMALE };
 
 const leansOf = (lists: LanguageTable['kin'] = {}): [string, Lean][] => [

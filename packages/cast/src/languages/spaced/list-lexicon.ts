@@ -13,6 +13,10 @@ const UNISEX =
     setOf(`Addison Alex Alexis Ali Andy Angel Ariel Ash Ashley Aubrey Avery Bailey Billie Blair Blake Cameron Camille Carey Casey Charlie Chris Claude Dakota Dana Dani
     Devon Dominique Drew Eden Eike Elliot Emerson Finley Frankie Gabi Harper Hayden Jackie Jamie Jesse Jo Jody Jordan Kelly Kendall Kim Lee Leslie Lindsay Logan Lou Mackenzie
     Max Mel Mika Morgan Nicky Noa Parker Pat Peyton Quinn Reese Remy Riley River Robin Rory Rowan Sacha Sal Sam Sandy Sascha Sasha Shannon Sidney Sky Skyler Sydney Taylor Terry Toni Val`);
+/** Surnames that have become women's names. A book that uses one alone as often means a man. */
+const ALSO_SURNAMES =
+    setOf(`Ainsley Allison Beverley Beverly Brooke Carol Carroll Cassidy Courtney Darby Delaney Evelyn Gale Hadley Hilary Hillary Jocelyn Joyce Kay
+    Kennedy Kerry Kimberley Lacey Lacy Lindsey Lynn Madison Marion Meredith Paige Reagan Shelby Shelley Sheridan Tracey Tracy Vivian Whitney`);
 const REGISTERS = ['en', 'it', 'es', 'fr', 'de', 'tr'] as const;
 const BROAD_LEANS: Record<string, Lean> = { male: MALE, female: FEMALE };
 
@@ -37,7 +41,10 @@ export function listLookUp(code: LanguageCode, table: LanguageTable, isCommon: (
             return { part: 'given', lean: Math.sign(listed ?? registered) * GENDER.hint, personhood: common ? PERSON.hint : PERSON.likely, common };
         if (listed !== undefined) {
             // A woman's name that is also a surname may well be a man's.
-            const trusted = (own.has(word) || registered === listed) && !(listed === FEMALE && surnames.has(word)) && (code !== 'en' || registered !== -listed);
+            const trusted =
+                (own.has(word) || registered === listed) &&
+                !(listed === FEMALE && (surnames.has(word) || ALSO_SURNAMES.has(word))) &&
+                (code !== 'en' || registered !== -listed);
             return {
                 part: 'given',
                 lean: listed * (trusted ? GENDER.enough : GENDER.hint),

@@ -44,7 +44,7 @@ export function plainName(words: string[], grammar: Grammar): PersonName {
             : entries.reduce((sum, entry) => sum + entry.personhood, 0) / entries.length + (entries.length > 1 ? PERSON.hint / 2 : 0);
     // Ann Hall may be a person, if the text treats her as one.
     const personhood = isPlace ? (full ? -PERSON.hint : PERSON.never) : full ? PERSON.enough : ofWords;
-    return { text: words.join(' '), ...parts, lean, personhood, vocative: head.vocative };
+    return { text: words.join(' '), ...parts, lean, personhood, vocative: head.vocative, common: entries.every(entry => entry.common) };
 }
 
 /**

@@ -1,17 +1,25 @@
+import { addTo } from '../../core/collections';
 import { PERSON } from '../../core/evidence';
 import { givenNamesOf } from '../given-names';
 import type { Decliner } from './declension';
 import type { Grammar } from './grammar';
-import type { Run, Word } from './types';
+import { followsArticle } from './syntax';
+import type { Entry, Run, Word } from './types';
 
 const NO_CLUES = { title: 0, verb: 0, afterPreposition: false };
+const GENITIVE = /(?:[ая]|го)$/;
+
+type Alone = Entry & { text: string; base: string; declined: boolean };
+
+/** What a word is, whatever stands beside it. */
+function readAlone(text: string, grammar: Grammar, decline?: Decliner): Alone {
+    const base = decline?.([text], NO_CLUES).words[0] ?? text;
+    return { ...grammar.lexicon.lookUp(base), text, base, declined: base !== text };
+}
 
 /** Whether a run's first word belongs to another phrase than the given name after it: "in Paris Ann slept", "отдал Зотову Глеб". */
 function opensWithStranger({ first, core }: Run, words: Word[], grammar: Grammar, decline?: Decliner): boolean {
-    const [head, next] = core.slice(0, 2).map(({ text }) => {
-        const base = decline?.([text], NO_CLUES).words[0] ?? text;
-        return { ...grammar.lexicon.lookUp(base), declined: base !== text };
-    });
+    const [head, next] = core.slice(0, 2).map(({ text }) => readAlone(text, grammar, decline));
     if (next?.part !== 'given') return false;
     if (head.personhood < PERSON.hint && !head.common) return grammar.placePrepositions.has(words[first - 1]?.lower);
     return head.part === 'family' ? head.declined !== next.declined : head.part === 'given' && next.declined && head.lean * next.lean < 0;
@@ -29,15 +37,47 @@ function ownsRelative({ titles, core }: Run, grammar: Grammar, decline: Decliner
     return base !== core[0].text && (relative.lemma === titles.at(-1)!.lower || lean * relative.lean < 0);
 }
 
-/** Parts words that only happen to stand side by side. */
-export function partNeighbours(run: Run, words: Word[], grammar: Grammar, decline?: Decliner): Run[] {
-    if (decline && ownsRelative(run, grammar, decline)) return [{ ...run, first: run.first + run.titles.length, titles: [] }];
-    if (run.core.length < 2 || grammar.table.titlesTrail || !opensWithStranger(run, words, grammar, decline)) return [run];
-    const last = run.first + run.titles.length;
-    return [
-        { ...run, last, core: run.core.slice(0, 1) },
-        { first: last + 1, last: run.last, titles: [], core: run.core.slice(1) },
-    ];
+/** The words of one name agree in case, and it has one surname. "Сказал Зотов Глебу" names two people. */
+function disagree(head: Alone, next: Alone): boolean {
+    const isMan = ({ base, lean }: Alone): boolean => lean > 0 && /[^аеиоуыэюя]$/.test(base);
+    if (next.part === 'middle') return false;
+    if (head.part === 'family' && next.part === 'family') return true;
+    if (head.declined !== next.declined) return next.declined ? isMan(head) || head.part === 'middle' : isMan(next);
+    return head.declined && isMan(head) && isMan(next) && GENITIVE.test(head.text) !== GENITIVE.test(next.text);
+}
+
+/** Gives a function that parts words which only happen to stand side by side. `runs` are the chapter's, and `known` the glossary's names. */
+export function createParter(runs: Run[], known: string[][], grammar: Grammar, decline?: Decliner): (run: Run, words: Word[]) => Run[] {
+    const keyOf = (name: string[]): string => name.map(word => readAlone(word, grammar, decline).base).join(' ');
+    const uses = new Map(known.map(name => [keyOf(name), Infinity]));
+    for (const { core } of runs) addTo(uses, keyOf(core.map(word => word.text)));
+
+    // "To the Wizard Ann bowed": the pair occurs once, and each of its words is a name by itself.
+    function meetByChance({ first, titles, core }: Run, words: Word[]): boolean {
+        const texts = core.map(word => word.text);
+        if (core.length !== 2 || uses.get(keyOf(texts))! > 1 || !uses.has(keyOf(texts.slice(1)))) return false;
+        const [head, next] = texts.map(text => readAlone(text, grammar, decline));
+        if (titles.length || !uses.has(head.base)) return false;
+        if (!head.part && followsArticle(words, first, grammar)) return true;
+        // Where names decline, nobody has two given names.
+        return decline !== undefined && head.part !== 'family' && next.part === 'given';
+    }
+
+    return (run, words) => {
+        if (decline && ownsRelative(run, grammar, decline)) return [{ ...run, first: run.first + run.titles.length, titles: [] }];
+        if (run.core.length < 2 || grammar.table.titlesTrail) return [run];
+        const alone = decline ? run.core.map(({ text }) => readAlone(text, grammar, decline)) : [];
+        const cut =
+            opensWithStranger(run, words, grammar, decline) || meetByChance(run, words)
+                ? 1
+                : alone.findIndex((word, at) => at > 0 && disagree(alone[at - 1], word));
+        if (cut < 0) return [run];
+        const first = run.first + run.titles.length + cut;
+        return [
+            { ...run, last: first - 1, core: run.core.slice(0, cut) },
+            { first, last: run.last, titles: [], core: run.core.slice(cut) },
+        ];
+    };
 }
 
 /** German and Dutch write a possessive without an apostrophe, and German capitalises what is owned: "Annas Jacke" is no full name. */

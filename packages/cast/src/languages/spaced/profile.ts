@@ -29,6 +29,7 @@ export function spacedProfile(language: SpacedLanguage): Profile {
         incise: table.hasIncises ? new RegExp(`(?<=[,!?…] )(?=\\p{Ll})${speechVerb.source}[^,.;:!?—–»]{0,80}[,.;:]?`, 'u') : undefined,
         reaction: table.reaction,
         staysSpeech: table.staysSpeech,
+        manners: table.manners,
         copula: copulaOf(grammar),
         variantsOf: language.lexicon.variantsOf,
         voiceOf: table.agreement && voiceReader(grammar),

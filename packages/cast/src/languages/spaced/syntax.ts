@@ -3,8 +3,10 @@ import type { Grammar } from './grammar';
 import type { Word } from './types';
 
 const MOST_MODIFIERS = 3;
+const TAG_WORDS = 6;
 const VERB_REACH = 3;
 const CALL_ENDS = /^[_*]?(?:[,.!?;:…—–]|--|\s[—–-])/;
+const PARTICLE = /^(?:in|on|out|up|back|forth)$/;
 const CONJUNCTION = /^(?:and|but|or|when|while|as|that|if|then|so|until|till|before|after|because|though|although|yet|now|where|which|whom)$/;
 
 /** The index of the first word of the phrase whose head begins at `first`: "my poor old friend". */
@@ -22,6 +24,29 @@ export function governorOf(words: Word[], first: number, grammar: Grammar): Word
 
 export function followerOf(words: Word[], last: number): Word | undefined {
     return words[last + 1]?.opensClause ? undefined : words[last + 1];
+}
+
+export function followsArticle(words: Word[], first: number, grammar: Grammar): boolean {
+    const start = phraseStart(words, first, grammar);
+    return start < first && grammar.articles.has(words[start].lower);
+}
+
+/** Whether a word is in the first clause after a line of speech, and not its first word. */
+export function isInTrailingTag(words: Word[], at: number): boolean {
+    let start = at;
+    while (at - start < TAG_WORDS && !words[start].opensClause) start--;
+    return !words[at].spoken && start < at && words[start - 1]?.spoken === true;
+}
+
+/** Only a person stands in "said the ferryman", whether or not a list has the word. */
+export function isSpeakingNoun(words: Word[], at: number, grammar: Grammar): boolean {
+    const word = words[at];
+    if (word.spoken || word.capital || !grammar.table.notRoles || grammar.table.notRoles.test(word.lower) || !followsArticle(words, at, grammar)) return false;
+    const verbAt = phraseStart(words, at, grammar) - 1;
+    const follower = followerOf(words, at)?.lower;
+    if (words[verbAt]?.spoken) return follower !== undefined && grammar.speechVerb.test(follower);
+    const endsPhrase = follower === undefined || follower.endsWith('ly') || grammar.prepositions.has(follower) || grammar.placePrepositions.has(follower);
+    return endsPhrase && words[verbAt - 1]?.spoken === true && grammar.speechVerb.test(words[verbAt].lower);
 }
 
 /** The gender shown by a verb beside a phrase. A verb before it may have its subject already. */
@@ -50,10 +75,19 @@ function isSubject(words: Word[], first: number, last: number, clauseTaken: bool
     const governor = governorOf(words, first, grammar);
     const { isVerb } = grammar.lexicon;
     if (!governor) return true;
+    const at = words.lastIndexOf(governor, first);
+    // "Put in Tom" is a speech tag.
+    if (
+        isVerb &&
+        words[at - 2]?.spoken &&
+        !governor.spoken &&
+        PARTICLE.test(governor.lower) &&
+        grammar.speechVerb.test(`${words[at - 1].lower} ${governor.lower}`)
+    )
+        return true;
     if (grammar.prepositions.has(governor.lower)) return false;
     if (!isVerb) return !clauseTaken;
     if (CONJUNCTION.test(governor.lower) && !clauseTaken) return true;
-    const at = words.lastIndexOf(governor, first);
     const inverted = !clauseTaken && (words[at - 1]?.spoken || governor.opensClause || words[at - 1].lower.endsWith('ly')) && !governor.lower.endsWith('ing');
     if (inverted && (grammar.speechVerb.test(governor.lower) || (words[at - 1]?.spoken && isVerb(governor.lower)))) return true;
     const follower = followerOf(words, last);
@@ -61,7 +95,7 @@ function isSubject(words: Word[], first: number, last: number, clauseTaken: bool
 }
 
 export function roleOf(words: Word[], first: number, last: number, clauseTaken: boolean, grammar: Grammar): Reference['role'] {
-    if (words[last].possessive) return 'possessor';
+    if (words[last].possessive || grammar.table.voice?.test(governorOf(words, first, grammar)?.lower ?? '')) return 'possessor';
     if (words[first].spoken && isAddress(words, first, last, grammar)) return 'address';
     return isSubject(words, first, last, clauseTaken, grammar) ? 'subject' : 'other';
 }

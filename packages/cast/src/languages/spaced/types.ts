@@ -32,6 +32,9 @@ export interface LanguageTable {
     speechVerbs: string;
     reaction?: RegExp;
     staysSpeech?: RegExp;
+    manners?: RegExp[];
+    /** "Voice", where its owner's name follows it. */
+    voice?: RegExp;
     /** "Is" and "was". */
     copulas?: string;
     /** Rows of `full:short,short`. */
@@ -41,6 +44,8 @@ export interface LanguageTable {
     /** The words with which people give their own name. */
     selfNaming?: RegExp;
     articles?: string;
+    /** Words that follow an article in a speech tag, and are nobody's role. Where given, any other word there is one. */
+    notRoles?: RegExp;
     /** Words that may come between a verb or a comma and the name: "said poor Tom", "yes, my dear Tom". */
     modifiers: string;
     prepositions: string;

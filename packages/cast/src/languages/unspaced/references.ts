@@ -50,7 +50,8 @@ function markStandingNouns(paragraphs: Paragraph[], references: Reference[][]): 
         line.forEach(reference => reference.kind === 'noun' && pushTo(uses, paragraphs[index].text.slice(reference.start, reference.end), reference)),
     );
     for (const [noun, occurrences] of uses) {
-        if (occurrences.filter(({ role }) => role === 'subject').length >= FEWEST_ACTS) for (const reference of occurrences) reference.epithet = noun;
+        if (occurrences[0].epithet || occurrences.filter(({ role }) => role === 'subject').length < FEWEST_ACTS) continue;
+        for (const reference of occurrences) Object.assign(reference, { epithet: noun, vague: !reference.lean || noun.length === 1 });
     }
 }
 
