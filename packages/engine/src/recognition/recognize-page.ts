@@ -1,4 +1,4 @@
-import { Fault, type LanguageCode, LANGUAGES, type Script } from '@facing/contract';
+import { Fault, type LanguageCode } from '@facing/contract';
 
 import type { TextBlock } from '../page';
 import type { Picture } from '../ports';
@@ -6,16 +6,14 @@ import type { Job } from './job';
 import { splitPrice, unstackDishes, withoutPriceColumns } from './layout/menus';
 import { layOutPage } from './layout/page';
 import { joinRows, splitBridge, withoutIcon } from './layout/rows';
-import { sightLines } from './lines/cores';
+import { findLines } from './lines/find-lines';
 import { separateFurigana } from './lines/furigana';
 import type { TextLine } from './lines/read-line';
-import { LEGIBLE, type ReaderChoice, readPage } from './lines/read-page';
+import { LEGIBLE, type ReaderChoice } from './lines/read-page';
 import { isInUnknownScript } from './lines/unknown-script';
 import type { Detector } from './models/detector';
 import { KANA } from './text/characters';
 import { polishJapanese } from './text/japanese';
-
-const SQUARE_SCRIPTS: Script[] = ['japanese', 'chinese', 'korean'];
 
 function looksJapanese(lines: TextLine[]): boolean {
     const chars = lines.flatMap(line => [...line.text]);
@@ -29,9 +27,9 @@ export async function recognizePage(
     language: LanguageCode | null,
     job: Job,
 ): Promise<TextBlock[]> {
-    const sightings = await sightLines(picture, detector, language, job);
-    if (sightings.length === 0) return [];
-    const { lines: found, reader } = await readPage(picture, sightings, choices, language !== null && SQUARE_SCRIPTS.includes(LANGUAGES[language].script), job);
+    const page = await findLines(picture, detector, choices, language, job);
+    if (!page) return [];
+    const { lines: found, reader } = page;
     const isJapanese = language ? language === 'ja' : looksJapanese(found);
     const lines = isJapanese ? await separateFurigana(picture, reader, found, job) : found;
     if (language === null && isInUnknownScript(lines)) throw new Fault('LANGUAGE_UNKNOWN', 'The picture has text that no installed language pack reads.');

@@ -12,15 +12,27 @@ const MAX_COST = 0.3;
 /** A page is read row by row, so a border down it must be this much clearer than one across. */
 const ROWS_FIRST = 0.1;
 
+/** A picture of about this shape holds two pages, if a border runs down it this near to its middle. */
+const SPREAD = { aspect: { least: 1.2, most: 1.7 }, offCentre: 0.07 };
+
 /** Top left, top right, bottom right, bottom left. */
 type Quad = [Point, Point, Point, Point];
 
 const sideOf = ({ from, to }: Segment, { x, y }: Point): number => (to.x - from.x) * (y - from.y) - (to.y - from.y) * (x - from.x);
 
-function cutPanels<Item extends { box: Box }>(view: Pixels, [topLeft, topRight, bottomRight, bottomLeft]: Quad, items: Item[], rightToLeft: boolean): Item[][] {
+const isSpread = ({ width, height }: Pixels): boolean => width > SPREAD.aspect.least * height && width < SPREAD.aspect.most * height;
+
+function cutPanels<Item extends { box: Box }>(
+    view: Pixels,
+    [topLeft, topRight, bottomRight, bottomLeft]: Quad,
+    items: Item[],
+    rightToLeft: boolean,
+    mayFold = false,
+): Item[][] {
     if (items.length < 2) return [items];
-    const isWanted = (border: Segment): boolean => new Set(items.map(item => sideOf(border, centreOf(item.box)) < 0)).size === 2;
-    const search = (across: boolean, maxCost: number, from: Point, to: Point): Border | null =>
+    const parts = (border: Segment): boolean => new Set(items.map(item => sideOf(border, centreOf(item.box)) < 0)).size === 2;
+    const isFold = (border: Segment): boolean => parts(border) && [border.from, border.to].every(({ x }) => Math.abs(x / view.width - 0.5) < SPREAD.offCentre);
+    const search = (across: boolean, maxCost: number, from: Point, to: Point, isWanted = parts): Border | null =>
         findBorder(view, {
             across,
             maxCost,
@@ -30,8 +42,9 @@ function cutPanels<Item extends { box: Box }>(view: Pixels, [topLeft, topRight, 
                 { from, to: bottomRight },
             ],
         });
-    const across = search(true, MAX_COST, topRight, bottomLeft);
-    const down = across && across.cost <= ROWS_FIRST ? null : search(false, across ? across.cost - ROWS_FIRST : MAX_COST, bottomLeft, topRight);
+    const fold = mayFold ? search(false, MAX_COST, bottomLeft, topRight, isFold) : null;
+    const across = fold ? null : search(true, MAX_COST, topRight, bottomLeft);
+    const down = fold ?? (across && across.cost <= ROWS_FIRST ? null : search(false, across ? across.cost - ROWS_FIRST : MAX_COST, bottomLeft, topRight));
     const cut = down ?? across;
     if (!cut) return [items];
     const part = (quad: Quad, isLeftOfCut: boolean): Item[][] =>
@@ -59,5 +72,5 @@ export async function groupByPanel<Item extends { box: Box }>(picture: Picture, 
         { x: width, y: height },
         { x: 0, y: height },
     ];
-    return cutPanels(view, page, inView, rightToLeft).map(panel => panel.map(({ item }) => item));
+    return cutPanels(view, page, inView, rightToLeft, rightToLeft && isSpread(view)).map(panel => panel.map(({ item }) => item));
 }

@@ -1,5 +1,3 @@
-import type { LanguageCode } from '@facing/contract';
-
 import { regionOfBox } from '../../imaging';
 import type { Size } from '../../page';
 import type { Picture, Region } from '../../ports';
@@ -9,8 +7,10 @@ import { quantile } from '../numbers';
 import { followBend, type Sighting } from './bend';
 import { blobArea, enclose, findBlobs } from './blobs';
 
-/** The pixels of a first look at one page. Japanese lettering is larger than that of alphabets, and needs fewer. */
-const FIRST_PIXELS = { japanese: 340_000, other: 1_150_000 };
+/** The pixels of a full look at one page. */
+const PAGE_PIXELS = 1_150_000;
+/** A manga page at a glance. Its lettering is larger than that of alphabets, and keeps its size in a strip or a spread. */
+const GLANCE = { width: 490, height: 692 };
 /** A longer picture is a strip of several pages. */
 const MAX_PAGE_ASPECT = 2.4;
 const FIRST_MAX_SCALE = 1.25;
@@ -87,17 +87,18 @@ async function sight(picture: Picture, scale: number, detector: Detector, job: J
 export const lengthOf = (region: Region): number => Math.max(region.width, region.height);
 export const thicknessOf = (region: Region): number => Math.min(region.width, region.height);
 
-/** Looks at the picture small, which is quick, and again closer if its print turns out fine. The regions are turned by 45 degrees at most. */
-export async function sightLines(picture: Picture, detector: Detector, language: LanguageCode | null, job: Job): Promise<Sighting[]> {
+/** Looks at the picture, and again closer if its print turns out fine. The regions are turned by 45 degrees at most. */
+export async function sightLines(picture: Picture, detector: Detector, look: 'glance' | 'full', job: Job): Promise<Sighting[]> {
     const shortSide = Math.min(picture.width, picture.height);
     const closest = Math.min(MAX_SCALE, MAX_CLOSE_SHORT_SIDE / shortSide, Math.sqrt(MAX_MAP_PIXELS / (picture.width * picture.height)));
     const pagePixels = Math.min(picture.width * picture.height, MAX_PAGE_ASPECT * shortSide ** 2);
-    const scale = Math.min(FIRST_MAX_SCALE, Math.sqrt(FIRST_PIXELS[language === 'ja' ? 'japanese' : 'other'] / pagePixels), closest);
+    const full = Math.min(FIRST_MAX_SCALE, Math.sqrt(PAGE_PIXELS / pagePixels), closest);
+    const scale = look === 'full' ? full : Math.min(full, Math.max(GLANCE.width / picture.width, GLANCE.height / picture.height));
     let found = await sight(picture, scale, detector, job);
     const finest = quantile(found, 0.25, region => thicknessOf(region) * (region.height > region.width ? 1.2 : 1), lengthOf) * scale;
     if (finest < TOO_THIN) {
         // Where nothing was found, the print may be too fine to see at all.
-        const closer = Math.min(closest, finest > 0 ? (scale * COMFORTABLE) / finest : Math.min(1, Math.sqrt(FIRST_PIXELS.other / pagePixels)));
+        const closer = Math.min(closest, finest > 0 ? (scale * COMFORTABLE) / finest : Math.min(1, full));
         if (closer > scale * 1.2) found = await sight(picture, closer, detector, job);
     }
     return found;

@@ -27,6 +27,11 @@ const CLEAR_LEAD = 0.04;
 /** Opens a recognizer; they are tried in order, and only while none reads well. */
 export type ReaderChoice = () => Promise<Reader>;
 
+export interface PageLines {
+    lines: TextLine[];
+    reader: Reader;
+}
+
 interface Attempt {
     reader: Reader;
     /** 180 for a page that is upside down. */
@@ -37,14 +42,14 @@ interface Attempt {
 
 const weightOf = (line: TextLine): number => slenderness(line.region);
 
-/** Every line of the page, legible or not. */
+/** Every line of the page, legible or not. `hasSquareScript` is null for an unknown language. */
 export async function readPage(
     picture: Picture,
     sightings: Sighting[],
     choices: ReaderChoice[],
-    hasSquareScript: boolean,
+    hasSquareScript: boolean | null,
     job: Job,
-): Promise<{ lines: TextLine[]; reader: Reader }> {
+): Promise<PageLines> {
     // Longest first, so that the threads finish together.
     const seen = directLines(sightings).sort((a, b) => slenderness(b) - slenderness(a));
 
@@ -53,8 +58,14 @@ export async function readPage(
         const others = seen.filter(other => other !== region && mayBeNear(region, other, 6 * region.height)).map(other => boxInFrame(other, turned.angle));
         const bend = turn === 0 ? region.bend : region.bend?.map(({ x, y }) => ({ x: -x, y: -y })).reverse();
         const view = bend ? straightened(picture, bend) : picture;
-        const quick = QUICK[!hasSquareScript ? 'alphabetic' : turned.angle > 45 ? 'column' : 'squareRow'];
-        return { ...(await readLine(view, reader, await measureInk(view, turned, others), turned, shape ?? quick)), bend };
+        const lettering = await measureInk(view, turned, others);
+        const readAs = async (strip: StripShape): Promise<TextLine> => ({ ...(await readLine(view, reader, lettering, turned, strip)), bend });
+        if (shape) return readAs(shape);
+        if (turned.angle <= 45 || hasSquareScript === false) return readAs(hasSquareScript ? QUICK.squareRow : QUICK.alphabetic);
+        const column = await readAs(QUICK.column);
+        // It may be a line of an alphabet on a page that lies sideways.
+        const isSettled = hasSquareScript || slenderness(region) < 3 || (column.vertical && column.legibility >= LEGIBLE);
+        return isSettled ? column : readAs(QUICK.alphabetic);
     }
 
     async function attempt(reader: Reader, turn: number): Promise<Attempt> {

@@ -90,6 +90,29 @@ describe('manga', () => {
         expect(await textsOf(sheet.canvas, 'ja')).toEqual(speeches.map(([text]) => text));
     });
 
+    it('reads the right page of a spread before the left, though their rows line up', async () => {
+        const sheet = createSheet(1600, 1100);
+        const speeches = [
+            ['最初の台詞', 840, 40] as const,
+            ['二番目です', 840, 560] as const,
+            ['三番目です', 40, 40] as const,
+            ['最後になる', 40, 560] as const,
+        ];
+        for (const [text, x, y] of speeches) {
+            sheet.panel(x, y, 720, 490);
+            sheet.balloon([[x + 300, y + 240, 60, 110]]);
+            sheet.columns([text], x + 300, y + 175, 26);
+        }
+        expect(await textsOf(sheet.canvas, 'ja')).toEqual(speeches.map(([text]) => text));
+    });
+
+    it.each(['ja', null] as const)('parts close columns on a strip with little text, with the language %s', async language => {
+        const sheet = createSheet(850, 3700, 'black');
+        sheet.balloon([[200, 1500, 60, 95]]);
+        sheet.columns(['おかえり', 'どうしたの'], 213, 1440, 22, { font: SERIF, pitch: 1.15 });
+        expect(await textsOf(sheet.canvas, language)).toEqual(['おかえりどうしたの']);
+    });
+
     it('parts a joined balloon, and leaves the page number alone', async () => {
         const sheet = createSheet(800, 1100);
         sheet.panel(40, 40, 720, 960);
