@@ -74,6 +74,17 @@ describe('text', () => {
         ]);
     });
 
+    it('keeps a small vowel only where one can stand', () => {
+        expect(['寒ぃ', '行かなぃ', 'ぉ茶', 'いいなぁ', 'ねぇ', 'ふぇっ'].map(polishJapanese)).toEqual([
+            '寒い',
+            '行かない',
+            'お茶',
+            'いいなぁ',
+            'ねぇ',
+            'ふぇっ',
+        ]);
+    });
+
     it('reads doubled look-alikes as laughter, but not in a number or a word', () => {
         expect(['八八八!', 'え八へ', '不不っ', '一九八八年', '不不安'].map(polishJapanese)).toEqual(['ハハハ!', 'えへへ', 'ふふっ', '一九八八年', '不不安']);
     });

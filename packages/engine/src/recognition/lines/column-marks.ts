@@ -11,16 +11,23 @@ export interface Mark {
 
 const isCentredDot = (cell?: Cell): boolean => cell !== undefined && isDot(cell) && Math.abs(middleOf(cell)) < 0.2;
 
-function ellipsisAt(cells: Cell[]): Mark | null {
+function countDots(cells: Cell[]): number {
     let dots = 0;
     while (isCentredDot(cells[dots]) && (dots === 0 || gapBetween(cells[dots - 1], cells[dots]) < 0.45)) dots++;
+    return dots;
+}
+
+function ellipsisAt(cells: Cell[]): Mark | null {
+    const dots = countDots(cells);
     // One dot too many is the top of the next letter.
     return dots < 3 ? null : { text: '…'.repeat(Math.round(dots / 3)), cells: cells.slice(0, dots % 3 === 1 ? dots - 1 : dots) };
 }
 
 /** Exclamation and question marks are set upright, up to three side by side. They are judged by their own length, as they may stand alone. */
-function exclamationAt([bars, dots]: Cell[]): Mark | null {
-    if (!dots) return null;
+function exclamationAt([bars, ...below]: Cell[]): Mark | null {
+    const [dots] = below;
+    // A curved letter over the first dot of an ellipsis looks like a question mark.
+    if (!dots || [3, 6].includes(countDots(below))) return null;
     const length = dots.x + dots.w - bars.x;
     if (length < 0.55 || bars.w < 0.52 * length || bars.w > 0.8 * length || gapBetween(bars, dots) > 0.24 * length) return null;
     const isItsDot = (dot: Stroke): boolean => Math.max(dot.w, dot.h) < 0.32 * length && dot.w > 0.55 * dot.h && overlapY(dot, bars) > -0.1;

@@ -6,6 +6,14 @@ const JAPANESE_FORMS = pairsOf(
 );
 const SMALL_KANA = pairsOf('あぁ いぃ うぅ えぇ おぉ つっ やゃ ゆゅ よょ アァ イィ ウゥ エェ オォ ツッ ヤャ ユュ ヨョ');
 const FULL_KANA = new Map([...SMALL_KANA].map(([full, small]) => [small, full]));
+/** A small vowel draws out a kana of its own sound, or follows ふ. Elsewhere it is an ordinary one that measured small. */
+const BEFORE_SMALL_VOWEL = new Map([
+    ['ぁ', 'あぁかがさざただなはばぱまやゃらわふー'],
+    ['ぃ', 'いぃきぎしじちぢにひびぴみりふうー'],
+    ['ぅ', 'うぅくぐすずつづぬふぶぷむゆゅるー'],
+    ['ぇ', 'えぇけげせぜてでねへべぺめれふうちじー'],
+    ['ぉ', 'おぉこごそぞとどのほぼぽもよょろをふうー'],
+]);
 const KATAKANA_TWINS = pairsOf('へヘ べベ ぺペ りリ 口ロ 力カ 工エ 夕タ 二ニ 卜ト 八ハ');
 
 /** Laughter, which reads as a run of kanji. */
@@ -30,6 +38,7 @@ export function polishJapanese(text: string): string {
             const isAmidKatakana = IS_KATAKANA.test(after) && (IS_KATAKANA.test(before) || after === 'ー' || opensWord);
             if (isAmidKatakana && MISREAD_LONG_VOWEL.test(char) && IS_KATAKANA.test(before)) return 'ー';
             if (isAmidKatakana && (char !== 'へ' || opensWord)) return KATAKANA_TWINS.get(char) ?? char;
+            if (BEFORE_SMALL_VOWEL.get(char)?.includes(before || ' ') === false && !IS_KATAKANA.test(before)) return fullKanaOf(char);
             return JAPANESE_FORMS.get(char) ?? char;
         })
         .join('');
