@@ -4,6 +4,7 @@ import { type PlainText, turned, typesetToFill } from '@facing/engine/typesettin
 import type { ExportJob, FixedDocument } from '../../model';
 import { composePages, createFontShelf, type ExportTools, hiddenText, NOTE_INK, type Sheet } from '../sheets';
 import { type Artwork, embedPicture } from './artwork';
+import { addBookmarks, type SheetBookmark } from './bookmarks';
 import { createLettering, type Lettering } from './lettering';
 import { clip, colour, numbers } from './operators';
 import { openVectorPages } from './vector-pages';
@@ -66,8 +67,12 @@ export async function exportPdf(file: FixedDocument, job: ExportJob, { imaging, 
     if (language) pdf.setLanguage(language);
     const lettering = createLettering(pdf, createFontShelf(fonts));
     const vectorPage = await openVectorPages(pdf, file);
+    const titles = new Map(file.summary.chapters.map(({ firstPage, title }) => [firstPage, title]));
+    const bookmarks: SheetBookmark[] = [];
 
     for await (const page of composePages(file, job, file.original ? Infinity : TALLEST_SHEET)) {
+        const title = titles.get(page.index);
+        if (title) bookmarks.push({ title, sheet: pdf.getPageCount() });
         const vector = await vectorPage(page.index);
         const artwork = vector ? page.sheets.map(({ view }) => ({ ref: vector.ref, box: view })) : await embedPicture(pdf, file, page, imaging);
         for (const [at, sheet] of page.sheets.entries()) {
@@ -76,5 +81,6 @@ export async function exportPdf(file: FixedDocument, job: ExportJob, { imaging, 
             await addSheet(pdf, { sheet, artwork: artwork[at], scale, muted }, job, lettering);
         }
     }
+    addBookmarks(pdf, bookmarks);
     return pdf.save();
 }

@@ -10,7 +10,15 @@ const greeting = () => [blockAt(FRAME, 'Guten Morgen', 'Good morning'), blockAt(
 const isBlue = ([red, , blue]) => blue > red + 80;
 const pageSizes = path => [...run('pdfinfo', '-l', '99', path).matchAll(/size: +([\d.]+) x ([\d.]+)/g)].map(size => size.slice(1).map(Number).map(Math.round));
 
-/** One page with a red square in its lower left corner. qpdf writes the cross-reference table. */
+/** qpdf writes the cross-reference table. */
+function pdfOf(objects, ...options) {
+    const body = objects.map((object, at) => `${at + 1} 0 obj\n${object}\nendobj\n`).join('');
+    const rough = save(`%PDF-1.4\n${body}trailer\n<</Root 1 0 R/Size ${objects.length + 1}>>\n%%EOF`);
+    run('qpdf', '--no-warn', '--warning-exit-0', ...options, '--replace-input', rough);
+    return readFileSync(rough);
+}
+
+/** One page with a red square in its lower left corner. */
 function vectorPdf(entries = '', ...options) {
     const content = '1 0 0 rg 20 20 100 100 re f 0 g BT /F 18 Tf 150 300 Td (Guten Morgen) Tj ET';
     const objects = [
@@ -19,9 +27,7 @@ function vectorPdf(entries = '', ...options) {
         `<</Type/Page/Parent 2 0 R/MediaBox[0 0 400 600]${entries}/Contents 4 0 R/Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>>>`,
         `<</Length ${content.length}>>\nstream\n${content}\nendstream`,
     ];
-    const rough = save(`%PDF-1.4\n${objects.map((body, at) => `${at + 1} 0 obj\n${body}\nendobj\n`).join('')}trailer\n<</Root 1 0 R/Size 5>>\n%%EOF`);
-    run('qpdf', '--no-warn', '--warning-exit-0', ...options, '--replace-input', rough);
-    return readFileSync(rough);
+    return pdfOf(objects, ...options);
 }
 
 describe('a PDF of pictures', () => {
@@ -112,6 +118,23 @@ describe('a PDF of a PDF', () => {
         const corners = page => [0.15, 0.85].flatMap(across => [0.15, 0.85].map(down => page.at(across, down)));
         expect(corners(before)).toContainEqual([255, 0, 0]);
         expect(corners(after)).toEqual(corners(before));
+    });
+
+    it('keeps the chapters as bookmarks', async () => {
+        const objects = [
+            '<</Type/Catalog/Pages 2 0 R/Outlines 6 0 R>>',
+            '<</Type/Pages/Kids[3 0 R 4 0 R 5 0 R]/Count 3>>',
+            ...Array(3).fill('<</Type/Page/Parent 2 0 R/MediaBox[0 0 400 600]>>'),
+            '<</Type/Outlines/First 7 0 R/Last 8 0 R/Count 2>>',
+            '<</Title(Einleitung \\(1\\))/Parent 6 0 R/Next 8 0 R/Dest[4 0 R/Fit]>>',
+            '<</Title<FEFF7D508AD6>/Parent 6 0 R/Prev 7 0 R/Dest[5 0 R/Fit]>>',
+        ];
+        const path = await exported([pdfOf(objects)], () => []);
+        run('qpdf', '--check', path);
+        expect(JSON.parse(run('qpdf', '--json', '--json-key=outlines', path)).outlines).toMatchObject([
+            { title: 'Einleitung (1)', destpageposfrom1: 2 },
+            { title: '結論', destpageposfrom1: 3 },
+        ]);
     });
 
     it('opens a protected original with its password', async () => {
