@@ -1,7 +1,6 @@
 import { Fault } from '@facing/contract';
 import { MAX_PICTURE_PIXELS, measurePicture } from '@facing/engine/imaging';
 import type { Imaging, Picture, Pixels } from '@facing/engine/ports';
-import { createCanvas, loadImage } from '@napi-rs/canvas';
 import sharp from 'sharp';
 
 import { convertHeic } from './heic';
@@ -33,6 +32,7 @@ async function decodeWithSharp(bytes: Uint8Array): Promise<Pixels> {
 
 /** sharp has no BMP decoder. */
 async function decodeBmp(bytes: Uint8Array): Promise<Pixels> {
+    const { createCanvas, loadImage } = await import('@napi-rs/canvas');
     const image = await loadImage(bytes);
     const context = createCanvas(image.width, image.height).getContext('2d', { alpha: false });
     context.drawImage(image, 0, 0);
