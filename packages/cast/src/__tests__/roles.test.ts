@@ -54,6 +54,7 @@ describe('somebody known by a role', () => {
             .map((line, at) => (at % 2 ? `— ${line}, — нехотя и хмуро ответил лодочник.` : `— ${line}? — спросила Нина.`))
             .join('\n');
         expect((await castOf('ru', russian)).genders).toEqual({ Нина: 'female', лодочник: 'male' });
+        expect((await castOf('ru', russian.replaceAll('ответил лодочник', 'ответила врач'))).genders.врач).toBe('female');
         const japanese = '「渡れるかね」と旅人は言った。\n「無理です」と美咲は答えた。\n「明日はどうだ」と旅人は尋ねた。\n「では待とう」と旅人は言った。';
         expect(await rolesIn('ja', japanese)).toEqual(['旅人']);
     });

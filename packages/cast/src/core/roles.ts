@@ -48,7 +48,7 @@ export function castRoles({ passages, tags, turns, speakers }: Dialogue, stage: 
         const role = first.name?.role ?? first.epithet;
         const keepsSpeaking = lines.get(actor)! >= FEWEST.lines && cues.get(actor)! >= FEWEST.cues;
         if (role && !actor.character && keepsSpeaking && !first.vague && !unwanted.has(role)) {
-            const name: PersonName = { text: role, role, lean: (first.lean ?? 0) * GENDER.enough, personhood: PERSON.enough };
+            const name: PersonName = { text: role, role, lean: 0, personhood: PERSON.enough };
             actor.character = { names: [name], mentions: [], epithets: new Set(), personhood: PERSON.enough, evidence: { male: 0, female: 0 } };
             added.push(actor.character);
         }
@@ -59,6 +59,7 @@ export function castRoles({ passages, tags, turns, speakers }: Dialogue, stage: 
         for (const mention of mentions.filter(({ reference }) => !counted.has(reference))) {
             mention.reference.name = name;
             character.mentions.push(mention);
+            addEvidence(character, (mention.reference.lean ?? 0) * GENDER.likely);
             addEvidence(character, mention.pronoun);
         }
     }

@@ -76,9 +76,10 @@ function agreementOf(lower: string): Lean {
     return leanOf(parse(lower).filter(({ tag, score }) => tag.VERB && tag.past && score >= PLAUSIBLE));
 }
 
+/** Women hold masculine trades too (сказала врач), so only a feminine noun shows a gender. */
 function personNounOf(lower: string): Lean | undefined {
     const [best] = parse(lower);
-    return best?.tag.NOUN && best.tag.anim && best.tag.nomn ? leanOf([best]) : undefined;
+    return best?.tag.NOUN && best.tag.anim && best.tag.nomn ? Math.min(0, leanOf([best])) : undefined;
 }
 
 function variantsOf(given: string): string[] {

@@ -1,4 +1,4 @@
-import { addTo } from '../../core/collections';
+import { addTo, memoize } from '../../core/collections';
 import { PERSON } from '../../core/evidence';
 import { givenNamesOf } from '../given-names';
 import type { Decliner } from './declension';
@@ -18,8 +18,7 @@ function readAlone(text: string, grammar: Grammar, decline?: Decliner): Alone {
 }
 
 /** Whether a run's first word belongs to another phrase than the given name after it: "in Paris Ann slept", "отдал Зотову Глеб". */
-function opensWithStranger({ first, core }: Run, words: Word[], grammar: Grammar, decline?: Decliner): boolean {
-    const [head, next] = core.slice(0, 2).map(({ text }) => readAlone(text, grammar, decline));
+function opensWithStranger({ first }: Run, [head, next]: Alone[], words: Word[], grammar: Grammar): boolean {
     if (next?.part !== 'given') return false;
     if (head.personhood < PERSON.hint && !head.common) return grammar.placePrepositions.has(words[first - 1]?.lower);
     return head.part === 'family' ? head.declined !== next.declined : head.part === 'given' && next.declined && head.lean * next.lean < 0;
@@ -42,13 +41,16 @@ function disagree(head: Alone, next: Alone): boolean {
     const isMan = ({ base, lean }: Alone): boolean => lean > 0 && /[^аеиоуыэюя]$/.test(base);
     if (next.part === 'middle') return false;
     if (head.part === 'family' && next.part === 'family') return true;
-    if (head.declined !== next.declined) return next.declined ? isMan(head) || head.part === 'middle' : isMan(next);
+    // After a woman's patronymic, Зотова is her surname and no case of Зотов.
+    const leavesWomansName = head.part === 'middle' && !GENITIVE.test(next.text);
+    if (head.declined !== next.declined) return next.declined ? isMan(head) || leavesWomansName : isMan(next);
     return head.declined && isMan(head) && isMan(next) && GENITIVE.test(head.text) !== GENITIVE.test(next.text);
 }
 
 /** Gives a function that parts words which only happen to stand side by side. `runs` are the chapter's, and `known` the glossary's names. */
 export function createParter(runs: Run[], known: string[][], grammar: Grammar, decline?: Decliner): (run: Run, words: Word[]) => Run[] {
-    const keyOf = (name: string[]): string => name.map(word => readAlone(word, grammar, decline).base).join(' ');
+    const read = memoize((text: string) => readAlone(text, grammar, decline));
+    const keyOf = (name: string[]): string => name.map(word => read(word).base).join(' ');
     const uses = new Map(known.map(name => [keyOf(name), Infinity]));
     for (const { core } of runs) addTo(uses, keyOf(core.map(word => word.text)));
 
@@ -56,7 +58,7 @@ export function createParter(runs: Run[], known: string[][], grammar: Grammar, d
     function meetByChance({ first, titles, core }: Run, words: Word[]): boolean {
         const texts = core.map(word => word.text);
         if (core.length !== 2 || uses.get(keyOf(texts))! > 1 || !uses.has(keyOf(texts.slice(1)))) return false;
-        const [head, next] = texts.map(text => readAlone(text, grammar, decline));
+        const [head, next] = texts.map(read);
         if (titles.length || !uses.has(head.base)) return false;
         if (!head.part && followsArticle(words, first, grammar)) return true;
         // Where names decline, nobody has two given names.
@@ -66,11 +68,11 @@ export function createParter(runs: Run[], known: string[][], grammar: Grammar, d
     return (run, words) => {
         if (decline && ownsRelative(run, grammar, decline)) return [{ ...run, first: run.first + run.titles.length, titles: [] }];
         if (run.core.length < 2 || grammar.table.titlesTrail) return [run];
-        const alone = decline ? run.core.map(({ text }) => readAlone(text, grammar, decline)) : [];
+        const alone = run.core.map(({ text }) => read(text));
         const cut =
-            opensWithStranger(run, words, grammar, decline) || meetByChance(run, words)
+            opensWithStranger(run, alone, words, grammar) || meetByChance(run, words)
                 ? 1
-                : alone.findIndex((word, at) => at > 0 && disagree(alone[at - 1], word));
+                : alone.findIndex((word, at) => decline && at > 0 && disagree(alone[at - 1], word));
         if (cut < 0) return [run];
         const first = run.first + run.titles.length + cut;
         return [

@@ -130,9 +130,10 @@ function speakerNounAt(words: Word[], at: number, grammar: Grammar): Lean | unde
 }
 
 /** The unlisted nouns that stand for one person throughout a chapter: the glossary's, and those that keep saying who speaks. */
-function standingNouns(paragraphs: Word[][], known: string[], grammar: Grammar): Chapter['standing'] {
+async function standingNouns(paragraphs: Word[][], known: string[], grammar: Grammar, pace: Pace): Promise<Chapter['standing']> {
     const uses = new Map<string, Lean[]>();
     for (const words of paragraphs) {
+        await pace.rest();
         words.forEach((word, at) => {
             const lean = speakerNounAt(words, at, grammar);
             if (lean !== undefined) pushTo(uses, word.lower, lean);
@@ -215,7 +216,7 @@ export async function findReferences(paragraphs: Paragraph[], known: string[], g
         titledSurnames: new Set(titled.map(({ family }) => family)),
         mensSurnames: new Set(titled.flatMap(({ title, family }) => (title === 'mr' ? [family] : []))),
         established: new Set([...usage.named.keys(), ...runs.flat().flatMap(({ core }) => core.flatMap(word => (word.spoken ? [] : [word.text])))]),
-        standing: standingNouns(words, known, grammar),
+        standing: await standingNouns(words, known, grammar, pace),
         decline,
     };
     return pace.map(words, (line, index) =>
