@@ -13,3 +13,6 @@ jest.mock('react-native-blob-util', () => require('./blob-util'));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// Each cached query holds a timer, which would keep the worker alive.
+afterAll(() => require('@/shared/api/query-client').queryClient.clear());

@@ -7,7 +7,7 @@ import { describeFault } from '@/shared/i18n';
 import { useTypefaces } from '@/shared/theme';
 import { EmptyView } from '@/shared/ui';
 
-import { startApp } from './start-app';
+import { followClock, startApp } from './start-app';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -19,6 +19,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
     useEffect(() => {
         if (!waiting) SplashScreen.hide();
     }, [waiting]);
+    useEffect(() => (startup.isSuccess ? followClock() : undefined), [startup.isSuccess]);
 
     if (waiting) return null;
     if (startup.error)

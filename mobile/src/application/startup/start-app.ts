@@ -22,6 +22,14 @@ export async function startApp(): Promise<void> {
 
     usePreferences.subscribe((now, before) => now.interfaceLanguage !== before.interfaceLanguage && speak(now.interfaceLanguage));
     tick();
-    setInterval(tick, TICK_MS);
-    AppState.addEventListener('change', tick);
+}
+
+/** Keeps the screens in step with the clock. Gives a function that ends this. */
+export function followClock(): () => void {
+    const timer = setInterval(tick, TICK_MS);
+    const listener = AppState.addEventListener('change', tick);
+    return () => {
+        clearInterval(timer);
+        listener.remove();
+    };
 }
