@@ -14,8 +14,8 @@ import { type BarInsets, useReadingMode } from '@/widgets/reader-chrome';
 import type { Destination } from '../model/place';
 import { Passage } from './Passage';
 
-/** Keeps the chapter's end clear of the buttons and notices above the bottom bar. */
-const STATUS_ROOM = 96;
+/** Keeps the chapter's end clear of the buttons and notices above the bottom bar, the tallest of which has two rows of actions. */
+const STATUS_ROOM = 240;
 /** A passage with less than this showing under the top bar has been read. */
 const SLIVER = 12;
 
