@@ -4,6 +4,7 @@ import { drawMangaPage } from '../fixtures/manga-page';
 import { CHAPTERS, epubFile } from '../fixtures/novel';
 import { button, pill } from '../fixtures/reading';
 import { expect, importFiles, seedStore, test } from '../support';
+import { enlargeText } from '../support/large-text';
 
 /** Controls in view that are smaller than a thumb, or that run off the screen's side. */
 function awkwardControls(): string[] {
@@ -18,11 +19,34 @@ function awkwardControls(): string[] {
     });
 }
 
-for (const colorScheme of ['dark', 'light'] as const) {
-    test.describe(`in the ${colorScheme} theme at 360 px`, () => {
+/** Labels of buttons, pills and tabs that are cut off, and words that are broken in two. */
+function crampedTexts(): string[] {
+    const cramped: string[] = [];
+    const texts = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+    for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+        const holder = text.parentElement;
+        if (!holder.checkVisibility() || holder.closest('svg, [aria-hidden=true]')) continue;
+        const isLabel = holder.closest('[aria-label]')?.ariaLabel === text.textContent;
+        if (isLabel && (holder.scrollWidth > holder.clientWidth + 1 || holder.getBoundingClientRect().width === 0)) cramped.push(text.textContent);
+        for (const word of text.textContent.matchAll(/[a-z]+/gi)) {
+            const range = new Range();
+            range.setStart(text, word.index);
+            range.setEnd(text, word.index + word[0].length);
+            if (new Set([...range.getClientRects()].map(line => Math.round(line.top))).size > 1) cramped.push(word[0]);
+        }
+    }
+    return cramped;
+}
+
+for (const [colorScheme, textScale] of [
+    ['dark', 1],
+    ['light', 1],
+    ['dark', 2],
+] as const) {
+    test.describe(`in the ${colorScheme} theme at 360 px, with text at ${100 * textScale}%`, () => {
         test.use({ colorScheme, viewport: { width: 360, height: 740 } });
 
-        test('axe finds nothing serious on any screen, and every control fits a thumb', async ({ page, backend: _backend }, info) => {
+        test('axe finds nothing serious on any screen, every control fits a thumb, and no label is cut', async ({ page, backend: _backend }, info) => {
             test.slow();
             const audit = async (screen: string) => {
                 // Colours are judged once the fades have ended.
@@ -37,6 +61,7 @@ for (const colorScheme of ['dark', 'light'] as const) {
                     )
                     .toEqual([]);
                 expect.soft(await page.evaluate(awkwardControls), screen).toEqual([]);
+                expect.soft(await page.evaluate(crampedTexts), screen).toEqual([]);
             };
             const auditSheet = async (opener: string | RegExp, screen: string) => {
                 await button(page, opener).click();
@@ -45,6 +70,7 @@ for (const colorScheme of ['dark', 'light'] as const) {
             };
             const picture = await drawMangaPage(page);
             await seedStore(page, 'preferences', { defaultEngine: 'online', targetLang: 'es' });
+            if (textScale > 1) await enlargeText(page, textScale);
             await page.goto('/');
             await page.getByText('Your pass is on').waitFor();
             await audit('onboarding');
