@@ -215,6 +215,15 @@ describe('a piece that keeps failing', () => {
         expect(answers).toEqual([Object.values(ANSWERS).join(' ')]);
     });
 
+    it('is cut at a dash without spaces', async () => {
+        const ANSWERS: Record<string, string> = {
+            'Ann carried the old lamp—': 'Ann llevó la vieja lámpara:',
+            'the only one in the house.': 'la única de la casa.',
+        };
+        const { answers } = await translate({ ...request, texts: [Object.keys(ANSWERS).join('')] }, ({ text }) => ANSWERS[text] ?? text);
+        expect(answers).toEqual([Object.values(ANSWERS).join(' ')]);
+    });
+
     it('is held to its names on the last try, whatever spoiled the others', async () => {
         const { answers } = await translate({ ...request, texts: ['Ann carried the old lamp to the cellar.'] }, ({ grammar }, turn) =>
             turn < 2 ? '' : `${grammar?.includes('"Ann"') ? 'Ann' : 'Ella'} llevó la vieja lámpara al sótano.`,

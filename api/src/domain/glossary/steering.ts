@@ -89,10 +89,10 @@ export function steer({ piece, scene, preceding }: Job, { pair, findForms, findS
 
     function hints(attempt: number): Hints {
         if (attempt > 0 || preceding === null) {
-            // With no halves to fall back on, the last try must not fail for want of a name.
-            if (attempt === ATTEMPTS - 1 && mentions.length > 0 && !halve(piece, mentions)) grammar ??= requireNames();
             // Background in English can draw a model into English, so a piece that keeps failing goes without. The checks stay.
             const context = grammar || attempt <= (preceding === null ? 0 : 1) ? cast : '';
+            // With no halves to fall back on, the last try must not fail for want of a name.
+            if (attempt === ATTEMPTS - 1 && mentions.length > 0 && !halve(piece, mentions)) grammar ??= requireNames();
             return { text, context, grammar: grammar ?? scriptGrammar(pair), review: raw => review(raw, context, false) };
         }
         // A case ending tells who does what, so the first try keeps it and gives the name as a term.

@@ -51,7 +51,7 @@ export function replaceMatches<Match extends Stretch>(marked: string, matches: M
 const [SENTENCE_END, SPEECH_END, CLAUSE_END] = [
     /(?:[。！？]+|(?<!(?:^|\P{L})\p{Lu}\p{Ll}{0,2})[.!?…]+(?=["”»']?\s))["”»」』']?\s*/gu,
     /,["”»]\s+|["”»],\s+/g,
-    /[;:,]["”»']?\s+|[、，；]|\s[—–]\s/g,
+    /[;:,]["”»']?\s+|[、，；]|\s[—–]\s|(?<=\p{L})(?:—|--)(?=\p{L})/gu,
 ];
 const SHORTEST_LETTERS = 3;
 
