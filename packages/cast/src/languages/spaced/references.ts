@@ -161,7 +161,8 @@ function wordReference(words: Word[], at: number, clauseTaken: boolean, { gramma
     const role = listed && listed.lemma !== word.lower ? 'other' : roleOf(words, at, at, clauseTaken, grammar);
     if (word.spoken && role !== 'address') return undefined;
     const epithet = !listed || listed.kind === 'rank' ? (listed?.lemma ?? word.lower) : undefined;
-    return { ...span, kind: 'noun', role, lean: Math.trunc(lean), epithet, title: LIKELY_TITLE.get(word.lower), leads: HEROES.has(word.lower) };
+    const verb = role === 'subject' ? agreementAround(words, at, at, clauseTaken, grammar) : 0;
+    return { ...span, kind: 'noun', role, lean: Math.trunc(lean) || verb, epithet, title: LIKELY_TITLE.get(word.lower), leads: HEROES.has(word.lower) };
 }
 
 /** In a language that drops subjects, the verb of a speech tag still shows a gender. */
