@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import { zipOf } from '@facing/documents/fixtures';
 import { createNodeDocumentHost } from '@facing/node-host/documents';
 import { createNodeImaging } from '@facing/node-host/imaging';
 import { testModelsFolder } from '@facing/node-host/test-models';
@@ -62,6 +63,17 @@ describe('the translate command', () => {
             expect.stringMatching(/absent\.pdf: .*no such file/),
         ]);
         expect(status).toBe(1);
+    });
+
+    it('keeps pictures and pages in their order, though it reads them side by side', async () => {
+        const lines = ['Der Zug nach Hamburg fährt heute eine Stunde später ab.', 'Bitte warten.', 'Der Eingang ist hinten im Hof.'];
+        const host = createNodeDocumentHost(createNodeImaging({ threads: 1 }));
+        const pictures = await Promise.all(lines.map(line => samplePicture(line, 'de', host)));
+        const names = pictures.map((_, index) => `${index}.png`);
+        await Promise.all(names.map((name, index) => writeFile(at(name), pictures[index])));
+        await writeFile(at('all.cbz'), await zipOf(Object.fromEntries(names.map((name, index) => [name, pictures[index]]))));
+        const { results } = await translate(...['0.png', 'all.cbz', '1.png', '2.png'].map(at), '--from', 'de', '--stage', 'recognize');
+        expect(results.map(({ pages }) => pages.map(page => page.blocks[0].sourceText))).toEqual([[lines[0]], lines, [lines[1]], [lines[2]]]);
     });
 
     it('finds names and speakers', async () => {

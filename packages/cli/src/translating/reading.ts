@@ -25,7 +25,9 @@ export interface Reading {
     /** Those read so far. */
     pages: Page[];
     names?: GlossaryRow[];
+    /** Reads it once, however often it is asked for. */
     page(index: number): Promise<Page>;
+    close(): Promise<void>;
 }
 
 export function markedText({ sourceText, spans = [] }: Passage): string {
@@ -38,7 +40,8 @@ export function setTranslation(passage: Passage, answer: string | null): void {
     Object.assign(passage, { translatedText: text, translatedSpans: spans });
 }
 
-async function detect(reading: Reading, { engine }: Workbench, isNeeded: boolean): Promise<LanguageCode | null> {
+/** Reads as much of the file as it takes to know its language. */
+export async function detectLanguage(reading: Reading, { engine }: Workbench, isNeeded: boolean): Promise<LanguageCode | null> {
     let sample = '';
     for (let index = 0; index < reading.opened.summary.pageCount && sample.length < DETECTION_CHARS; index++) {
         for (const { sourceText } of (await reading.page(index)).blocks) if (hasLetters(sourceText)) sample += `${sourceText}\n`;
@@ -52,27 +55,24 @@ async function detect(reading: Reading, { engine }: Workbench, isNeeded: boolean
     }
 }
 
-/** Opens the file, and reads as much of it as it takes to know its language. */
-export async function startReading(file: string, { from, password, stage }: TranslateSettings, workbench: Workbench): Promise<Reading> {
+export async function startReading(file: string, { from, password }: TranslateSettings, { turns, host, recognize }: Workbench): Promise<Reading> {
     const entry = await stat(file).catch(() => null);
     if (!entry?.isFile()) throw new Fault('FILE_UNSUPPORTED', entry ? 'It is not a file.' : 'There is no such file.');
-    const opened = await workbench.inTurn(async () => openDocument({ sources: [await fileSource(file)], password }, workbench.host));
+    const opened = await turns.together(async () => openDocument({ sources: [await fileSource(file)], password }, host));
+    const reads: Promise<Page>[] = [];
+
+    async function read(index: number): Promise<Page> {
+        const content = await turns.together(() => readPage(opened, index, picture => recognize(picture, reading.language)));
+        return (reading.pages[index] = { ...content, blocks: content.blocks.map(block => ({ ...block, translatedText: null })) });
+    }
+
     const reading: Reading = {
         file,
         opened,
         language: from ?? null,
         pages: [],
-        async page(index) {
-            if (index < reading.pages.length) return reading.pages[index];
-            const content = await workbench.inTurn(() => readPage(opened, index, picture => workbench.recognize(picture, reading.language)));
-            return (reading.pages[index] = { ...content, blocks: content.blocks.map(block => ({ ...block, translatedText: null })) });
-        },
+        page: index => (reads[index] ??= read(index)),
+        close: () => Promise.allSettled(reads).then(() => opened.close()),
     };
-    try {
-        reading.language ??= await detect(reading, workbench, stage !== 'recognize');
-        return reading;
-    } catch (error) {
-        await opened.close();
-        throw error;
-    }
+    return reading;
 }

@@ -1,5 +1,6 @@
 import { Fault, isFault } from '@facing/contract';
 import { exportContents, exportFormats } from '@facing/documents/export';
+import { PICTURES_AT_ONCE } from '@facing/node-host/vision';
 
 import { showProgress } from '../progress';
 import { reasonOf } from '../run-command';
@@ -8,7 +9,7 @@ import { createLocalTranslation } from './local';
 import { runOnline } from './online';
 import type { TranslateSettings } from './options';
 import { asJson, asText, passagesOf, writeCopy } from './output';
-import { type Reading, startReading } from './reading';
+import { detectLanguage, type Reading, startReading } from './reading';
 import { openWorkbench } from './workbench';
 
 /** Single pages are read this far ahead. One ends for each that starts, which keeps each `ms` near what one page costs. */
@@ -34,17 +35,22 @@ export async function translateFiles(settings: TranslateSettings): Promise<boole
     const local = createLocalTranslation(workbench, settings.to);
     let connection: Promise<Connection> | undefined;
     const ends: (() => Promise<void>)[] = [];
+    const beingRead: Promise<unknown>[] = [];
     let succeeded = true;
 
     /** Reads every page. What is still being translated then is left in `underWay`. */
     async function work(reading: Reading, underWay: Promise<void>[]): Promise<void> {
+        checkExport(reading, settings);
+        reading.language ??= await detectLanguage(reading, workbench, stage !== 'recognize');
         const { language, opened, file } = reading;
+        const { pageCount } = opened.summary;
         const show = showProgress((done, total) => `${file}: page ${done} of ${total}`);
         const translatesHere = language && stage === 'translate' && engine === 'local';
-        checkExport(reading, settings);
         if (translatesHere) await workbench.loadTranslator();
-        for (let index = 0; index < opened.summary.pageCount; index++) {
+        for (let index = 0; index < pageCount; index++) {
             if (index > 0) await local.hasRoom();
+            // A page's failure is reported in its turn.
+            for (let next = index; next < Math.min(index + PICTURES_AT_ONCE, pageCount); next++) reading.page(next).catch(() => undefined);
             const page = await reading.page(index);
             if (!language) for (const block of page.blocks) block.translatedText = block.sourceText;
             if (translatesHere) {
@@ -53,7 +59,7 @@ export async function translateFiles(settings: TranslateSettings): Promise<boole
                 translation.catch(() => undefined);
                 underWay.push(translation);
             }
-            if (opened.summary.pageCount > 1 && stage !== 'names') show(index + 1, opened.summary.pageCount);
+            if (pageCount > 1 && stage !== 'names') show(index + 1, pageCount);
         }
         if (!language || stage === 'recognize' || engine === 'local') return;
         const { send } = await (connection ??= workbench.offTheClock(() => connect(settings)));
@@ -78,24 +84,24 @@ export async function translateFiles(settings: TranslateSettings): Promise<boole
         await local.hasRoom();
         const underWay: Promise<void>[] = [];
         const started = startReading(file, settings, workbench);
-        const worked = started.then(async reading => {
-            if (reading.opened.summary.pageCount > 1) await finishAllBut(0);
-            await work(reading, underWay);
-            return reading.pages.length === 1 && stage === 'translate' && engine === 'local';
-        });
-        const overlapsNext = await worked.catch(() => false);
+        const overlapsOthers = await started.then(({ opened }) => opened.summary.pageCount === 1 && engine === 'local').catch(() => false);
+        if (!overlapsOthers) await finishAllBut(0);
+        const worked = started.then(reading => work(reading, underWay));
+        beingRead.push(worked.catch(() => undefined));
         ends.push(async () => {
             try {
-                await Promise.all([worked, ...underWay]);
+                await worked;
+                await Promise.all(underWay);
                 await finish(await started);
             } catch (error) {
                 workbench.lap();
                 console.error(`${file}: ${reasonOf(error)}${adviceFor(error)}`);
                 succeeded = false;
             }
-            await started.then(({ opened }) => opened.close()).catch(() => undefined);
+            await started.then(reading => reading.close()).catch(() => undefined);
         });
-        await finishAllBut(overlapsNext ? PICTURES_AHEAD : 0);
+        if (beingRead.length === PICTURES_AT_ONCE) await beingRead.shift();
+        await finishAllBut(!overlapsOthers ? 0 : stage === 'translate' ? PICTURES_AHEAD : PICTURES_AT_ONCE - 1);
     }
     await finishAllBut(0);
     await Promise.all([

@@ -10,7 +10,7 @@ import { showDownload } from '../progress';
 import type { TranslateSettings } from './options';
 
 /** The engine and the file readers. Models are fetched and loaded at their first use. */
-export interface Workbench extends Pick<NodeEngine, 'engine' | 'inTurn'> {
+export interface Workbench extends Pick<NodeEngine, 'engine' | 'turns'> {
     host: DocumentHost;
     recognize(picture: Picture, language: LanguageCode | null): Promise<PageContent>;
     loadTranslator(): Promise<void>;
@@ -21,7 +21,7 @@ export interface Workbench extends Pick<NodeEngine, 'engine' | 'inTurn'> {
 }
 
 export async function openWorkbench({ models, threads, from }: TranslateSettings): Promise<Workbench> {
-    const { engine, packs, inTurn } = await openNodeEngine({ models, threads });
+    const { engine, packs, turns } = await openNodeEngine({ models, threads });
     const host = createNodeDocumentHost(createNodeImaging({ threads }));
     let lapStart = performance.now();
     let vision: Promise<void> | undefined;
@@ -44,10 +44,10 @@ export async function openWorkbench({ models, threads, from }: TranslateSettings
 
     return {
         engine,
-        inTurn,
+        turns,
         host,
         offTheClock,
-        loadTranslator: () => (translator ??= offTheClock(loadTranslator)),
+        loadTranslator: () => (translator ??= turns.alone(() => offTheClock(loadTranslator))),
         async recognize(picture, language) {
             await (vision ??= offTheClock(loadVision));
             return engine.recognize(picture, { language });

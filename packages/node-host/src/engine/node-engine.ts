@@ -1,13 +1,13 @@
 import { totalmem } from 'node:os';
 
 import { Fault } from '@facing/contract';
-import { createLocalEngine, createQueue, type LocalEngine, type Queue } from '@facing/engine';
+import { createLocalEngine, createTurns, type LocalEngine, type Turns } from '@facing/engine';
 import { createPackStore, DEFAULT_MANIFEST, type Manifest, MANIFEST_FILE, type PackStore, parseManifest, type TranslatorEntry } from '@facing/engine/packs';
 import type { FileStore } from '@facing/engine/ports';
 
 import { cacheFolder, createNodeFiles } from '../files';
 import { createNodeText } from '../text-model';
-import { createNodeVision } from '../vision';
+import { createNodeVision, PICTURES_AT_ONCE } from '../vision';
 
 export interface NodePacksOptions {
     /** A folder of models with its own manifest. Without it, the default models are kept in the user's cache. */
@@ -44,12 +44,13 @@ export async function openNodePacks({ models, mirror, use, ...given }: NodePacks
 
 export interface NodeEngine extends NodePacks {
     engine: LocalEngine;
-    /** Translation pauses for a job given here. Reading a page inside it keeps the threads at work within `threads`. */
-    inTurn: Queue;
+    /** Translation pauses for a job given here. Reading pages `together` keeps the threads at work within `threads`. */
+    turns: Turns;
 }
 
 export async function openNodeEngine({ threads, ...options }: NodePacksOptions & { threads: number }): Promise<NodeEngine> {
     const shelf = await openNodePacks(options);
-    const inTurn = createQueue();
-    return { ...shelf, inTurn, engine: createLocalEngine({ ...shelf, vision: createNodeVision({ threads }), text: createNodeText({ threads, inTurn }) }) };
+    const turns = createTurns(PICTURES_AT_ONCE);
+    const text = createNodeText({ threads, inTurn: turns.alone });
+    return { ...shelf, turns, engine: createLocalEngine({ ...shelf, vision: createNodeVision({ threads }), text }) };
 }

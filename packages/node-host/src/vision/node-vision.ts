@@ -2,10 +2,13 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
 import type { VisionRuntime, VisionSession } from '@facing/engine/ports';
+import { createTurns } from '@facing/engine/queue';
 
 const ERRORS_ONLY = 3;
 /** Each worker holds its own copy of the model. */
 const MAX_WORKERS = 4;
+/** While one picture is decoded, measured or laid out, the other keeps the models busy. */
+export const PICTURES_AT_ONCE = 2;
 
 /** A worker keeps the process alive only while it owes an answer. */
 async function answerOf<Answer>(worker: Worker): Promise<Answer> {
@@ -21,41 +24,42 @@ async function stop(worker: Worker): Promise<void> {
     await once(worker, 'exit');
 }
 
-/** onnxruntime-node blocks the thread that calls it, so sessions live in worker threads. */
+/** onnxruntime-node blocks the thread that calls it, so sessions live in worker threads. The caller keeps its runs within `workerCount`. */
 async function openSession(model: string | Uint8Array, workerCount: number, threadsEach: number): Promise<VisionSession> {
     // Idle threads would otherwise spin between runs, on cores that the next step needs.
     const settings = { intraOpNumThreads: threadsEach, logSeverityLevel: ERRORS_ONLY, extra: { session: { force_spinning_stop: '1' } } };
     const start = (): Worker => new Worker(new URL('./session-worker.mjs', import.meta.url), { workerData: { model, settings }, execArgv: [] });
     const idle = Array.from({ length: workerCount }, start);
-    const waiting: ((worker: Worker) => void)[] = [];
-    const take = async (): Promise<Worker> => idle.pop() ?? new Promise(resolve => waiting.push(resolve));
     const [names] = await Promise.all(idle.map(worker => answerOf<Pick<VisionSession, 'inputNames' | 'outputNames'>>(worker)));
     return {
         ...names,
         async run(feeds, outputs) {
-            const worker = await take();
+            const worker = idle.pop()!;
             try {
                 worker.postMessage({ feeds, outputs });
                 return await answerOf(worker);
             } finally {
-                if (waiting.length > 0) waiting.shift()?.(worker);
-                else idle.push(worker);
+                idle.push(worker);
             }
         },
         async release() {
-            for (let left = workerCount; left > 0; left--) await stop(await take());
+            for (const worker of idle.splice(0)) await stop(worker);
         },
     };
 }
 
 export function createNodeVision({ threads }: { threads: number }): VisionRuntime {
+    const places = Math.min(threads, MAX_WORKERS);
+    const { together, alone } = createTurns(places);
     return {
         threads,
+        picturesAtOnce: PICTURES_AT_ONCE,
         async open(model, options) {
             // Node unloads an addon with the last worker that used it, and this one cannot be loaded twice.
             await import('onnxruntime-node');
-            const workerCount = options?.sideBySide ? Math.min(threads, MAX_WORKERS) : 1;
-            return openSession(model, workerCount, Math.floor(threads / workerCount));
+            const [workerCount, inTurn] = options?.sideBySide ? [places, together] : [1, alone];
+            const session = await openSession(model, workerCount, Math.floor(threads / workerCount));
+            return { ...session, run: (feeds, outputs) => inTurn(() => session.run(feeds, outputs)), release: () => alone(session.release) };
         },
     };
 }
