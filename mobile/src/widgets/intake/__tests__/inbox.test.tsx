@@ -7,11 +7,13 @@ import { Fault } from '@facing/contract';
 import { buildCapture, buildCbz, DOT_PNG, zipOf } from '@facing/documents/fixtures';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { refresh } from '@/shared/api';
 import { db } from '@/shared/db';
 import { files } from '@/shared/device';
 import { redirectSystemPath } from '@/shared/inbox';
 import { prefer } from '@/shared/preferences';
 
+import { DOCUMENT_KEYS } from '@/entities/document';
 import { recordPurchase, saveUsage, usageToday, useEntitlement } from '@/entities/entitlement';
 import { listEntries, saveEntry } from '@/entities/inbox-entry';
 import { importArrival, useImporting } from '@/features/import-document';
@@ -57,6 +59,8 @@ beforeEach(async () => {
     useEntitlement.setState({ purchase: null, passStart: 0, passEnd: 1 });
     useImporting.setState({ failures: [], showsKept: false });
     await db.run('DELETE FROM documents');
+    // The library's rows are cached until a write of the app's own outdates them.
+    refresh(...DOCUMENT_KEYS.library);
     await files.remove('documents');
     await setUses(0);
 });

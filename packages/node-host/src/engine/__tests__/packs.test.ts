@@ -11,6 +11,7 @@ import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
 import { createNodeFiles } from '../../files';
 import { createNodeText } from '../../text-model';
+import { createNodeVision } from '../../vision';
 
 const contents = {};
 
@@ -130,7 +131,7 @@ describe('language packs', () => {
 
     it('offers a pack again once its model has failed to load', async () => {
         const packs = openStore();
-        const engine = createLocalEngine({ files, packs, text: createNodeText({ threads: 1 }) });
+        const engine = createLocalEngine({ files, packs, vision: createNodeVision({ threads: 1 }), text: createNodeText({ threads: 1 }) });
         await expect(engine.translate(['猫だ'], 'ja', 'en')).rejects.toMatchObject({
             code: 'PACK_MISSING',
             message: 'Download the Japanese pack when online.',
