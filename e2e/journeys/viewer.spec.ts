@@ -53,6 +53,16 @@ test('a failed block is retried, copied and corrected, and the export says what 
     await expect(sheet(page)).toContainText('Balloon 2');
 });
 
+test('quick taps on two balloons open the second, and zoom nothing', async ({ page }) => {
+    await importFiles(page, await drawMangaPage(page));
+    await untilTranslated(page);
+    const whole = await boxOf(pageGroup(page, 1));
+    const boxes = await Promise.all([0, 1].map(at => boxOf(translatedBlocks(page).nth(at))));
+    await (await touchscreen(page)).tapQuickly(...boxes.map(({ x, y, width, height }) => [x + width / 2, y + height / 2]));
+    await expect(sheet(page)).toContainText(MANGA_LINES[1]);
+    expect(await boxOf(pageGroup(page, 1))).toEqual(whole);
+});
+
 test('bilingual pages zoom and pan together, or list their passages', async ({ page }) => {
     await importFiles(page, await drawMangaPage(page));
     await untilTranslated(page);

@@ -10,6 +10,8 @@ const DOUBLE_TAP_SCALE = 2.5;
 /** A pinch that ends below this goes back to the whole page. */
 const LEAST_ZOOM = 1.08;
 const TAP_SLOP = 12;
+/** How far apart the two taps of a double tap may land. The gesture's own limit starts afresh with each touch. */
+const DOUBLE_TAP_REACH = 36;
 const GLIDE = { duration: 200 };
 
 /** The whole canvas is scaled down the screen, and each pane across it, so that two panes show the same part of their pages. */
@@ -30,6 +32,7 @@ export function useZoom(paneWidth: number, height: number, onOverscroll: (distan
     // All that fingers and momentum have moved down. It goes into `y` while that has room, and then into scrolling.
     const travel = useSharedValue(0);
     const pinchedPane = useSharedValue(0);
+    const firstTap = useSharedValue({ x: 0, y: 0 });
     const [settledScale, setSettledScale] = useState(1);
     const taps = useTaps();
 
@@ -72,8 +75,12 @@ export function useZoom(paneWidth: number, height: number, onOverscroll: (distan
             .numberOfTaps(2)
             .maxDelay(DOUBLE_TAP_MS)
             .maxDistance(2 * TAP_SLOP)
-            .onBegin(() => scheduleOnRN(noteTouch))
+            .onBegin(event => {
+                firstTap.set({ x: event.x, y: event.y });
+                scheduleOnRN(noteTouch);
+            })
             .onStart(event => {
+                if (Math.hypot(event.x - firstTap.get().x, event.y - firstTap.get().y) > DOUBLE_TAP_REACH) return;
                 const next = settledScale > 1 ? 1 : DOUBLE_TAP_SCALE;
                 zoomTo(next, event.x % paneWidth, event.y, true);
                 scheduleOnRN(settle, next);
@@ -101,7 +108,7 @@ export function useZoom(paneWidth: number, height: number, onOverscroll: (distan
         // The pan is left out rather than disabled: in a browser, a gesture that is enabled under a finger stops working.
         const gesture = settledScale > 1 ? Gesture.Simultaneous(pinch, doubleTap, pan) : Gesture.Simultaneous(pinch, doubleTap);
         return { scale, x, y, settledScale, gesture, reset, ...taps };
-    }, [paneWidth, height, settledScale, scale, x, y, travel, pinchedPane, taps]);
+    }, [paneWidth, height, settledScale, scale, x, y, travel, pinchedPane, firstTap, taps]);
 
     // Panes of another size keep the zoom, within their new edges.
     useEffect(() => {
