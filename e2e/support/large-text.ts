@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
 
+interface Fiber {
+    return?: Fiber;
+    memoizedProps?: Record<string, unknown>;
+}
+
 /** Enlarges each text as a phone would, by the props of its Text or TextInput. They never reach the DOM, so they are read from React's tree. */
 function scaleTexts(systemScale: number): void {
     const sheet = new CSSStyleSheet();
@@ -7,11 +12,11 @@ function scaleTexts(systemScale: number): void {
     const sizes = new Set<string>();
 
     function scaleOf(element: Element): number {
-        const props = [];
-        for (let fiber = element[Object.keys(element).find(key => key.startsWith('__reactFiber'))]; fiber; fiber = fiber.return)
-            props.push(fiber.memoizedProps);
+        const props: Fiber['memoizedProps'][] = [];
+        const own: Fiber | undefined = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+        for (let fiber = own; fiber; fiber = fiber.return) props.push(fiber.memoizedProps);
         const nearest = (name: string) => props.find(each => each?.[name] !== undefined)?.[name];
-        return nearest('allowFontScaling') === false ? 1 : Math.min(systemScale, nearest('maxFontSizeMultiplier') || Infinity);
+        return nearest('allowFontScaling') === false ? 1 : Math.min(systemScale, Number(nearest('maxFontSizeMultiplier')) || Infinity);
     }
 
     function enlarge(): void {
