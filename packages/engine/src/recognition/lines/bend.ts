@@ -3,6 +3,7 @@ import type { Picture, Region } from '../../ports';
 import { lineBox } from '../frames';
 import { clamp } from '../numbers';
 import type { Run } from './blobs';
+import { paste } from './paste';
 
 // The lines of a photographed book curve towards its spine. Such a line is followed by a bend: points along its middle, in its own frame.
 
@@ -64,14 +65,13 @@ export function straightened(picture: Picture, bend: Point[]): Picture {
     return {
         ...picture,
         async sample(region, { width, height }) {
-            const data = new Uint8Array(width * height * 4);
+            const strip = { width, height, data: new Uint8Array(width * height * 4) };
             for (let index = 0; index < STRETCHES; index++) {
                 const [left, right] = [index, index + 1].map(edge => Math.round((edge * width) / STRETCHES));
                 const piece = await picture.sample(stretchOf(region, bend, left / width, right / width), { width: right - left, height });
-                for (let row = 0; row < height; row++)
-                    data.set(piece.data.subarray(4 * row * piece.width, 4 * (row + 1) * piece.width), 4 * (row * width + left));
+                paste(strip, piece, left, 0);
             }
-            return { width, height, data };
+            return strip;
         },
     };
 }

@@ -1,8 +1,10 @@
 import { type Box, centreOf, turnPoint, unionOf } from '../../page';
-import type { Picture, Pixels, Region } from '../../ports';
+import type { Picture, Region } from '../../ports';
 import { lineBox } from '../frames';
+import { clamp } from '../numbers';
 import { cellsOf } from './cells';
 import { markAt } from './column-marks';
+import { paste } from './paste';
 import type { TextLine } from './read-line';
 
 // In ems.
@@ -38,11 +40,6 @@ function lettersOf({ region, strokes, glyphs, em }: TextLine): Box[] {
     return letters;
 }
 
-function paste(strip: Pixels, piece: Pixels, left: number, top: number): void {
-    for (let row = 0; row < piece.height; row++)
-        strip.data.set(piece.data.subarray(4 * row * piece.width, 4 * (row + 1) * piece.width), 4 * ((top + row) * strip.width + left));
-}
-
 /** The picture as it would be if each letter of this column stood upright along it. Lying on its side, こ reads as リ. It serves the column's own strip only. */
 export function withUprightLetters(picture: Picture, column: TextLine): Picture {
     const { em, background } = column;
@@ -67,7 +64,7 @@ export function withUprightLetters(picture: Picture, column: TextLine): Picture 
                 };
                 const piece = await picture.sample(square, { width: pieceWidth, height: Math.min(height, Math.ceil((tall * height) / along.h)) });
                 const left = Math.round(((middle - along.x) * width) / along.w - pieceWidth / 2);
-                paste(strip, piece, Math.max(0, Math.min(width - pieceWidth, left)), (height - piece.height) >> 1);
+                paste(strip, piece, clamp(left, 0, width - pieceWidth), (height - piece.height) >> 1);
             }
             return strip;
         },
