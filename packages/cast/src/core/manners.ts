@@ -1,5 +1,6 @@
 import { addTo } from './collections';
 import type { Actor, Stage } from './stage';
+import { taggedSpeaker } from './turns';
 import type { Profile } from './types';
 import { type Dialogue, lineOf } from './voices';
 
@@ -18,8 +19,7 @@ export function weighManners({ turns, passages, tags }: Omit<Dialogue, 'speakers
     const habits = new Map<Actor, Habit>();
     turns.forEach(({ passage }, at) => {
         for (const manner of shown[at]) addTo(overall, manner);
-        const tag = tags[passage];
-        const actor = tag?.kind === 'speech' && tag.reference.kind !== 'pronoun' && stage.actorOf.get(tag.reference);
+        const actor = taggedSpeaker(tags[passage], stage);
         if (!actor) return;
         const habit = habits.get(actor) ?? { lines: 0, uses: new Map() };
         habits.set(actor, habit);

@@ -4,6 +4,7 @@ import { addTo, pushTo } from './collections';
 import { GENDER, PERSON } from './evidence';
 import { addEvidence, pronounAfter } from './forms';
 import type { Actor, Stage } from './stage';
+import { taggedSpeaker } from './turns';
 import type { Character, Lean, Passage, PersonName } from './types';
 import type { Dialogue } from './voices';
 
@@ -36,9 +37,8 @@ export function castRoles({ passages, tags, turns, speakers }: Dialogue, stage: 
     const [lines, cues] = [new Map<Actor, number>(), new Map<Actor, number>()];
     speakers.forEach((actor, at) => {
         const { passage, addressee } = turns[at];
-        const tag = tags[passage];
         addTo(lines, actor);
-        if (tag?.kind === 'speech' && tag.reference.kind !== 'pronoun' && stage.actorOf.get(tag.reference) === actor) addTo(cues, actor);
+        if (taggedSpeaker(tags[passage], stage) === actor) addTo(cues, actor);
         if (addressee && speakers[at + 1] === addressee) addTo(cues, addressee);
     });
 

@@ -122,7 +122,7 @@ function cluesAround(passages: Passage[], tags: (Tag | undefined)[], index: numb
 export async function findTurns(passages: Passage[], tags: (Tag | undefined)[], stage: Stage, profile: Profile, pace: Pace): Promise<Turn[]> {
     const presence = stage.presence.map((present, index) => {
         const tag = tags[index];
-        const speaker = tag?.kind === 'speech' && tag.reference.kind !== 'pronoun' ? stage.actorOf.get(tag.reference) : undefined;
+        const speaker = taggedSpeaker(tag, stage);
         return speaker?.character || speaker === stage.narrator ? new Map(present).set(speaker, (present.get(speaker) ?? 0) + SCENE.speaking) : present;
     });
     const [sceneAround, gossipAround] = [sceneFinder(presence), sceneFinder(stage.talkedAbout)];
@@ -165,4 +165,9 @@ export async function findTurns(passages: Passage[], tags: (Tag | undefined)[], 
         gap = quotes.length ? Number(parts.length - 1 - parts.findLastIndex(part => part.spoken) > LONGEST_BEAT) : gap + parts.length;
     });
     return turns;
+}
+
+/** Whom a speech tag gives by name or by a noun. A pronoun leaves that open. */
+export function taggedSpeaker(tag: Tag | undefined, stage: Stage): Actor | undefined {
+    return tag?.kind === 'speech' && tag.reference.kind !== 'pronoun' ? stage.actorOf.get(tag.reference) : undefined;
 }
