@@ -5,8 +5,10 @@ export const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
 
 /** Turns a point clockwise about `pivot`. */
 export function turnPoint({ x, y }: Point, degrees: number, pivot: Point = { x: 0, y: 0 }): Point {
-    const [cos, sin] = [Math.cos(toRadians(degrees)), Math.sin(toRadians(degrees))];
-    const [dx, dy] = [x - pivot.x, y - pivot.y];
+    const cos = Math.cos(toRadians(degrees));
+    const sin = Math.sin(toRadians(degrees));
+    const dx = x - pivot.x;
+    const dy = y - pivot.y;
     return { x: pivot.x + dx * cos - dy * sin, y: pivot.y + dx * sin + dy * cos };
 }
 
@@ -25,7 +27,10 @@ export function cornersOf({ x, y, w, h }: Box): Point[] {
 }
 
 export function boxAround(points: readonly Point[]): Box {
-    let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+    let left = Infinity;
+    let top = Infinity;
+    let right = -Infinity;
+    let bottom = -Infinity;
     for (const { x, y } of points) {
         if (x < left) left = x;
         if (x > right) right = x;
@@ -36,7 +41,9 @@ export function boxAround(points: readonly Point[]): Box {
 }
 
 export function unionOf(boxes: readonly Box[]): Box {
-    return boxAround(boxes.flatMap(cornersOf));
+    const corners: Point[] = [];
+    for (const { x, y, w, h } of boxes) corners.push({ x, y }, { x: x + w, y: y + h });
+    return boxAround(corners);
 }
 
 /** The length that two boxes share from left to right; negative by the gap between them. */

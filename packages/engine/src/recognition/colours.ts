@@ -15,13 +15,14 @@ export function distanceAt({ data }: Pixels, index: number, colour: Colour): num
     return Math.abs(data[4 * index] - colour[0]) + Math.abs(data[4 * index + 1] - colour[1]) + Math.abs(data[4 * index + 2] - colour[2]);
 }
 
+function medianOf(colours: readonly Colour[], channel: number): number {
+    const values = new Uint8Array(colours.length);
+    for (let index = 0; index < values.length; index++) values[index] = colours[index][channel];
+    return values.sort()[values.length >> 1];
+}
+
 export function medianColour(colours: readonly Colour[]): Colour {
-    const median = (channel: number): number => {
-        const values = new Uint8Array(colours.length);
-        for (let index = 0; index < values.length; index++) values[index] = colours[index][channel];
-        return values.sort()[values.length >> 1];
-    };
-    return [median(0), median(1), median(2)];
+    return [medianOf(colours, 0), medianOf(colours, 1), medianOf(colours, 2)];
 }
 
 export function hexOf(colour: Colour): string {

@@ -63,42 +63,51 @@ function costOf(view: Pixels, { from, to }: Segment, offset: number, limit: numb
     return Math.min(before, after) / SAMPLES;
 }
 
+/** The segment from a share of the way along one side to a share along the other. */
+function chordOf(sides: BorderSearch['sides'], start: number, end: number): Segment {
+    return { from: between(sides[0].from, sides[0].to, start), to: between(sides[1].from, sides[1].to, end) };
+}
+
+/** Which of the segments have an edge at `share` of their length. */
+function edgesAt(view: Pixels, segments: Segment[], share: number, side: number): number[] {
+    const found: number[] = [];
+    for (let step = 0; step < segments.length; step++) {
+        const { from, to } = segments[step];
+        const at = indexAt(view, from.x + (to.x - from.x) * share, from.y + (to.y - from.y) * share);
+        if (at >= 0 && isEdge(view.data, at, side)) found.push(step);
+    }
+    return found;
+}
+
+function clearer(best: Border | null, segment: Segment, view: Pixels, offset: number, search: BorderSearch): Border | null {
+    const limit = best?.cost ?? search.maxCost;
+    const cost = costOf(view, segment, offset, limit);
+    return cost < limit && search.isWanted(segment) ? { ...segment, cost } : best;
+}
+
 /** The clearest wanted border from one side to the other. */
-export function findBorder(view: Pixels, { sides: [first, second], across, maxCost, isWanted }: BorderSearch): Border | null {
+export function findBorder(view: Pixels, search: BorderSearch): Border | null {
+    const { sides, across } = search;
+    const [first, second] = sides;
     const [axis, other] = across ? (['y', 'x'] as const) : (['x', 'y'] as const);
     const offset = across ? 4 * view.width : 4;
     const steps = Math.ceil(Math.max(first.to[axis] - first.from[axis], second.to[axis] - second.from[axis]));
     const maxShift = MAX_SLANT[across ? 'across' : 'down'] * (second.from[other] - first.from[other]);
-    const chord = (start: number, end: number): Segment => ({
-        from: between(first.from, first.to, start / steps),
-        to: between(second.from, second.to, end / steps),
-    });
-    const level = Array.from({ length: steps }, (_, step) => chord(step, step));
-    let best = null as Border | null;
-    const consider = (segment: Segment): void => {
-        const limit = best?.cost ?? maxCost;
-        const cost = costOf(view, segment, offset, limit);
-        if (cost < limit && isWanted(segment)) best = { ...segment, cost };
-    };
-    const edgesAt = (share: number, side: number): number[] => {
-        const found: number[] = [];
-        level.forEach(({ from, to }, step) => {
-            const at = indexAt(view, from.x + (to.x - from.x) * share, from.y + (to.y - from.y) * share);
-            if (at >= 0 && isEdge(view.data, at, side)) found.push(step);
-        });
-        return found;
-    };
-
-    level.forEach(consider);
+    const level: Segment[] = [];
+    let best: Border | null = null;
+    for (let step = 0; step < steps; step++) {
+        level.push(chordOf(sides, step / steps, step / steps));
+        best = clearer(best, level[step], view, offset, search);
+    }
     for (const [near, far] of PROBES) {
         for (const side of best && best.cost <= PERFECT_COST ? [] : [-offset, offset]) {
-            const farEdges = edgesAt(far, side);
-            for (const step of edgesAt(near, side)) {
+            const farEdges = edgesAt(view, level, far, side);
+            for (const step of edgesAt(view, level, near, side)) {
                 for (const farStep of farEdges) {
                     const shift = (farStep - step) / (far - near);
                     const start = step - shift * near;
                     if (Math.abs(shift) <= maxShift && Math.min(start, start + shift) >= 0 && Math.max(start, start + shift) <= steps)
-                        consider(chord(start, start + shift));
+                        best = clearer(best, chordOf(sides, start / steps, (start + shift) / steps), view, offset, search);
                 }
             }
         }

@@ -33,7 +33,8 @@ export function findBlobs({ mask, width, height }: Pick<TextMap, 'mask' | 'width
 }
 
 export function blobBox(blob: Run[]): Box {
-    let [left, right] = [Infinity, 0];
+    let left = blob[0].start;
+    let right = blob[0].end;
     for (const { start, end } of blob) {
         if (start < left) left = start;
         if (end > right) right = end;
@@ -42,24 +43,30 @@ export function blobBox(blob: Run[]): Box {
 }
 
 export function blobArea(blob: Run[]): number {
-    return blob.reduce((area, { start, end }) => area + end - start, 0);
+    let area = 0;
+    for (const { start, end } of blob) area += end - start;
+    return area;
 }
 
-function convexHull(points: Point[]): Point[] {
-    const sorted = [...points].sort((a, b) => a.y - b.y || a.x - b.x);
-    const half = (ordered: Point[]): Point[] => {
-        const chain: Point[] = [];
-        for (const point of ordered) {
-            while (chain.length >= 2) {
-                const [a, b] = [chain[chain.length - 2], chain[chain.length - 1]];
-                if ((b.x - a.x) * (point.y - a.y) > (b.y - a.y) * (point.x - a.x)) break;
-                chain.pop();
-            }
-            chain.push(point);
+function halfHull(ordered: Point[]): Point[] {
+    const chain: Point[] = [];
+    for (const point of ordered) {
+        while (chain.length >= 2) {
+            const a = chain[chain.length - 2];
+            const b = chain[chain.length - 1];
+            if ((b.x - a.x) * (point.y - a.y) > (b.y - a.y) * (point.x - a.x)) break;
+            chain.pop();
         }
-        return chain.slice(0, -1);
-    };
-    return [...half(sorted), ...half(sorted.reverse())];
+        chain.push(point);
+    }
+    return chain.slice(0, -1);
+}
+
+/** Runs come from the top down and from the left, so their ends are already in order. */
+function convexHull(blob: Run[]): Point[] {
+    const ends: Point[] = [];
+    for (const { y, start, end } of blob) ends.push({ x: start, y: y + 0.5 }, { x: end, y: y + 0.5 });
+    return [...halfHull(ends), ...halfHull(ends.reverse())];
 }
 
 /** A tilt must save this share of the area to be believed. */
@@ -67,10 +74,7 @@ const TILT_SAVING = 0.12;
 
 /** The smallest rectangle around a blob, turned by 45 degrees at most. */
 export function enclose(blob: Run[], scale: Point): Region {
-    const hull = convexHull(blob.flatMap(({ y, start, end }) => [start, end].map(x => ({ x, y: y + 0.5 })))).map(({ x, y }) => ({
-        x: x * scale.x,
-        y: y * scale.y,
-    }));
+    const hull = convexHull(blob).map(({ x, y }) => ({ x: x * scale.x, y: y * scale.y }));
     const fit = (angle: number): Region => {
         const box = boxAround(hull.map(point => turnPoint(point, -angle)));
         return { centre: turnPoint(centreOf(box), angle), width: box.w, height: box.h + scale.y, angle };

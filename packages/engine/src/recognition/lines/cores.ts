@@ -1,11 +1,11 @@
 import { regionOfBox } from '../../imaging';
-import type { Size } from '../../page';
+import type { Point, Size } from '../../page';
 import type { Picture, Region } from '../../ports';
 import type { Job } from '../job';
 import { type Detector, DETECTOR_STEP, type TextMap } from '../models/detector';
 import { quantile } from '../numbers';
 import { followBend, type Sighting } from './bend';
-import { blobArea, enclose, findBlobs } from './blobs';
+import { blobArea, enclose, findBlobs, type Run } from './blobs';
 
 /** The pixels of a full look at one page. */
 const PAGE_PIXELS = 1_150_000;
@@ -66,40 +66,55 @@ async function mapPicture(picture: Picture, { width, height }: Size, detector: D
     return map;
 }
 
+function isClear({ strength, width }: TextMap, blob: Run[]): boolean {
+    const area = blobArea(blob);
+    let total = 0;
+    for (const { y, start, end } of blob) for (let at = y * width + start; at < y * width + end; at++) total += strength[at];
+    return area >= MIN_AREA && total / area / 255 >= MIN_STRENGTH;
+}
+
+/** `pixel` is the size of one of the detector's pixels in the picture. */
+function lineAround(blob: Run[], pixel: Point): Sighting {
+    const core = followBend(blob, enclose(blob, pixel), pixel, blobArea(blob) * pixel.x * pixel.y);
+    // The detector marks a shrunken line. This undoes the shrinking.
+    const margin = (core.width * core.height) / (core.width + core.height);
+    const [sideways, upwards] = core.height > core.width * 1.2 ? [MARGINS.besideColumn, MARGINS.ends] : [MARGINS.ends, MARGINS.besideRow];
+    return { ...core, width: core.width + margin * sideways, height: core.height + margin * upwards };
+}
+
 async function sight(picture: Picture, scale: number, detector: Detector, job: Job): Promise<Sighting[]> {
     const [width, height] = [picture.width, picture.height].map(side => Math.max(1, Math.round((side * scale) / DETECTOR_STEP)) * DETECTOR_STEP);
     const map = await mapPicture(picture, { width, height }, detector, job);
-    return findBlobs(map).flatMap(blob => {
-        const area = blobArea(blob);
-        if (area < MIN_AREA) return [];
-        let total = 0;
-        for (const { y, start, end } of blob) for (let at = y * width + start; at < y * width + end; at++) total += map.strength[at];
-        const pixel = { x: picture.width / width, y: picture.height / height };
-        const core = followBend(blob, enclose(blob, pixel), pixel, area * pixel.x * pixel.y);
-        // The detector marks a shrunken line. This undoes the shrinking.
-        const margin = (core.width * core.height) / (core.width + core.height);
-        const [sideways, upwards] = core.height > core.width * 1.2 ? [MARGINS.besideColumn, MARGINS.ends] : [MARGINS.ends, MARGINS.besideRow];
-        const region = { ...core, width: core.width + margin * sideways, height: core.height + margin * upwards };
-        return total / area / 255 >= MIN_STRENGTH ? [region] : [];
-    });
+    const pixel = { x: picture.width / width, y: picture.height / height };
+    return findBlobs(map)
+        .filter(blob => isClear(map, blob))
+        .map(blob => lineAround(blob, pixel));
 }
 
 export const lengthOf = (region: Region): number => Math.max(region.width, region.height);
 export const thicknessOf = (region: Region): number => Math.min(region.width, region.height);
 
-/** Looks at the picture, and again closer if its print turns out fine. The regions are turned by 45 degrees at most. */
-export async function sightLines(picture: Picture, detector: Detector, look: 'glance' | 'full', job: Job): Promise<Sighting[]> {
+/** Gives a function that looks at the picture, and again closer if its print turns out fine. The regions are turned by 45 degrees at most. */
+export function createSighter(picture: Picture, detector: Detector, job: Job): (look: 'glance' | 'full') => Promise<Sighting[]> {
     const shortSide = Math.min(picture.width, picture.height);
     const closest = Math.min(MAX_SCALE, MAX_CLOSE_SHORT_SIDE / shortSide, Math.sqrt(MAX_MAP_PIXELS / (picture.width * picture.height)));
     const pagePixels = Math.min(picture.width * picture.height, MAX_PAGE_ASPECT * shortSide ** 2);
     const full = Math.min(FIRST_MAX_SCALE, Math.sqrt(PAGE_PIXELS / pagePixels), closest);
-    const scale = look === 'full' ? full : Math.min(full, Math.max(GLANCE.width / picture.width, GLANCE.height / picture.height));
-    let found = await sight(picture, scale, detector, job);
-    const finest = quantile(found, 0.25, region => thicknessOf(region) * (region.height > region.width ? 1.2 : 1), lengthOf) * scale;
-    if (finest < TOO_THIN) {
+    // Both looks can come to the same scale.
+    const seen = new Map<number, Sighting[]>();
+
+    async function sightAt(scale: number): Promise<Sighting[]> {
+        const found = seen.get(scale) ?? (await sight(picture, scale, detector, job));
+        seen.set(scale, found);
+        return found;
+    }
+
+    return async look => {
+        const scale = look === 'full' ? full : Math.min(full, Math.max(GLANCE.width / picture.width, GLANCE.height / picture.height));
+        const found = await sightAt(scale);
+        const finest = quantile(found, 0.25, region => thicknessOf(region) * (region.height > region.width ? 1.2 : 1), lengthOf) * scale;
         // Where nothing was found, the print may be too fine to see at all.
         const closer = Math.min(closest, finest > 0 ? (scale * COMFORTABLE) / finest : Math.min(1, full));
-        if (closer > scale * 1.2) found = await sight(picture, closer, detector, job);
-    }
-    return found;
+        return finest < TOO_THIN && closer > scale * 1.2 ? sightAt(closer) : found;
+    };
 }

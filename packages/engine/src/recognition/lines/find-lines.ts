@@ -5,7 +5,7 @@ import type { Picture } from '../../ports';
 import type { Job } from '../job';
 import type { Detector } from '../models/detector';
 import type { Sighting } from './bend';
-import { sightLines } from './cores';
+import { createSighter } from './cores';
 import { runsInColumns } from './directions';
 import { LEGIBLE, type PageLines, type ReaderChoice, readPage } from './read-page';
 import { isInUnknownScript } from './unknown-script';
@@ -28,14 +28,15 @@ export async function findLines(
     job: Job,
 ): Promise<PageLines | null> {
     const hasSquareScript = language && SQUARE_SCRIPTS.includes(LANGUAGES[language].script);
+    const sightLines = createSighter(picture, detector, job);
     const read = async (seen: Sighting[]): Promise<PageLines | null> => (seen.length > 0 ? readPage(picture, seen, choices, hasSquareScript, job) : null);
 
     if (language === 'ja' || (language === null && (await isBlackAndWhite(picture)))) {
-        const seen = await sightLines(picture, detector, 'glance', job);
+        const seen = await sightLines('glance');
         // A glance that sees nothing has already looked closer.
         if (seen.length === 0) return null;
         const page = language === 'ja' || runsInColumns(seen) ? await read(seen) : null;
         if (page?.lines.some(line => line.legibility >= LEGIBLE) && !isInUnknownScript(page.lines)) return page;
     }
-    return read(await sightLines(picture, detector, 'full', job));
+    return read(await sightLines('full'));
 }

@@ -50,8 +50,13 @@ export function inkBlobs({ data, width, height }: Pixels, { background, ink }: C
 export function strokeOf(blob: Run[]): Stroke {
     const [box, area] = [blobBox(blob), blobArea(blob)];
     const middleRow = Math.floor(box.y + box.h / 2);
-    const balance = (sum(blob.map(({ start, end }) => ((end - start) * (start + end)) / 2)) / area - box.x) / box.w;
-    return { x: box.x, y: box.y, w: box.w, h: box.h, area, balance, isRing: blob.filter(({ y }) => y === middleRow).length === 2 };
+    let moment = 0;
+    let middleRuns = 0;
+    for (const { y, start, end } of blob) {
+        moment += ((end - start) * (start + end)) / 2;
+        if (y === middleRow) middleRuns++;
+    }
+    return { x: box.x, y: box.y, w: box.w, h: box.h, area, balance: (moment / area - box.x) / box.w, isRing: middleRuns === 2 };
 }
 
 export function inkWithin(blob: Run[], box: Box): number {

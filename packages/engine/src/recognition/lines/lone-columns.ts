@@ -46,6 +46,12 @@ function closedInk({ data, width, height }: Pixels): Mask {
     return { mask, width, height };
 }
 
+function isColumnSized(box: Box): boolean {
+    const w = box.w / CELLS_PER_EM;
+    const h = box.h / CELLS_PER_EM;
+    return w <= COLUMN.widest && h >= Math.max(COLUMN.shortest, 0.8 * w) && h <= COLUMN.longest;
+}
+
 function isAloneInMiddle({ mask, width }: Mask, box: Box): boolean {
     const y = Math.floor(centreOf(box).y);
     const row = mask.subarray(y * width, (y + 1) * width);
@@ -75,14 +81,15 @@ export async function sightLoneColumns(picture: Picture, lines: TextLine[]): Pro
     const ink = closedInk(await picture.sample(wholeRegion(picture), { width, height }));
     const [scaleX, scaleY] = [picture.width / width, picture.height / height];
     const taken = lines.map(line => boxInFrame(line.region, 0));
-    const places = findBlobs(ink).flatMap(blob => {
-        const box = blobBox(blob);
-        const [w, h] = [box.w / CELLS_PER_EM, box.h / CELLS_PER_EM];
-        if (w > COLUMN.widest || h < Math.max(COLUMN.shortest, 0.8 * w) || h > COLUMN.longest || !isAloneInMiddle(ink, box)) return [];
-        const found = { x: box.x * scaleX, y: box.y * scaleY, w: box.w * scaleX, h: box.h * scaleY };
-        const padded = growBox(found, Math.max(cell, em - found.w) / 2, cell / 2);
-        return taken.some(other => sharedArea(other, padded) > 0) ? [] : [redirect(regionOfBox(padded), 90)];
-    });
+    const places = findBlobs(ink)
+        .map(blobBox)
+        .filter(isColumnSized)
+        .flatMap(box => {
+            if (!isAloneInMiddle(ink, box)) return [];
+            const found = { x: box.x * scaleX, y: box.y * scaleY, w: box.w * scaleX, h: box.h * scaleY };
+            const padded = growBox(found, Math.max(cell, em - found.w) / 2, cell / 2);
+            return taken.some(other => sharedArea(other, padded) > 0) ? [] : [redirect(regionOfBox(padded), 90)];
+        });
     const printed = await Promise.all(places.map(place => looksPrinted(picture, place)));
     return places.filter((_, index) => printed[index]);
 }

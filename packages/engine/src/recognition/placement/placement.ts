@@ -2,7 +2,7 @@ import { regionCorners } from '../../imaging';
 import { type Box, centreOf, growBox, overlapX, overlapY, type Placement, turnPoint, unionOf } from '../../page';
 import { hexOf } from '../colours';
 import { clamp } from '../numbers';
-import { bestBoxIn } from './room';
+import { bestBoxIn, roominess } from './best-box';
 import type { Survey } from './survey';
 
 // In ems.
@@ -17,24 +17,10 @@ function clipRows(rows: Box[], bounds: Box): Box[] {
         .map(row => ({ ...row, x: Math.max(row.x, bounds.x), w: overlapX(row, bounds) }));
 }
 
-/** The part of `free` that keeps the translation about where the source was. */
-function balanced(free: Box, { upright, em }: Survey): Box {
-    const centre = centreOf(upright);
-    const [halfWidth, halfHeight] = [Math.min(centre.x - free.x, free.x + free.w - centre.x), Math.min(centre.y - free.y, free.y + free.h - centre.y)];
-    const limit = growBox({ ...centre, w: 0, h: 0 }, halfWidth + MAX_LOPSIDEDNESS * em, halfHeight + MAX_LOPSIDEDNESS * em);
-    return { x: Math.max(free.x, limit.x), y: Math.max(free.y, limit.y), w: overlapX(free, limit), h: overlapY(free, limit) };
-}
-
 /** The largest box in the rows, or the source's own where they leave less than that. */
-function roomiestFrame(rows: Box[], survey: Survey): Box {
-    const { upright, em } = survey;
-    // Width counts for more than height, because words must fit across.
-    const score = ({ w, h }: Box): number => w ** 1.3 * h;
-    const frame = balanced(
-        bestBoxIn(rows, centreOf(upright).y, free => score(balanced(free, survey))),
-        survey,
-    );
-    return score(frame) < score(upright) ? upright : growBox(frame, -OUTLINE_CLEARANCE * em);
+function roomiestFrame(rows: Box[], { upright, em }: Survey): Box {
+    const frame = bestBoxIn(rows, centreOf(upright), MAX_LOPSIDEDNESS * em);
+    return roominess(frame.w, frame.h) < roominess(upright.w, upright.h) ? upright : growBox(frame, -OUTLINE_CLEARANCE * em);
 }
 
 function slabsOf(survey: Survey, frame: Box): Box[] {
