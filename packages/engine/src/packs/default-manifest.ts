@@ -36,6 +36,7 @@ export const DEFAULT_MANIFEST: Manifest = {
             revision: 'b8f84f0b80c529de40b4fbb3544b84fa7233a513',
             licence,
             scripts: ['japanese', 'chinese', 'latin'],
+            eightBit: true,
             weights: { name: 'inference.onnx', bytes: 21159378, sha256: '5435fd747c9e0efe15a96d0b378d5bd157e9492ed8fd80edf08f30d02fa24634' },
             dictionary: { name: 'inference.yml', bytes: 150579, sha256: 'ab078671bb49f06228eadccd34f1bb501e157f7a047095ffb943ba81512c77d1' },
         },

@@ -18,6 +18,13 @@ const modelSchema = z.object({
     weights: fileSchema,
 });
 
+const recognizerSchema = modelSchema.extend({
+    scripts: z.array(z.enum(SCRIPTS)).min(1),
+    dictionary: fileSchema,
+    /** It was measured to read as well with its large products in eight bits, which is faster. */
+    eightBit: z.boolean().optional(),
+});
+
 const promptSchema = z.string().includes('{text}');
 
 /** docs/packs.md explains the placeholders. */
@@ -47,7 +54,7 @@ const translatorSchema = modelSchema.extend({
 export const manifestSchema = z.object({
     version: z.string().min(1),
     detector: modelSchema,
-    recognizers: z.array(modelSchema.extend({ scripts: z.array(z.enum(SCRIPTS)).min(1), dictionary: fileSchema })),
+    recognizers: z.array(recognizerSchema),
     translators: z.array(translatorSchema).refine(list => list.some(({ use }) => use === 'device'), 'One translator must be for the device.'),
 });
 

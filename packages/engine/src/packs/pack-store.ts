@@ -137,7 +137,13 @@ export function createPackStore(options: PackStoreOptions): PackStore {
             if (missing.has(detectorFile) || installed.length === 0) return null;
             return {
                 detectorPath: detectorFile.path,
-                recognizers: installed.map(({ id, scripts, parts }) => ({ id, scripts, modelPath: parts[0].path, dictionaryPath: parts[1].path })),
+                recognizers: installed.map(({ id, scripts, eightBit, parts }) => ({
+                    id,
+                    scripts,
+                    eightBit,
+                    modelPath: parts[0].path,
+                    dictionaryPath: parts[1].path,
+                })),
             };
         },
 

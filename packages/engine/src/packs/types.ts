@@ -6,6 +6,7 @@ import type { TranslatorEntry } from './manifest';
 export interface InstalledRecognizer {
     id: string;
     scripts: Script[];
+    eightBit?: boolean;
     modelPath: string;
     /** The model's `inference.yml`. */
     dictionaryPath: string;

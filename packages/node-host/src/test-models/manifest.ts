@@ -20,6 +20,7 @@ export const TEST_MANIFEST: Manifest = {
             id: 'PP-OCRv6_rec_small',
             repository: 'test/PP-OCRv6_rec_small',
             scripts: ['japanese', 'chinese', 'latin'],
+            eightBit: true,
             weights: { name: 'inference.onnx', bytes: 21234383, sha256: '6f327246b50388f3c176ae304bd95767ea6dc0c9ae92153ef8cbe210b3c14884' },
             dictionary: { name: 'inference.yml', bytes: 187250, sha256: 'a79dc30f3e34d868916f11a8b7d42541bbab8186d5df5856435fde0ca9e5f271' },
         },

@@ -1,7 +1,8 @@
 import type { Size } from '../../page';
 import type { Pixels, VisionRuntime } from '../../ports';
-import { ELEMENT, type GraphWrapping, wrapModel } from './onnx-graph';
+import { ELEMENT } from './onnx-format';
 import { pixelFeed, pixelInput } from './pixel-input';
+import { type GraphWrapping, wrapModel } from './wrap-model';
 
 /** The detector takes sides that are a multiple of this. */
 export const DETECTOR_STEP = 32;

@@ -28,8 +28,8 @@ export function createModelShelf(vision: VisionRuntime, files: Pick<FileStore, '
 
     return {
         detector: path => once(path, async () => openDetector(vision, await files.read(path))),
-        reader: ({ modelPath, dictionaryPath }) =>
-            once(modelPath, async () => openReader(vision, await files.read(modelPath), await files.read(dictionaryPath))),
+        reader: ({ modelPath, dictionaryPath, eightBit = false }) =>
+            once(modelPath, async () => openReader(vision, await files.read(modelPath), await files.read(dictionaryPath), eightBit)),
         async release() {
             const models = [...opened.values()];
             opened.clear();

@@ -1,5 +1,6 @@
 import type { Pixels, Tensor } from '../../ports';
-import { ELEMENT, type GraphWrapping } from './onnx-graph';
+import { ELEMENT } from './onnx-format';
+import type { GraphWrapping } from './wrap-model';
 
 type Triple = [number, number, number];
 

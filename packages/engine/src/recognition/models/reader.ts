@@ -2,8 +2,9 @@ import { FAILSAFE_SCHEMA, load } from 'js-yaml';
 import { z } from 'zod';
 
 import type { Pixels, VisionRuntime } from '../../ports';
-import { ELEMENT, type GraphWrapping, wrapModel } from './onnx-graph';
+import { ELEMENT } from './onnx-format';
 import { pixelFeed, pixelInput } from './pixel-input';
+import { type GraphWrapping, wrapModel } from './wrap-model';
 
 const BLANK = 0;
 const CHOICES = 3;
@@ -71,9 +72,9 @@ function decode(classes: Int32Array, chances: Float32Array, alphabet: string[]):
     return transcript;
 }
 
-export async function openReader(vision: VisionRuntime, model: Uint8Array, dictionary: Uint8Array): Promise<Reader> {
+export async function openReader(vision: VisionRuntime, model: Uint8Array, dictionary: Uint8Array, eightBit: boolean): Promise<Reader> {
     const alphabet = parseClasses(dictionary);
-    const session = await vision.open(wrapModel(model, wrapping), { sideBySide: true });
+    const session = await vision.open(wrapModel(model, wrapping, { eightBit }), { sideBySide: true });
     return {
         async read(strip) {
             const { classes, chances } = await session.run(pixelFeed(strip));
