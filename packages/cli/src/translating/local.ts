@@ -4,7 +4,7 @@ import { markedText, type Page, setTranslation } from './reading';
 import type { Workbench } from './workbench';
 
 /** Reading stays this many passages ahead of the translator, so that its sequences are never idle at a page's end. */
-const PASSAGES_AHEAD = 20;
+const PASSAGES_AHEAD = 36;
 
 export interface LocalTranslation {
     translate(page: Page, src: LanguageCode): Promise<void>;

@@ -1,6 +1,6 @@
 import { Fault, isFault } from '@facing/contract';
 import { exportContents, exportFormats } from '@facing/documents/export';
-import { PICTURES_AT_ONCE } from '@facing/node-host/vision';
+import { SHARES } from '@facing/node-host/threads';
 
 import { showProgress } from '../progress';
 import { reasonOf } from '../run-command';
@@ -12,8 +12,8 @@ import { asJson, asText, passagesOf, writeCopy } from './output';
 import { detectLanguage, type Reading, startReading } from './reading';
 import { openWorkbench } from './workbench';
 
-/** Single pages are read this far ahead. One ends for each that starts, which keeps each `ms` near what one page costs. */
-const PICTURES_AHEAD = 4;
+/** Single pages are read this far ahead, so that one slow balloon leaves no sequence idle. One ends for each that starts. */
+const PICTURES_AHEAD = 12;
 
 /** Spares the user a long translation that could not be written. */
 function checkExport({ opened }: Reading, { out, content }: TranslateSettings): void {
@@ -50,7 +50,7 @@ export async function translateFiles(settings: TranslateSettings): Promise<boole
         for (let index = 0; index < pageCount; index++) {
             if (index > 0) await local.hasRoom();
             // A page's failure is reported in its turn.
-            for (let next = index; next < Math.min(index + PICTURES_AT_ONCE, pageCount); next++) reading.page(next).catch(() => undefined);
+            for (let next = index; next < Math.min(index + SHARES, pageCount); next++) reading.page(next).catch(() => undefined);
             const page = await reading.page(index);
             if (!language) for (const block of page.blocks) block.translatedText = block.sourceText;
             if (translatesHere) {
@@ -100,8 +100,8 @@ export async function translateFiles(settings: TranslateSettings): Promise<boole
             }
             await started.then(reading => reading.close()).catch(() => undefined);
         });
-        if (beingRead.length === PICTURES_AT_ONCE) await beingRead.shift();
-        await finishAllBut(!overlapsOthers ? 0 : stage === 'translate' ? PICTURES_AHEAD : PICTURES_AT_ONCE - 1);
+        if (beingRead.length === SHARES) await beingRead.shift();
+        await finishAllBut(!overlapsOthers ? 0 : stage === 'translate' ? PICTURES_AHEAD : SHARES - 1);
     }
     await finishAllBut(0);
     await Promise.all([

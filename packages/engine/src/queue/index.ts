@@ -2,45 +2,48 @@ export type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Jobs of one kind start in the order given. A job's failure is its caller's alone. */
 export interface Turns {
-    /** Runs beside other such jobs, as many as there are places. */
-    together: Queue;
+    /** Runs beside other such jobs, as far as the places go. It waits for the places that it `needs`, and takes further free ones up to what it `wants`. */
+    together<Result>(job: (places: number) => Promise<Result>, needs?: number, wants?: number): Promise<Result>;
     /** Runs with no other job under way, and lets those that run together go first. */
     alone: Queue;
 }
 
-interface Line {
-    /** The places that each of its jobs takes. */
+interface Waiting {
     needs: number;
-    starts: (() => void)[];
+    wants: number;
+    start(places: number): void;
 }
 
 export function createTurns(places: number): Turns {
-    const sharing: Line = { needs: 1, starts: [] };
-    const solitary: Line = { needs: places, starts: [] };
+    const sharing: Waiting[] = [];
+    const solitary: Waiting[] = [];
     let free = places;
 
     function admit(): void {
-        for (const { needs, starts } of [sharing, solitary]) {
-            for (; starts.length > 0 && needs <= free; free -= needs) starts.shift()?.();
+        for (const line of [sharing, solitary]) {
+            while (line.length > 0 && line[0].needs <= free) {
+                const [{ needs, wants, start }] = line.splice(0, 1);
+                const taken = line.length > 0 ? needs : Math.min(wants, free);
+                free -= taken;
+                start(taken);
+            }
         }
     }
 
-    function queueOf({ needs, starts }: Line): Queue {
-        return async job => {
-            await new Promise<void>(start => {
-                starts.push(start);
-                admit();
-            });
-            try {
-                return await job();
-            } finally {
-                free += needs;
-                admit();
-            }
-        };
+    async function run<Result>(line: Waiting[], job: (places: number) => Promise<Result>, needs: number, wants = needs): Promise<Result> {
+        const taken = await new Promise<number>(start => {
+            line.push({ needs, wants, start });
+            admit();
+        });
+        try {
+            return await job(taken);
+        } finally {
+            free += taken;
+            admit();
+        }
     }
 
-    return { together: queueOf(sharing), alone: queueOf(solitary) };
+    return { together: (job, needs = 1, wants) => run(sharing, job, needs, wants), alone: job => run(solitary, () => job(), places) };
 }
 
 /** Runs jobs one at a time. */

@@ -1,13 +1,14 @@
 import { totalmem } from 'node:os';
 
 import { Fault } from '@facing/contract';
-import { createLocalEngine, createTurns, type LocalEngine, type Turns } from '@facing/engine';
+import { createLocalEngine, type LocalEngine, type Turns } from '@facing/engine';
 import { createPackStore, DEFAULT_MANIFEST, type Manifest, MANIFEST_FILE, type PackStore, parseManifest, type TranslatorEntry } from '@facing/engine/packs';
 import type { FileStore } from '@facing/engine/ports';
 
 import { cacheFolder, createNodeFiles } from '../files';
 import { createNodeText } from '../text-model';
-import { createNodeVision, PICTURES_AT_ONCE } from '../vision';
+import { createThreadPool } from '../threads';
+import { createNodeVision } from '../vision';
 
 export interface NodePacksOptions {
     /** A folder of models with its own manifest. Without it, the default models are kept in the user's cache. */
@@ -44,13 +45,13 @@ export async function openNodePacks({ models, mirror, use, ...given }: NodePacks
 
 export interface NodeEngine extends NodePacks {
     engine: LocalEngine;
-    /** Translation pauses for a job given here. Reading pages `together` keeps the threads at work within `threads`. */
+    /** A job given here takes its share of the threads from translation, which keeps those at work within `threads`. */
     turns: Turns;
 }
 
 export async function openNodeEngine({ threads, ...options }: NodePacksOptions & { threads: number }): Promise<NodeEngine> {
     const shelf = await openNodePacks(options);
-    const turns = createTurns(PICTURES_AT_ONCE);
-    const text = createNodeText({ threads, inTurn: turns.alone });
-    return { ...shelf, turns, engine: createLocalEngine({ ...shelf, vision: createNodeVision({ threads }), text }) };
+    const pool = createThreadPool(threads);
+    const [vision, text] = [createNodeVision({ threads, pool }), createNodeText({ threads, pool })];
+    return { ...shelf, turns: pool.shares, engine: createLocalEngine({ ...shelf, vision, text }) };
 }

@@ -2,9 +2,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import type { LlamaContext, Token } from 'node-llama-cpp';
+import type { Token } from 'node-llama-cpp';
 
-import { nativeContext, type NativeSampler } from './native-context';
+import type { NativeContext, NativeSampler } from './addon';
+import { BATCH_TOKENS, type LoadedModel } from './loaded-model';
 
 /** One of llama.cpp's sequences. */
 export interface Sequence {
@@ -42,9 +43,8 @@ export function sharedLength(a: Token[], b: Token[]): number {
     return length;
 }
 
-export function createSequences(context: LlamaContext): Sequences {
-    const native = nativeContext(context);
-    const all = Array.from({ length: context.totalSequences }, (_, id): Sequence => ({ id, held: [] }));
+export function createSequences({ sequenceCount, contextTokens }: LoadedModel, native: NativeContext): Sequences {
+    const all = Array.from({ length: sequenceCount }, (_, id): Sequence => ({ id, held: [] }));
 
     function rewind(sequence: Sequence, length: number): void {
         native.removeTokenCellsFromSequence(sequence.id, length, -1);
@@ -58,7 +58,7 @@ export function createSequences(context: LlamaContext): Sequences {
             const file = join(folder, 'state');
             await native.saveSequenceStateToFile(file, source.id, Uint32Array.from(source.held));
             rewind(target, 0);
-            await native.loadSequenceStateFromFile(file, target.id, context.contextSize);
+            await native.loadSequenceStateFromFile(file, target.id, contextTokens);
             target.held = [...source.held];
         } finally {
             await rm(folder, { recursive: true, force: true });
@@ -66,7 +66,7 @@ export function createSequences(context: LlamaContext): Sequences {
     }
 
     async function evaluate(feeds: Feed[]): Promise<(Token | -1)[]> {
-        native.initBatch(context.batchSize);
+        native.initBatch(BATCH_TOKENS);
         const sampled = feeds.flatMap(({ sequence, tokens, sampler }) => {
             const [logits] = native.addToBatch(
                 sequence.id,
@@ -101,7 +101,7 @@ export function createSequences(context: LlamaContext): Sequences {
                     const gap = at === 0 ? [] : all.slice(feeds[at - 1].sequence.id + 1, sequence.id);
                     return gap.length <= BRIDGED_GAP ? gap.map(idle => ({ sequence: idle, tokens })) : [];
                 })
-                .filter(({ sequence }) => sequence.held.length < context.contextSize);
+                .filter(({ sequence }) => sequence.held.length < contextTokens);
             const next = await evaluate([...feeds, ...bridges].sort((a, b) => a.sequence.id - b.sequence.id));
             for (const { sequence } of bridges) rewind(sequence, sequence.held.length - 1);
             return next;

@@ -4,11 +4,11 @@ import { Worker } from 'node:worker_threads';
 import type { VisionRuntime, VisionSession } from '@facing/engine/ports';
 import { createTurns } from '@facing/engine/queue';
 
+import { createThreadPool, SHARES, type ThreadPool } from '../threads';
+
 const ERRORS_ONLY = 3;
 /** Each worker holds its own copy of the model. */
 const MAX_WORKERS = 4;
-/** While one picture is decoded, measured or laid out, the other keeps the models busy. */
-export const PICTURES_AT_ONCE = 2;
 
 /** A worker keeps the process alive only while it owes an answer. */
 async function answerOf<Answer>(worker: Worker): Promise<Answer> {
@@ -48,18 +48,22 @@ async function openSession(model: string | Uint8Array, workerCount: number, thre
     };
 }
 
-export function createNodeVision({ threads }: { threads: number }): VisionRuntime {
-    const places = Math.min(threads, MAX_WORKERS);
-    const { together, alone } = createTurns(places);
+export function createNodeVision({ threads, pool = createThreadPool(threads) }: { threads: number; pool?: ThreadPool }): VisionRuntime {
     return {
         threads,
-        picturesAtOnce: PICTURES_AT_ONCE,
+        picturesAtOnce: SHARES,
         async open(model, options) {
             // Node unloads an addon with the last worker that used it, and this one cannot be loaded twice.
             await import('onnxruntime-node');
-            const [workerCount, inTurn] = options?.sideBySide ? [places, together] : [1, alone];
-            const session = await openSession(model, workerCount, Math.floor(threads / workerCount));
-            return { ...session, run: (feeds, outputs) => inTurn(() => session.run(feeds, outputs)), release: () => alone(session.release) };
+            const workerCount = Math.min(threads, options?.sideBySide ? MAX_WORKERS : SHARES);
+            const threadsEach = Math.floor(threads / workerCount);
+            const session = await openSession(model, workerCount, threadsEach);
+            const { together, alone } = createTurns(workerCount);
+            return {
+                ...session,
+                run: (feeds, outputs) => together(() => pool.cores.together(() => session.run(feeds, outputs), threadsEach)),
+                release: () => alone(session.release),
+            };
         },
     };
 }

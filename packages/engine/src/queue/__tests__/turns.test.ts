@@ -41,3 +41,11 @@ it('lets a job join those under way, ahead of one that waits to be alone', async
     await Promise.all([first, lone]);
     expect(order).toEqual(['joined', 'alone']);
 });
+
+it('gives a job the further places that it wants only while they are free and nobody waits', async () => {
+    const { together } = createTurns(3);
+    const placesOf = (needs, wants) => together(async places => places, needs, wants);
+    expect(await placesOf(1, 2)).toBe(2);
+    expect(await Promise.all([placesOf(2), placesOf(1, 3)])).toEqual([2, 1]);
+    expect(await Promise.all([placesOf(3), placesOf(1, 3), placesOf(2)])).toEqual([3, 1, 2]);
+});

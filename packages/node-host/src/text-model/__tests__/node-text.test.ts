@@ -5,6 +5,7 @@ import { createTranslator } from '@facing/engine/translation';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { TEST_MANIFEST, testModelsFolder } from '../../test-models';
+import { createThreadPool } from '../../threads';
 import { createNodeText } from '..';
 
 const [entry] = TEST_MANIFEST.translators;
@@ -46,6 +47,40 @@ describe('llama.cpp on Node', () => {
         const batches = [PHRASES, PHRASES.toReversed()];
         const answers = await Promise.all(batches.map(phrases => complete(phrases.map(phrase => echo(phrase)))));
         expect(answers.map(textsOf)).toEqual(batches);
+    });
+
+    it('shares a long batch between two contexts, within the threads, beside one that is cancelled', async () => {
+        const pool = createThreadPool(2);
+        const steps = [];
+        let atWork = 0;
+        const { together } = pool.cores;
+        pool.cores.together = (job, threads) =>
+            together(() => {
+                steps.push({ threads, atWork: (atWork += threads) });
+                return job().finally(() => (atWork -= threads));
+            }, threads);
+        const wide = await createNodeText({ threads: 2, sequences: 32, pool }).load(path, entry);
+        const phrases = [...PHRASES, ...PHRASES.toReversed()];
+        const cancel = new AbortController();
+        const [answers, cancelled] = await Promise.allSettled([
+            complete(
+                phrases.map(phrase => echo(phrase)),
+                {},
+                undefined,
+                wide,
+            ),
+            complete([echo('winter', { isHopeless: () => cancel.abort() })], { stop: [] }, cancel.signal, wide),
+        ]);
+        expect([textsOf(answers.value), cancelled.reason.code]).toEqual([phrases, 'CANCELLED']);
+        expect(steps).toContainEqual({ threads: 1, atWork: 2 });
+
+        steps.length = 0;
+        expect(textsOf(await complete([echo('moon')], {}, undefined, wide).finally(() => wide.release()))).toEqual(['moon']);
+        expect(steps.at(-1)).toEqual({ threads: 2, atWork: 2 });
+    });
+
+    it('takes a file that is no model for a damaged pack', async () => {
+        await expect(createNodeText({ threads: 1 }).load(import.meta.filename, entry)).rejects.toMatchObject({ code: 'PACK_DAMAGED' });
     });
 
     it('applies a grammar, a limit and an early stop to their own items alone', async () => {
