@@ -8,8 +8,8 @@ import type { Graph, GraphChange } from './onnx-graph';
 const LEAST_CHANNELS = 96;
 /** Past this, a matrix gives the classes' scores. The attention's smaller ones stay exact. */
 const LEAST_CLASSES = 1000;
-/** Seven bits, since AVX2 adds two products in sixteen and would overflow with eight. */
-const LARGEST_WEIGHT = 63;
+/** AVX2 clips a pair of products at sixteen bits. At 63 nothing clips, yet the rounding misreads more. How often this clips hangs on the model. */
+const LARGEST_WEIGHT = 110;
 const CHANNELS_LAST = { perm: [0, 2, 3, 1] };
 const CHANNELS_FIRST = { perm: [0, 3, 1, 2] };
 /** Biases and activations are made of these, which work in any order of axes. */
