@@ -1,3 +1,4 @@
+import type { Box } from '@facing/engine/page';
 import type { Ref } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
@@ -21,4 +22,13 @@ export interface FlowProps {
     start: Position;
     onMove: (position: Position, view: PagesInView) => void;
     onScroll?: ScrollViewProps['onScroll'];
+}
+
+/** A band of a page's picture. */
+export interface TileProps {
+    uri: string;
+    box: Box;
+    zoom: number;
+    /** In the picture's own pixels. */
+    sourceWidth: number;
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Image } from 'expo-image';
 import { useQuery } from '@tanstack/react-query';
 
 import { files } from '@/shared/device';
@@ -8,9 +7,9 @@ import { PdfOriginalPage, SHOWS_NATIVE_PDF } from '@/shared/page-renderer';
 
 import { type LibraryDocument, storedFileOf } from '@/entities/document';
 
-import { placedAt } from '../lib/targets';
 import type { PagePicture } from '../model/page-picture';
 import { useStage } from '../model/stage';
+import { Tile } from './Tile';
 
 /** Tiles overlap by this much, so that no seam shows between them. */
 const SEAM = 0.5;
@@ -42,14 +41,12 @@ export function Artwork(props: ArtworkProps): ReactElement {
     return (
         <View className="absolute inset-0" aria-hidden>
             {picture.tiles.map(tile => (
-                <Image
+                <Tile
                     key={tile.top}
-                    source={tile.uri}
-                    contentFit="fill"
-                    cachePolicy="none"
-                    accessibilityLabel=""
-                    allowDownscaling={zoom.settledScale === 1}
-                    style={placedAt({ x: 0, y: tile.top * scale, w: width, h: tile.height * scale + SEAM })}
+                    uri={tile.uri}
+                    box={{ x: 0, y: tile.top * scale, w: width, h: tile.height * scale + SEAM }}
+                    zoom={zoom.settledScale}
+                    sourceWidth={picture.width}
                 />
             ))}
             {SHOWS_NATIVE_PDF && document.kind === 'pdf' && display === 'original' && zoom.settledScale === 1 && <SystemPdfPage {...props} />}
