@@ -78,3 +78,13 @@ export function reviveFault({ code, message, details }: FaultRecord): Fault {
 export function stopIfCancelled(signal?: AbortSignal): void {
     if (signal?.aborted) throw new Fault('CANCELLED', 'Cancelled.');
 }
+
+/** Stops waiting once the signal fires. The work itself goes on, for whoever needs it next. */
+export function unlessCancelled<Result>(work: Promise<Result>, signal?: AbortSignal): Promise<Result> {
+    return new Promise((resolve, reject) => {
+        const cancel = (): void => reject(new Fault('CANCELLED', 'Cancelled.'));
+        if (signal?.aborted) cancel();
+        signal?.addEventListener('abort', cancel);
+        void work.then(resolve, reject).finally(() => signal?.removeEventListener('abort', cancel));
+    });
+}

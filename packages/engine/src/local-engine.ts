@@ -1,4 +1,4 @@
-import { isFault } from '@facing/contract';
+import { isFault, unlessCancelled } from '@facing/contract';
 
 import { detectLanguage, loadDetector } from './detection';
 import type { LocalEngine } from './local-engine.types';
@@ -44,10 +44,14 @@ export function createLocalEngine({ files, packs, vision, text }: LocalEngineHos
         return {
             sideBySide: true,
             release: releaseModel,
-            async complete(...request) {
+            async complete(batch, onResult, signal) {
+                await unlessCancelled(
+                    inTurn(() => load(entry)),
+                    signal,
+                );
                 const { done } = await inTurn(async () => {
                     const model = await load(entry);
-                    const done = model.complete(...request);
+                    const done = model.complete(batch, onResult, signal);
                     if (!model.sideBySide) await done;
                     return { done };
                 });

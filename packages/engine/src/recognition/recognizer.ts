@@ -1,4 +1,4 @@
-import { Fault, type LanguageCode, LANGUAGES } from '@facing/contract';
+import { Fault, type LanguageCode, LANGUAGES, unlessCancelled } from '@facing/contract';
 
 import type { RecognizeOptions } from '../local-engine.types';
 import type { InstalledRecognizer, InstalledVision } from '../packs';
@@ -45,8 +45,9 @@ export function createRecognizer({ vision, files, installed }: RecognizerHost): 
         if (!models || recognizers.length === 0) throw packMissing(options.language);
         const job = startJob(options, vision.threads);
         await job.pause();
-        const choices = recognizers.map(recognizer => () => shelf.reader(recognizer));
-        const blocks = await recognizePage(picture, await shelf.detector(models.detectorPath), choices, options.language, job);
+        const choices = recognizers.map(recognizer => () => unlessCancelled(shelf.reader(recognizer), options.signal));
+        const detector = await unlessCancelled(shelf.detector(models.detectorPath), options.signal);
+        const blocks = await recognizePage(picture, detector, choices, options.language, job);
         job.report('placing', 1);
         return { width: picture.width, height: picture.height, blocks };
     }
