@@ -5,7 +5,7 @@ import { lineBox, regionFromFrame } from '../frames';
 import type { TextLine } from '../lines/read-line';
 import { angleBetween, bestOf, quantile } from '../numbers';
 import { countLetters, SQUARE_LETTER, UNSPACED, widthInEms } from '../text/characters';
-import { ENDS_MID_SENTENCE, ENDS_SENTENCE, HAS_PUNCTUATION, joinLines, LEADER, STARTS_ITEM } from '../text/passages';
+import { ENDS_MID_SENTENCE, ENDS_SENTENCE, HAS_PUNCTUATION, joinLines, LEADER, STARTS_DISH, STARTS_ITEM } from '../text/passages';
 import type { Menu } from './menus';
 
 /** The lines of one block. */
@@ -87,7 +87,7 @@ function isList(rows: Row[], centred: boolean): boolean {
     return !goesOn && !isShouted && punctuated < rows.length / 6;
 }
 
-function breaksBefore(rows: Row[], vertical: boolean, running: boolean, isMenu: boolean): (index: number) => boolean {
+function breaksBefore(rows: Row[], vertical: boolean, running: boolean, menu: Menu | null): (index: number) => boolean {
     const centred = isCentred(rows);
     const list = !vertical && !running && isList(rows, centred);
     const pitches = rows.slice(1).map((row, index) => pitchOf(rows[index], row));
@@ -106,8 +106,9 @@ function breaksBefore(rows: Row[], vertical: boolean, running: boolean, isMenu: 
     };
     return index => {
         const [a, b] = [rows[index - 1], rows[index]];
-        if (list || a.priced || b.priced || STARTS_ITEM.test(b.line.text)) return true;
-        if (isMenu && !ENDS_MID_SENTENCE.test(a.line.text) && !/^\p{Ll}/u.test(b.line.text) && !(running && a.w > 2 * RUNNING_WIDTH.horizontal)) return true;
+        if (list || a.priced || b.priced || STARTS_ITEM.test(b.line.text) || (menu && STARTS_DISH.test(b.line.text))) return true;
+        if (menu?.fillsPage && !ENDS_MID_SENTENCE.test(a.line.text) && !/^\p{Ll}/u.test(b.line.text) && !(running && a.w > 2 * RUNNING_WIDTH.horizontal))
+            return true;
         // Furigana pushes a balloon's columns apart.
         const sharesTop = vertical && !running && Math.abs(a.x - b.x) < 0.5;
         if (pitchOf(a, b) > usualPitch * PARAGRAPH_PITCH + 0.1 && !sharesTop) return true;
@@ -136,7 +137,7 @@ export function splitStack(stack: TextLine[], menu: Menu | null): Passage[] {
         return { x: x / em, y: y / em, w: w / em, h: h / em, line, priced: menu !== null && (menu.priced.has(line) || LEADER.test(line.text)) };
     });
     const running = isRunning(rows, vertical);
-    const breaks = breaksBefore(rows, vertical, running, menu?.fillsPage ?? false);
+    const breaks = breaksBefore(rows, vertical, running, menu);
     const groups: Row[][] = [];
     rows.forEach((row, index) => (index === 0 || breaks(index) ? groups.push([row]) : groups[groups.length - 1].push(row)));
     return groups.map(group => {

@@ -13,6 +13,8 @@ export const HAS_PUNCTUATION = /[.,](?:\s|$)|[!?。、，！？…]/u;
 /** Dots that lead the eye to a price. */
 export const LEADER = /\s?\.?…[….\s]*$/u;
 export const STARTS_ITEM = /^(?:[•·●○■□◆◇▪※*★☆►▶①-⑳【]|[-–]\s|\(?\d{1,2}[.)）、](?!\d)|\[\d{1,3}\]|\(?[a-z]\)\s)/u;
+/** A name in capitals, then a dash or a colon before its description. */
+export const STARTS_DISH = /^[^\p{Ll}–—:]*\p{Lu}{3}[^\p{Ll}–—:]*(?:[–—:]|\s-)\s?\P{Ll}{0,6}\p{Ll}/u;
 
 export const isPrice = (text: string): boolean => BARE_PRICE.test(text);
 

@@ -209,6 +209,20 @@ describe('pages and photos', () => {
         expect(blocks.map(block => block.placement?.align)).not.toContain('center');
     });
 
+    it('starts a block at each dish in capitals, though its description fills the line', async () => {
+        const dishes = [
+            'GARDEN SOUP – with carrots, white beans, celery and a little fresh basil',
+            'RIVER TROUT – grilled whole, with lemon butter, capers and new potatoes',
+            'BAKED PEARS – served warm, with honey, walnuts and some whipped cream',
+        ];
+        const sheet = createSheet(1000, 600);
+        sheet.rows(dishes, 40, 60, 22);
+        sheet.rows(['Coffee', 'Green tea', 'Lemonade'], 40, 300, 22);
+        sheet.rows(['$3.50', '$2.80', '$4.00'], 300, 300, 22);
+        const texts = await textsOf(sheet.canvas, 'en');
+        expect(texts.slice(0, 3).map(text => text.slice(0, 11))).toEqual(dishes.map(dish => dish.slice(0, 11)));
+    });
+
     it('keeps the labels of a screen apart', async () => {
         const labels = ['Netzwerk', 'Verbundene Geräte', 'Benachrichtigungen', 'Speicher'];
         const sheet = createSheet(480, 500);
