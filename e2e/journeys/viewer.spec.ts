@@ -1,4 +1,5 @@
 import { buildCapture } from '@facing/documents/fixtures';
+import sharp from 'sharp';
 
 import { drawMangaPage, drawMangaSlices, drawMangaVolume, MANGA_LINES } from '../fixtures/manga-page';
 import { button, pill } from '../fixtures/reading';
@@ -139,4 +140,34 @@ test('the slices of a strip meet without a gap, and a balloon across their edge 
         const set = (await lettering(slice).allTextContents()).join('').normalize('NFKC');
         for (const line of MANGA_LINES.slice(1, 4)) expect(set).toContain(line.normalize('NFKC'));
     }
+});
+
+test('a photo is drawn upright, and sharper when it is zoomed', async ({ page }) => {
+    const redLeft = { input: { create: { width: 1500, height: 2000, channels: 3, background: 'red' } }, left: 0, top: 0 };
+    const sideways = sharp({ create: { width: 3000, height: 2000, channels: 3, background: 'blue' } }).composite([redLeft]);
+    await importFiles(page, { name: 'Flag.jpg', mimeType: 'image/jpeg', buffer: await sideways.withMetadata({ orientation: 6 }).jpeg().toBuffer() });
+    const artwork = pageGroup(page, 1).locator('canvas');
+    const drawn = () =>
+        artwork.evaluate(canvas => {
+            const isRed = (x, y) => canvas.getContext('2d').getImageData(x * canvas.width, y * canvas.height, 1, 1).data[0] > 200;
+            return { sharpness: canvas.width / canvas.offsetWidth / devicePixelRatio, red: [isRed(0.1, 0.1), isRed(0.9, 0.4), isRed(0.1, 0.6)] };
+        });
+    await expect.poll(drawn).toEqual({ sharpness: 1, red: [true, true, false] });
+
+    await (await touchscreen(page)).doubleTap(200, 420);
+    await expect.poll(async () => (await drawn()).sharpness).toBeGreaterThan(1.5);
+});
+
+test('a page says that it waits while another document’s paid page is finished', async ({ page }) => {
+    let answer;
+    const answered = new Promise(resolve => (answer = resolve));
+    await page.route('**/translate', route => answered.then(() => route.fallback()));
+    const asked = page.waitForRequest('**/translate');
+    await importFiles(page, await drawMangaPage(page));
+    await asked;
+    await button(page, 'Back').click();
+    await importFiles(page, await drawMangaVolume(page, 2));
+    await expect(page.getByRole('status').filter({ hasText: 'Waiting for another document' })).toBeVisible();
+    answer();
+    await untilTranslated(pageGroup(page, 1).last());
 });

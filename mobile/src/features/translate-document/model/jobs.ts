@@ -32,3 +32,7 @@ export function updateJob(documentId: string, change: Partial<Job>): void {
 export function useJob<Part>(documentId: string, select: (job: Job) => Part): Part {
     return useJobs(jobs => select(jobs[documentId] ?? IDLE));
 }
+
+export function useTranslatesAnother(documentId: string): boolean {
+    return useJobs(jobs => Object.entries(jobs).some(([id, job]) => id !== documentId && job.translating !== null));
+}

@@ -8,28 +8,32 @@ import { AppText, ProgressLine, SquareButton, toastFault } from '@/shared/ui';
 import { type LibraryDocument, useQueuedCount } from '@/entities/document';
 
 import { cancelJob, pauseJob, resumeJob } from '../model/commands';
-import { useJob } from '../model/jobs';
+import { useJob, useTranslatesAnother } from '../model/jobs';
 import { HoldNotice } from './HoldNotice';
 
 interface JobNoticeProps {
     document: LibraryDocument;
     /** The page on screen. Work on the pages ahead of it goes on without a notice. */
     page?: number;
+    /** That page is read, and its translation is next. */
+    isDue?: boolean;
 }
 
 /** A document's work in one strip: its progress with Pause and Cancel, or why it waits. Nothing when there is no work. */
-export function JobNotice({ document, page }: JobNoticeProps): ReactElement | null {
+export function JobNotice({ document, page, isDue = false }: JobNoticeProps): ReactElement | null {
     const { t } = useTranslation('job');
     const { id, paused } = document;
     const { hold, reading, translating, msPerPage } = useJob(id, job => job);
     const queued = useQueuedCount(id);
+    const waits = useTranslatesAnother(id) && isDue;
     if (hold) return <HoldNotice document={document} fault={hold.fault} />;
 
     const step = [reading, translating].find(work => work !== null && work.page === page);
-    if (!paused && !step && queued === 0) return null;
+    if (!paused && !step && !waits && queued === 0) return null;
 
     function status(): string {
         if (paused) return queued > 0 ? t('pausedWithPages', { count: queued }) : t('paused');
+        if (waits) return t('waiting');
         if (queued > 1) return msPerPage ? t('pagesAndTimeLeft', { count: queued, time: formatSpan(queued * msPerPage) }) : t('pagesLeft', { count: queued });
         return step && step === reading ? t('reading') : t('translating');
     }

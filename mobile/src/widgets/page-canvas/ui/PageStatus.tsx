@@ -17,7 +17,7 @@ export function PageStatus({ document, page: index }: { document: LibraryDocumen
         <View className="gap-2 p-2" style={{ pointerEvents: 'box-none' }}>
             {page?.error && !page.read && <Notice failure message={wordFault(page.error)} actions={[retry]} />}
             {document.pageCount === 1 && page?.read && page.blocks.length === 0 && <Notice message={t('noText')} />}
-            <JobNotice document={document} page={index} />
+            <JobNotice document={document} page={index} isDue={page?.status === 'recognized'} />
         </View>
     );
 }
