@@ -17,9 +17,11 @@ const PER_VALUE = ['Add', 'Mul', 'Div', 'Erf', 'Relu', 'Identity'];
 
 const CONSTANTS: GraphChange['constants'] = {
     'facing.largestWeight': { type: 'float32', dims: [], values: [LARGEST_WEIGHT] },
-    'facing.leastStep': { type: 'float32', dims: [], values: [1e-20] },
+    'facing.leastPeak': { type: 'float32', dims: [], values: [1e-20] },
     'facing.flat': { type: 'int64', dims: [1], values: [-1] },
-    'facing.rowsAsPlanes': { type: 'int64', dims: [4], values: [0, 1, -1, 1] },
+    'facing.one': { type: 'int64', dims: [1], values: [1] },
+    'facing.unit': { type: 'float32', dims: [], values: [1] },
+    'facing.zero': { type: 'int8', dims: [], values: [0] },
 };
 
 /** Appends a node, and returns the name of its result. */
@@ -29,16 +31,22 @@ function step(steps: GraphNode[], op: string, inputs: string[], attributes?: Gra
     return output;
 }
 
-/** Multiplies the last axis of `values` by a matrix that has one of `rows` for each channel of the result. */
-function multiply(steps: GraphNode[], values: string, rows: string): string {
+/** Multiplies the last axis of `values` by a matrix, along whose `axis` those values lie: 1 in a convolution, and 0 in a plain product. */
+function multiply(steps: GraphNode[], values: string, matrix: string, axis: 0 | 1): string {
     const next = step.bind(null, steps);
-    const peaks = next('GlobalMaxPool', [next('Reshape', [next('Abs', [rows]), 'facing.rowsAsPlanes'])]);
-    const weightSteps = next('Add', [next('Div', [next('Reshape', [peaks, 'facing.flat']), 'facing.largestWeight']), 'facing.leastStep']);
-    const weights = next('Cast', [next('Round', [next('Div', [next('Transpose', [rows]), weightSteps])])], { to: ELEMENT.int8 });
+    // Few steps give a result as large as the matrix: each is held until the model has loaded, and WebAssembly never gives memory back.
+    const [most, least] = [1, 0].map(largest => {
+        const extreme = next('TopK', [matrix, 'facing.one'], { axis, largest });
+        steps[steps.length - 1].outputs.push(`${extreme}.place`);
+        return next('Abs', [extreme]);
+    });
+    const weightSteps = next('Div', [next('Max', [most, least, 'facing.leastPeak']), 'facing.largestWeight']);
+    const rounded = next('QuantizeLinear', [next('Div', [matrix, weightSteps]), 'facing.unit', 'facing.zero']);
+    const weights = axis === 0 ? rounded : next('Transpose', [next('Flatten', [rounded])]);
     const [bytes, valueStep, zero] = ['bytes', 'step', 'zero'].map(part => `${weights}.${part}`);
     steps.push({ op: 'DynamicQuantizeLinear', inputs: [values], outputs: [bytes, valueStep, zero] });
     const sums = next('Cast', [next('MatMulInteger', [bytes, weights, zero])], { to: ELEMENT.float32 });
-    return next('Mul', [sums, next('Mul', [valueStep, weightSteps])]);
+    return next('Mul', [sums, next('Mul', [valueStep, next('Reshape', [weightSteps, 'facing.flat'])])]);
 }
 
 function isWidePointwise({ op, attributes = {} }: GraphNode, [outputs, inputs, ...kernel]: number[]): boolean {
@@ -72,14 +80,14 @@ export function inEightBits({ nodes, shapes, output }: Graph): Pick<GraphChange,
         const shape = weights.get(matrix) ?? [];
         if (op === 'Identity' && weights.has(values)) weights.set(outputs[0], weights.get(values)!);
         if (isWidePointwise(node, shape)) {
-            const product = multiply(steps, turned.get(values) ?? next('Transpose', [values], CHANNELS_LAST), next('Flatten', [matrix]));
+            const product = multiply(steps, turned.get(values) ?? next('Transpose', [values], CHANNELS_LAST), matrix, 1);
             turned.set(outputs[0], bias ? next('Add', [product, bias]) : product);
         } else if (PER_VALUE.includes(op) && inputs.some(name => turned.has(name)) && inputs.every(name => turned.has(name) || isPerChannel(name))) {
             turned.set(outputs[0], next(op, inputs.map(channelsLast)));
         } else {
             inputs.forEach(turnBack);
             const givesClasses = op === 'MatMul' && shape.length === 2 && shape[1] > LEAST_CLASSES;
-            steps.push(givesClasses ? { op: 'Identity', inputs: [multiply(steps, values, next('Transpose', [matrix]))], outputs } : node);
+            steps.push(givesClasses ? { op: 'Identity', inputs: [multiply(steps, values, matrix, 0)], outputs } : node);
         }
     }
     turnBack(output);

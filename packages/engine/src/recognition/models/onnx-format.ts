@@ -24,7 +24,7 @@ export interface GraphNode {
 export type GraphEnds = Record<string, keyof typeof ELEMENT>;
 
 export interface GraphConstant {
-    type: 'float32' | 'int64';
+    type: 'float32' | 'int8' | 'int64';
     dims: number[];
     values: number[];
 }
@@ -75,7 +75,7 @@ export function writeNode({ op, inputs, outputs, attributes = {} }: GraphNode): 
 }
 
 export function writeConstant([name, { type, dims, values }]: [string, GraphConstant]): Uint8Array {
-    const data = type === 'int64' ? new BigInt64Array(values.map(BigInt)) : new Float32Array(values);
+    const data = type === 'int64' ? new BigInt64Array(values.map(BigInt)) : new (type === 'int8' ? Int8Array : Float32Array)(values);
     return message(GRAPH.initializer, tensor => {
         for (const dim of dims) tensor.writeVarintField(TENSOR.dims, dim);
         tensor.writeVarintField(TENSOR.dataType, ELEMENT[type]);
