@@ -33,12 +33,13 @@ export async function loadModel(path: string, { contextTokens, overrides = {} }:
     const overridesList = Object.entries(overrides).map(([key, value]): Override => [key, value, Number.isInteger(value) ? 0 : 1]);
     const model = new addon.AddonModel(path, { addonExports: addon, gpuLayers: 0, useMmap: true, overridesList });
     if (!(await model.init())) throw new Fault('PACK_DAMAGED', 'The translation model does not load.');
+    const contexts: NativeContext[] = [];
 
     async function openContext(count: number, batchSize: number): Promise<NativeContext> {
         const shape = { contextSize: count * contextTokens, sequences: count, batchSize };
         const context = new addon.AddonContext(model, { ...shape, threads, flashAttention: 'auto', swaFullCache: true });
         if (await context.init()) return context;
-        await model.dispose();
+        for (const held of [...contexts, model]) await held.dispose();
         throw new Fault('TRANSLATION_FAILED', 'There is not enough memory for the translation model.');
     }
 
@@ -53,7 +54,6 @@ export async function loadModel(path: string, { contextTokens, overrides = {} }:
     // An odd number of threads has no halves.
     const laneCount = threads % SHARES === 0 && most >= SHARES * SEQUENCES.most ? SHARES : 1;
     const sequenceCount = Math.min(most, SEQUENCES.most);
-    const contexts: NativeContext[] = [];
     while (contexts.length < laneCount) contexts.push(await openContext(sequenceCount, BATCH_TOKENS));
     const bos = model.shouldPrependBosToken() ? [model.tokenBos()] : [];
     return { addon, model, contexts, sequenceCount, contextTokens, tokenize: text => [...bos, ...model.tokenize(text, true)] as Token[] };
