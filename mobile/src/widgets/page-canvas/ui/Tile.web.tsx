@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 
+import { placedAt } from '../lib/targets';
 import type { TileProps } from '../model/types';
 
 /** A canvas, since Chromium keeps the pixels of every `img` that it has shown, up to half a gigabyte. */
@@ -28,5 +29,5 @@ export function Tile({ uri, box, zoom, sourceWidth }: TileProps): ReactElement {
         return () => void (shown.width = 0);
     }, []);
 
-    return <canvas ref={canvas} style={{ position: 'absolute', left: box.x, top: box.y, width: box.w, height: box.h }} />;
+    return <canvas ref={canvas} style={placedAt(box)} />;
 }
