@@ -93,7 +93,7 @@ export function createLane(loaded: LoadedModel, context: NativeContext): Lane {
         return isOver ? { text, truncated: true } : null;
     }
 
-    async function advance(): Promise<void> {
+    async function readOrStep(): Promise<void> {
         // Prompts are read apart from the steps. Each step then runs the output layer, which is as wide as the vocabulary, just once.
         const reading = jobs.find(({ sequence, tokens }) => sequence.held.length < tokens.length - 1);
         if (reading) return feed(reading.sequence, reading.tokens.slice(0, Math.min(reading.tokens.length - 1, reading.sequence.held.length + BATCH_TOKENS)));
@@ -114,7 +114,7 @@ export function createLane(loaded: LoadedModel, context: NativeContext): Lane {
             context.setThreads(threads);
             try {
                 await fillSequences(requests);
-                await advance();
+                await readOrStep();
             } catch (error) {
                 sequences.clear();
                 throw error;
